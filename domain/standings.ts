@@ -1,0 +1,143 @@
+import { addDays, type Day } from './koreaTime';
+import { isWithin } from './regions';
+import { compareCodePoints } from './text';
+
+/** The three figures that decide a place, in the order that they count. */
+export interface Merit {
+  score: number;
+  setDifference: number;
+  matchesPlayed: number;
+}
+
+/** All that a ranking knows of a team. */
+export interface Entrant extends Merit {
+  id: string;
+  name: string;
+  logoId: string | null;
+  districtCode: string;
+  wins: number;
+  /** The team in the snapshot that trends compare with; null if it was unranked then. */
+  earlier: Merit | null;
+}
+
+/** One list: the country, a province or a district. */
+export interface Standings {
+  /** Best first, then the unranked by name. */
+  order: readonly Entrant[];
+  /** The earlier merits of those same teams, best first. */
+  earlier: readonly Merit[];
+}
+
+export interface Place {
+  /** Null until the team has a confirmed match. */
+  rank: number | null;
+  /** Places gained since the snapshot; null when new or unranked. */
+  trend: number | null;
+}
+
+export type TieBreak = 'shared' | 'setDifference' | 'fewerMatches';
+
+/** Clubs play weekly, so a one-day arrow would be flat six days in seven. */
+export const TREND_DAYS = 7;
+
+/** Past this many arrivals and departures, sorting a list again is quicker than moving each team. */
+export const MOST_MOVES = 200;
+
+/** The day whose closing snapshot today's trends compare with. */
+export const trendDay = (today: Day): Day => addDays(today, -TREND_DAYS);
+
+export const isRanked = (merit: Merit): boolean => merit.matchesPlayed > 0;
+
+/** Negative when `a` ranks above `b`; 0 when they share a rank. */
+export const compareMerit = (a: Merit, b: Merit): number =>
+  Number(isRanked(b)) - Number(isRanked(a)) ||
+  b.score - a.score ||
+  b.setDifference - a.setDifference ||
+  a.matchesPlayed - b.matchesPlayed;
+
+/** The id decides only while two teams swap names within one batch of changes. */
+const compareEntrants = (a: Entrant, b: Entrant): number =>
+  compareMerit(a, b) || compareCodePoints(a.name, b.name) || compareCodePoints(a.id, b.id);
+
+/** How many items of a sorted list come strictly before `target`. */
+function countBefore<T>(sorted: readonly T[], target: T, compare: (a: T, b: T) => number): number {
+  let low = 0;
+  let high = sorted.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (compare(sorted[middle] as T, target) < 0) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+function replaceSorted<T>(
+  sorted: readonly T[],
+  leaving: readonly T[],
+  joining: readonly T[],
+  compare: (a: T, b: T) => number,
+): readonly T[] {
+  if (leaving.length + joining.length > MOST_MOVES) {
+    const gone = new Set(leaving);
+    return sorted
+      .filter((item) => !gone.has(item))
+      .concat(joining)
+      .sort(compare);
+  }
+  const next = sorted.slice();
+  for (const item of leaving) next.splice(countBefore(next, item, compare), 1);
+  for (const item of joining) next.splice(countBefore(next, item, compare), 0, item);
+  return next;
+}
+
+const earlierMerits = (teams: readonly Entrant[]): Merit[] =>
+  teams.map((team) => team.earlier).filter((merit) => merit !== null);
+
+export const rankTeams = (teams: readonly Entrant[]): Standings => ({
+  order: teams.slice().sort(compareEntrants),
+  earlier: earlierMerits(teams).sort(compareMerit),
+});
+
+/** A province's or district's list: the same order, over the teams whose home is there now. */
+export const narrowTo = (standings: Standings, scopeCode: string): Standings =>
+  rankTeams(standings.order.filter((team) => isWithin(team.districtCode, scopeCode)));
+
+/** The list after some teams left it and others joined. A changed team does both. */
+export const replaceTeams = (
+  standings: Standings,
+  leaving: readonly Entrant[],
+  joining: readonly Entrant[],
+): Standings => ({
+  order: replaceSorted(standings.order, leaving, joining, compareEntrants),
+  earlier: replaceSorted(standings.earlier, earlierMerits(leaving), earlierMerits(joining), compareMerit),
+});
+
+/** One more than the number of better teams, which makes ties read 1, 1, 3. */
+const rankAmong = (merits: readonly Merit[], merit: Merit): number =>
+  countBefore(merits, merit, compareMerit) + 1;
+
+export function placeOf(standings: Standings, team: Entrant): Place {
+  if (!isRanked(team)) return { rank: null, trend: null };
+  const rank = rankAmong(standings.order, team);
+  return { rank, trend: team.earlier && rankAmong(standings.earlier, team.earlier) - rank };
+}
+
+/** The team's row in the list, counted from 0. */
+export const indexOfTeam = (standings: Standings, team: Entrant): number =>
+  countBefore(standings.order, team, compareEntrants);
+
+/** The closest team with a better rank, if there is one. */
+export const nextAbove = (standings: Standings, team: Entrant): Entrant | undefined =>
+  standings.order[rankAmong(standings.order, team) - 2];
+
+/** What stands between a team and its neighbours on the same score; null if it has none. */
+export function tieBreakOf(standings: Standings, team: Entrant): TieBreak | null {
+  if (!isRanked(team)) return null;
+  const index = indexOfTeam(standings, team);
+  const level = [standings.order[index - 1], standings.order[index + 1]].filter(
+    (other): other is Entrant => other !== undefined && isRanked(other) && other.score === team.score,
+  );
+  if (level.length === 0) return null;
+  if (level.some((other) => compareMerit(other, team) === 0)) return 'shared';
+  return level.some((other) => other.setDifference === team.setDifference) ? 'fewerMatches' : 'setDifference';
+}
