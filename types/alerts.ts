@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+import { ALERT_KINDS } from '@/domain/alerts';
+
+import { Day, Id, Time } from './common';
+
+export const Alert = z.object({
+  id: z.number().describe("Rises within one person's inbox"),
+  kind: z.enum(ALERT_KINDS),
+  subject: z.string(),
+  targetId: Id,
+  deadline: Day.nullable(),
+  message: z.string().describe('The alert as a sentence, in the language of the request'),
+  createdAt: Time,
+  read: z.boolean(),
+});
+export type Alert = z.infer<typeof Alert>;
+
+export const AlertsRead = z.object({ upTo: z.int32().describe('The newest alert that was seen') });
+export type AlertsRead = z.infer<typeof AlertsRead>;

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+
+import { Id, Time } from './common';
+
+export const RankingQuery = z.object({
+  scope: z.enum(['national', 'province', 'district']).default('national'),
+  code: z.string().max(16).default('').describe('The province or district'),
+  limit: z.coerce.number().int().min(1).optional(),
+  offset: z.coerce.number().int().min(0).default(0),
+});
+export type RankingQuery = z.infer<typeof RankingQuery>;
+
+export const RankingRow = z.object({
+  teamId: Id,
+  rank: z.number().nullable().describe('Null when unranked'),
+  name: z.string(),
+  logoUrl: z.string().nullable(),
+  provinceCode: z.string(),
+  districtCode: z.string(),
+  score: z.number(),
+  wins: z.number(),
+  losses: z.number(),
+  setDifference: z.number(),
+  matchesPlayed: z.number(),
+  trend: z.number().nullable().describe('Places gained in seven days; null when new or unranked'),
+});
+export type RankingRow = z.infer<typeof RankingRow>;
+
+const TableStamp = z.object({
+  version: z.number().describe('Rises with every change, and at Korean midnight'),
+  updatedAt: Time,
+});
+export type TableStamp = z.infer<typeof TableStamp>;
+
+export const Ranking = TableStamp.extend({ total: z.number(), rows: z.array(RankingRow) });
+export type Ranking = z.infer<typeof Ranking>;
+
+export const CompactTable = TableStamp.extend({
+  teams: z.string().describe('A line a team, as domain/tableFormat.ts writes it'),
+});
+export type CompactTable = z.infer<typeof CompactTable>;
+
+export const LedgerEntry = z.object({
+  matchesPlayed: z.number().describe("The team's count of matches, this one included"),
+  offerId: Id.nullable().describe('Null for an imported match'),
+  playedAt: Time,
+  confirmedAt: Time,
+  opponentId: Id,
+  opponentName: z.string(),
+  opponentDeleted: z.boolean(),
+  sets: z.array(z.object({ host: z.number(), guest: z.number() })).describe('With this team as the host'),
+  scoreBefore: z.number(),
+  opponentScoreBefore: z.number(),
+  expected: z.number(),
+  k: z.number(),
+  resultPoints: z.number(),
+  setBonus: z.number(),
+  change: z.number(),
+  score: z.number().describe('After the match'),
+});
+export type LedgerEntry = z.infer<typeof LedgerEntry>;

@@ -1,0 +1,80 @@
+import { z } from 'zod';
+
+import { POSITIONS } from '@/domain/profile';
+import { TEAM_INTRO, TEAM_NAME } from '@/domain/team';
+
+import { Id, ruledText, Time } from './common';
+import { LedgerEntry } from './rankings';
+
+const MemberRole = z.enum(['manager', 'member']);
+const MemberStatus = z.enum(['pending', 'active', 'left', 'removed']);
+
+export const Membership = z.object({
+  id: Id,
+  teamId: Id,
+  userId: Id,
+  role: MemberRole,
+  status: MemberStatus,
+  joinedAt: Time.nullable(),
+  leftAt: Time.nullable(),
+});
+export type Membership = z.infer<typeof Membership>;
+
+export const MembershipEdit = z
+  .object({ status: MemberStatus.exclude(['pending']), role: MemberRole })
+  .partial();
+export type MembershipEdit = z.infer<typeof MembershipEdit>;
+
+export const Player = z.object({
+  id: Id.describe('The membership'),
+  userId: Id,
+  role: MemberRole,
+  nickname: z.string().nullable(),
+  position: z.enum(POSITIONS),
+  vbti: z.string().nullable(),
+});
+export type Player = z.infer<typeof Player>;
+
+export const TeamBrief = z.object({
+  id: Id,
+  name: z.string(),
+  logoUrl: z.string().nullable(),
+  score: z.number(),
+});
+export type TeamBrief = z.infer<typeof TeamBrief>;
+
+export const Team = TeamBrief.extend({
+  provinceCode: z.string(),
+  districtCode: z.string(),
+  intro: z.string(),
+  matchesPlayed: z.number(),
+  wins: z.number(),
+  losses: z.number(),
+  setsWon: z.number(),
+  setsLost: z.number(),
+  pointsFor: z.number(),
+  pointsAgainst: z.number(),
+  createdBy: Id.nullable().describe('Null for an imported team'),
+  createdAt: Time,
+  nationalRank: z.number().nullable(),
+  provinceRank: z.number().nullable(),
+  districtRank: z.number().nullable(),
+  opponentsMet: z.number(),
+  lastPlayedAt: Time.nullable(),
+  lateCancels: z.number(),
+  lastResults: z.array(LedgerEntry),
+  roster: z.array(Player),
+  joinRequests: z.array(Player).describe('Empty for all but the managers'),
+});
+export type Team = z.infer<typeof Team>;
+
+export const NewTeam = z.object({
+  name: ruledText(TEAM_NAME),
+  provinceCode: z.string(),
+  districtCode: z.string(),
+  intro: ruledText(TEAM_INTRO).optional(),
+});
+export type NewTeam = z.infer<typeof NewTeam>;
+
+export const TeamEdit = NewTeam.partial();
+export type TeamEdit = z.infer<typeof TeamEdit>;
