@@ -1,0 +1,118 @@
+import { EventEmitter } from 'node:events';
+
+import type { TeamChanges } from '@/domain/league';
+import { serial } from '@/domain/serial';
+
+import type { Senders } from './accounts/senders';
+import { SessionCache } from './accounts/sessions';
+import { changesAfter, lastChange, type Change } from './db/changes';
+import type { Store, Work } from './db/store';
+import type { Log } from './log';
+import { LiveTable } from './rankings/liveTable';
+
+/** How soon this process hears of another's writes, and of midnight. */
+const POLL_MS = 40;
+const CHANGES_A_READ = 500;
+
+interface CoreEvents {
+  /** The table has moved on from version `from`. */
+  table: [from: number, changes: TeamChanges];
+  sessions: [userId: string];
+  stale: [change: Extract<Change, { kind: 'stale' }>];
+  /** Changes were missed, so nothing that was cached or connected can be trusted. */
+  reset: [];
+}
+
+/**
+ * One server process's memory, kept in step with the database by following the change log. Its own
+ * writes, other servers' and the operator's commands all arrive the same way.
+ */
+export class Core extends EventEmitter<CoreEvents> {
+  readonly sessions: SessionCache;
+  private readonly inTurn = serial();
+  private timer: NodeJS.Timeout | undefined;
+  private isFailing = false;
+
+  private constructor(
+    readonly store: Store,
+    readonly senders: Senders,
+    readonly log: Log,
+    private seq: number,
+    public table: LiveTable,
+  ) {
+    super();
+    this.sessions = new SessionCache(store);
+    this.poll();
+  }
+
+  static async start(store: Store, senders: Senders, log: Log): Promise<Core> {
+    // Read before the table, so a write that lands during the load is followed afterwards.
+    const { seq } = await lastChange(store.db);
+    return new Core(store, senders, log, seq, await LiveTable.load(store.reader()));
+  }
+
+  /** Writes and then catches up, so the writer's next read shows what it wrote. */
+  async write<T>(work: Work<T>): Promise<T> {
+    const result = await this.store.write(work);
+    await this.catchUp();
+    return result;
+  }
+
+  /** Never fails: through an outage, memory keeps answering and the next poll tries again. */
+  catchUp(): Promise<void> {
+    return this.inTurn(async () => {
+      try {
+        while (await this.follow());
+        this.isFailing = false;
+      } catch (error) {
+        if (!this.isFailing) this.log.error('Following the change log', error);
+        this.isFailing = true;
+      }
+    });
+  }
+
+  stop(): Promise<void> {
+    clearTimeout(this.timer);
+    this.timer = undefined;
+    return this.inTurn(() => this.store.close());
+  }
+
+  private poll(): void {
+    this.timer = setTimeout(() => void this.catchUp().then(() => this.timer && this.poll()), POLL_MS);
+  }
+
+  /** Applies the next stretch of the log, and says whether more may be waiting. */
+  private async follow(): Promise<boolean> {
+    const reader = this.store.reader();
+    const changes = await changesAfter(reader.db, this.seq, CHANGES_A_READ);
+    if (changes.some((change, index) => change.seq !== this.seq + index + 1)) {
+      await this.reload();
+      return true;
+    }
+
+    const from = this.table.stamp.version;
+    const teamChanges = await this.table.advance(
+      reader,
+      changes.filter((change) => change.kind === 'teams'),
+    );
+    this.seq += changes.length;
+    if (teamChanges) this.emit('table', from, teamChanges);
+    for (const change of changes) {
+      if (change.kind === 'stale') this.emit('stale', change);
+      if (change.kind === 'sessions') {
+        this.sessions.forget((session) => session.userId === change.userId);
+        this.emit('sessions', change.userId);
+      }
+    }
+    return changes.length === CHANGES_A_READ;
+  }
+
+  /** For a process that was cut off for so long that the changes it missed have been pruned. */
+  private async reload(): Promise<void> {
+    const { seq } = await lastChange(this.store.db);
+    this.table = await LiveTable.load(this.store.reader());
+    this.seq = seq;
+    this.sessions.forget(() => true);
+    this.emit('reset');
+  }
+}

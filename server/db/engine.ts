@@ -1,0 +1,19 @@
+import type { Dialect } from 'kysely';
+
+import type { Db } from './schema';
+
+/** All that differs between SQLite and PostgreSQL. Every other query is written once. */
+export interface Engine {
+  name: 'sqlite' | 'postgres';
+  dialect: Dialect;
+  binaryType: string;
+  /** Begins a transaction that holds the database's one write lock. */
+  beginWrite(connection: Db): Promise<void>;
+  /** Whether `beginWrite` failed only because another process holds the lock. */
+  isLockTaken(error: unknown): boolean;
+  /** Whether the storage itself failed: a full disk, a lost connection. */
+  isOutage(error: unknown): boolean;
+}
+
+export const errorCode = (error: unknown): string =>
+  error instanceof Error && 'code' in error ? String(error.code) : '';
