@@ -1,0 +1,25 @@
+import { BLANK_PROFILE, loadUser } from './users';
+import type { Tx } from '../db/store';
+import { CURRENT, membershipsOf } from '../teams/members';
+import { editMembership } from '../teams/membership';
+
+/** Keeps a nameless record for past matches to point at, and removes all else about the person. */
+export async function deleteAccount(tx: Tx, userId: string): Promise<void> {
+  const { db } = tx;
+  const { contact } = await loadUser(tx, userId);
+
+  for (const { id } of await membershipsOf(tx, userId, CURRENT))
+    await editMembership(tx, userId, id, { status: 'left' });
+  for (const table of ['sessions', 'idempotencyKeys', 'follows', 'alerts'] as const) {
+    await db.deleteFrom(table).where('userId', '=', userId).execute();
+  }
+  for (const table of ['signInCodes', 'codeRequests'] as const) {
+    await db.deleteFrom(table).where('contact', '=', contact).execute();
+  }
+  await db
+    .updateTable('users')
+    .set({ ...BLANK_PROFILE, contact: null, deleted: 1 })
+    .where('id', '=', userId)
+    .execute();
+  tx.announce({ kind: 'sessions', userId });
+}

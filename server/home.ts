@@ -1,0 +1,47 @@
+import { toIso } from '@/domain/koreaTime';
+import type { Home } from '@/types/home';
+
+import type { Reader } from './db/store';
+import { recommendOffers } from './matches/board';
+import { offersUnderWay } from './matches/teamOffers';
+import { chosenMembership } from './teams/members';
+import { closingSoon } from './tournaments/listing';
+
+const MOST_OPPONENTS = 3;
+
+export async function viewHome(reader: Reader, userId: string, chosenTeamId?: string): Promise<Home> {
+  const membership = await chosenMembership(reader, userId, chosenTeamId);
+  const home = {
+    awaiting: [],
+    joinRequests: 0,
+    nextMatch: null,
+    recommended: [],
+    closingSoon: await closingSoon(reader, userId),
+  };
+  if (!membership) return home;
+
+  const { teamId, role } = membership;
+  const [offers, recommended, requests] = await Promise.all([
+    offersUnderWay(reader, teamId),
+    recommendOffers(reader, userId, teamId),
+    reader.db
+      .selectFrom('memberships')
+      .select('id')
+      .where('teamId', '=', teamId)
+      .where('status', '=', 'pending')
+      .execute(),
+  ]);
+  return {
+    ...home,
+    ...(role === 'manager' && {
+      awaiting: offers.filter((offer) => offer.awaits),
+      joinRequests: requests.length,
+    }),
+    nextMatch: offers.find((offer) => offer.status === 'booked' && offer.startAt > toIso(reader.now)) ?? null,
+    recommended: recommended
+      .filter(
+        (offer, index) => recommended.findIndex((other) => other.hostTeamId === offer.hostTeamId) === index,
+      )
+      .slice(0, MOST_OPPONENTS),
+  };
+}

@@ -1,0 +1,114 @@
+import { DAY, startOfDay, toIso } from '@/domain/koreaTime';
+import { sidesOf, USUAL_GAP, WIDE_GAP } from '@/domain/offer';
+import { provinceOf } from '@/domain/regions';
+import { compareCodePoints } from '@/domain/text';
+import type { Page } from '@/types/common';
+import type { BoardQuery, Offer } from '@/types/matches';
+
+import { completeOffers } from './offerRecords';
+import { selectOffersOfTeam, type OfferQuery } from './teamOffers';
+import type { OfferRow } from '../db/schema';
+import type { Reader } from '../db/store';
+import { chosenMembership, managedTeamIds } from '../teams/members';
+import { loadTeam } from '../teams/teams';
+import { toPage } from '../util/paging';
+
+const REMATCH_AFTER = 14 * DAY;
+const FEWEST_RECOMMENDED = 3;
+const MOST_RECOMMENDED = 10;
+const ANY_GAP = 1_000_000;
+/** Past this, a time is written with a sign and no longer compares as text. */
+const LAST_DAY = '9999-12-30';
+
+function openOffers(
+  { db, now }: Reader,
+  { from, to, code }: Pick<BoardQuery, 'from' | 'to' | 'code'> = {},
+): OfferQuery {
+  let query = db
+    .selectFrom('offers')
+    .selectAll()
+    .where('status', '=', 'open')
+    .where('startAt', '>', toIso(now));
+  if (from) query = query.where('startAt', '>=', toIso(startOfDay(from)));
+  if (to && to < LAST_DAY) query = query.where('startAt', '<', toIso(startOfDay(to) + DAY));
+  return code ? query.where(provinceOf(code) === code ? 'provinceCode' : 'districtCode', '=', code) : query;
+}
+
+/** Not `is null`, which tempts SQLite away from the score index to the one on invited teams. */
+const forAnyone = (query: OfferQuery): OfferQuery =>
+  query.where((eb) => eb.fn.coalesce('invitedTeamId', eb.val('')), '=', '');
+
+/** Walks the score index up and down from `score`, so the cost follows `limit` and not the size of the board. */
+async function closest(query: OfferQuery, score: number, gap: number, limit: number): Promise<OfferRow[]> {
+  const [above, below] = await Promise.all([
+    query
+      .where('hostScore', '>=', score)
+      .where('hostScore', '<=', score + gap)
+      .orderBy('hostScore')
+      .limit(limit)
+      .execute(),
+    query
+      .where('hostScore', '<', score)
+      .where('hostScore', '>=', score - gap)
+      .orderBy('hostScore', 'desc')
+      .limit(limit)
+      .execute(),
+  ]);
+  const distance = (offer: OfferRow): number => Math.abs(offer.hostScore - score);
+  return [...above, ...below]
+    .sort((a, b) => distance(a) - distance(b) || compareCodePoints(a.startAt, b.startAt))
+    .slice(0, limit);
+}
+
+/** Proposals to the team come first, whatever their gap. With no team, offers come by start. */
+export async function listBoard(reader: Reader, userId: string, query: BoardQuery): Promise<Page<Offer>> {
+  const membership = await chosenMembership(reader, userId, query.teamId);
+  const open = openOffers(reader, query);
+  const wanted = query.limit + 1;
+
+  let rows: OfferRow[];
+  if (membership) {
+    const team = await loadTeam(reader, membership.teamId);
+    const proposals = await open
+      .where('invitedTeamId', '=', team.id)
+      .orderBy('startAt')
+      .limit(wanted)
+      .execute();
+    rows = [
+      ...proposals,
+      ...(await closest(forAnyone(open), team.score, query.gap === 'any' ? ANY_GAP : query.gap, wanted)),
+    ];
+  } else {
+    rows = await forAnyone(open).orderBy('startAt').limit(wanted).execute();
+  }
+  return toPage(await completeOffers(reader, rows.slice(0, wanted)), query.limit);
+}
+
+/** Leaves out opponents of the last 14 days first, and widens the gap only if too few offers remain. */
+export async function recommendOffers(reader: Reader, userId: string, teamId: string): Promise<Offer[]> {
+  const { score } = await loadTeam(reader, teamId);
+  const recent = await reader.db
+    .selectFrom('ledger')
+    .select('opponentId')
+    .where('teamId', '=', teamId)
+    .where('playedAt', '>', toIso(reader.now - REMATCH_AFTER))
+    .execute();
+  const unsettled = await selectOffersOfTeam(reader, teamId, ['resultPending', 'disputed'])
+    .where('startAt', '>', toIso(reader.now - REMATCH_AFTER))
+    .execute();
+  const leftOut = [
+    teamId,
+    ...(await managedTeamIds(reader, userId)),
+    ...recent.map((row) => row.opponentId),
+    ...unsettled.flatMap(sidesOf),
+  ];
+
+  const wide = await closest(
+    forAnyone(openOffers(reader)).where('hostTeamId', 'not in', leftOut),
+    score,
+    WIDE_GAP,
+    MOST_RECOMMENDED,
+  );
+  const usual = wide.filter((offer) => Math.abs(offer.hostScore - score) <= USUAL_GAP);
+  return completeOffers(reader, usual.length >= FEWEST_RECOMMENDED ? usual : wide);
+}

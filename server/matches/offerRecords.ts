@@ -1,0 +1,116 @@
+import type { AlertKind } from '@/domain/alerts';
+import { OFFER_PROBLEMS, sidesOf } from '@/domain/offer';
+import type { Problem } from '@/domain/problem';
+import { setsFromText } from '@/domain/sets';
+import { logoPath } from '@/domain/team';
+import type { MatchResult, Offer } from '@/types/matches';
+
+import { inboxOf } from '../alerts/inbox';
+import type { OfferRow, ResultRow } from '../db/schema';
+import type { Reader, Tx } from '../db/store';
+import { found, refuseIf } from '../refusal';
+import { memberIds } from '../teams/members';
+
+export const MATCH = { en: 'match', ko: '경기' };
+
+const NOT_YOURS: readonly Problem[] = [
+  OFFER_PROBLEMS.ownOffer,
+  OFFER_PROBLEMS.notInvited,
+  OFFER_PROBLEMS.notPlaying,
+  OFFER_PROBLEMS.ownResult,
+];
+
+/** A step is forbidden when it is not this person's to take, and a conflict when it is not the time for it. */
+export const refuseStep = (problem: Problem | null): void =>
+  refuseIf(problem && NOT_YOURS.includes(problem) ? 403 : 409, problem);
+
+/** Without the dispute's reason, which is not for everyone. */
+const publicResult = (row: ResultRow): MatchResult => ({
+  ...row,
+  sets: setsFromText(row.sets),
+  disputeReason: null,
+});
+
+/** Adds the teams and the result to each stored offer. */
+export async function completeOffers<Row extends OfferRow>(
+  { db }: Reader,
+  rows: readonly Row[],
+): Promise<(Omit<Row, 'lateCancel'> & Offer)[]> {
+  if (rows.length === 0) return [];
+  const playedIds = rows.filter((row) => row.guestTeamId !== null).map((row) => row.id);
+  const [teams, results] = await Promise.all([
+    db
+      .selectFrom('teams')
+      .select(['id', 'name', 'logoId', 'score'])
+      .where('id', 'in', [...new Set(rows.flatMap(sidesOf))])
+      .execute(),
+    playedIds.length > 0
+      ? db.selectFrom('results').selectAll().where('offerId', 'in', playedIds).execute()
+      : [],
+  ]);
+  const teamsById = new Map(
+    teams.map((team) => [team.id, { ...team, logoUrl: logoPath(team.id, team.logoId) }]),
+  );
+  const resultsByOffer = new Map(results.map((result) => [result.offerId, publicResult(result)]));
+
+  return rows.map((row) => {
+    const [host, opponent = null] = sidesOf(row).map((id) => teamsById.get(id));
+    return {
+      ...row,
+      host: found(host, MATCH),
+      opponent,
+      lateCancel: row.lateCancel === 1,
+      result: resultsByOffer.get(row.id) ?? null,
+    };
+  });
+}
+
+export async function loadOffer(reader: Reader, id: string): Promise<Offer> {
+  const rows = await reader.db.selectFrom('offers').selectAll().where('id', '=', id).execute();
+  return found((await completeOffers(reader, rows))[0], MATCH);
+}
+
+/** Refreshes the screens of both teams' members, and the board if the offer is or was on it. */
+export async function announceOffer(tx: Tx, offer: Omit<Offer, 'result'>): Promise<void> {
+  const members = await Promise.all(sidesOf(offer).map((teamId) => memberIds(tx, teamId)));
+  tx.announce({ kind: 'stale', topics: ['offers'], userIds: members.flat() });
+  if (offer.status === 'open' && offer.invitedTeamId === null)
+    tx.announce({ kind: 'stale', topics: ['board'] });
+}
+
+export async function moveOffer(
+  tx: Tx,
+  offer: Offer,
+  columns: Pick<OfferRow, 'status'> & Partial<OfferRow>,
+): Promise<void> {
+  await tx.db.updateTable('offers').set(columns).where('id', '=', offer.id).execute();
+  await announceOffer(tx, { ...offer, guestTeamId: columns.guestTeamId ?? offer.guestTeamId });
+}
+
+interface Audience {
+  /** One side's managers; when left out, the members of both sides. */
+  managersOf?: string;
+  /** Whoever acted, who needs no telling. */
+  except?: string;
+}
+
+/** Alerts people of a match, each with the name of their opponent. */
+export async function alertSides(
+  tx: Tx,
+  { id, host, opponent }: Offer,
+  kind: AlertKind,
+  audience: Audience = {},
+): Promise<void> {
+  if (!opponent) return;
+  const { managersOf, except } = audience;
+  for (const [side, other] of [
+    [host, opponent],
+    [opponent, host],
+  ] as const) {
+    if (managersOf && managersOf !== side.id) continue;
+    const userIds = (await memberIds(tx, side.id, managersOf ? 'manager' : undefined)).filter(
+      (userId) => userId !== except,
+    );
+    await inboxOf(tx, userIds).notify({ kind, subject: other.name, targetId: id, deadline: null });
+  }
+}

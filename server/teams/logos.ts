@@ -1,0 +1,65 @@
+import { serial } from '@/domain/serial';
+
+import type { Reader, Tx } from '../db/store';
+import { found, Refusal } from '../refusal';
+import { announceTeam } from './members';
+import { loadManagedTeam, updateTeam } from './teams';
+import { digest } from '../util/ids';
+
+const LOGO_SIDE = 256;
+const MOST_MEGAPIXELS = 30;
+const LOGO_ID_LENGTH = 6;
+
+export const LOGO_TYPE = 'image/webp';
+
+/** One image at a time, which bounds the memory that uploads can take. */
+const inTurn = serial();
+
+const unreadable = (): never => {
+  throw new Refusal(400, {
+    code: 'logo_unreadable',
+    en: 'A logo must be a whole JPEG or PNG image.',
+    ko: '로고는 손상되지 않은 JPEG 또는 PNG 이미지여야 합니다.',
+  });
+};
+
+/** An upload made upright, square and small. sharp writes no metadata unless asked to. */
+export async function prepareLogo(upload: Buffer): Promise<Buffer> {
+  const { default: sharp } = await import('sharp');
+  sharp.cache(false);
+  sharp.block({ operation: ['VipsForeignLoad'] });
+  sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer'] });
+  if (upload.length === 0) unreadable();
+
+  const image = sharp(upload, { autoOrient: true, failOn: 'error', limitInputPixels: false });
+  const { width, height } = await image.metadata().catch(unreadable);
+  if (width * height > MOST_MEGAPIXELS * 1e6) {
+    throw new Refusal(400, {
+      code: 'logo_too_many_pixels',
+      en: `A logo can have at most ${MOST_MEGAPIXELS} megapixels.`,
+      ko: `로고는 ${MOST_MEGAPIXELS * 100}만 화소까지 올릴 수 있습니다.`,
+    });
+  }
+  return inTurn(() =>
+    image.resize(LOGO_SIDE, LOGO_SIDE, { fit: 'cover' }).webp().toBuffer().catch(unreadable),
+  );
+}
+
+export async function saveLogo(tx: Tx, userId: string, teamId: string, image: Buffer): Promise<void> {
+  await loadManagedTeam(tx, userId, teamId);
+  const logoId = digest(image).slice(0, LOGO_ID_LENGTH);
+  await tx.db.deleteFrom('logos').where('teamId', '=', teamId).execute();
+  await tx.db.insertInto('logos').values({ teamId, logoId, image }).execute();
+  await updateTeam(tx, teamId, { logoId });
+  announceTeam(tx, teamId);
+}
+
+export async function loadLogo({ db }: Reader, teamId: string, logoId: string): Promise<Buffer> {
+  const logo = await db
+    .selectFrom('logos')
+    .select('image')
+    .where('teamId', '=', teamId)
+    .where('logoId', '=', logoId)
+    .executeTakeFirst();
+  return found(logo, { en: 'logo', ko: '로고' }).image;
+}

@@ -1,0 +1,102 @@
+import { toIso } from '@/domain/koreaTime';
+import type { Membership } from '@/types/teams';
+
+import type { MembershipRow } from '../db/schema';
+import type { Reader, Tx } from '../db/store';
+import { Refusal } from '../refusal';
+import { newId } from '../util/ids';
+
+/** A person has at most one membership of a team in these statuses. */
+export const CURRENT = ['pending', 'active'] as const;
+
+const MOST_TEAMS_A_PERSON = 100;
+
+/** A person's memberships, oldest first. */
+export function membershipsOf(
+  { db }: Reader,
+  userId: string,
+  statuses: readonly Membership['status'][] = ['active'],
+): Promise<MembershipRow[]> {
+  return db
+    .selectFrom('memberships')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('status', 'in', statuses)
+    .orderBy('requestedAt')
+    .orderBy('id')
+    .execute();
+}
+
+export const teamIdsOf = async (reader: Reader, userId: string): Promise<string[]> =>
+  (await membershipsOf(reader, userId)).map((membership) => membership.teamId);
+
+export const managedTeamIds = async (reader: Reader, userId: string): Promise<string[]> =>
+  (await membershipsOf(reader, userId)).filter(({ role }) => role === 'manager').map(({ teamId }) => teamId);
+
+/** The user ids of a team's active members, or of its managers alone. */
+export async function memberIds({ db }: Reader, teamId: string, role?: 'manager'): Promise<string[]> {
+  const members = await db
+    .selectFrom('memberships')
+    .select(['userId', 'role'])
+    .where('teamId', '=', teamId)
+    .where('status', '=', 'active')
+    .execute();
+  return members.filter((member) => !role || member.role === role).map((member) => member.userId);
+}
+
+/** Refuses all but the team's managers, and gives every team that this one manages. */
+export async function requireManager(reader: Reader, userId: string, teamId: string): Promise<string[]> {
+  const managedIds = await managedTeamIds(reader, userId);
+  if (managedIds.includes(teamId)) return managedIds;
+  throw new Refusal(403, {
+    code: 'managers_only',
+    en: "Only this team's managers can do this.",
+    ko: '이 팀의 운영진만 할 수 있습니다.',
+  });
+}
+
+/** The caller's membership of the named team, or of their first when none is named. */
+export async function chosenMembership(
+  reader: Reader,
+  userId: string,
+  teamId?: string,
+): Promise<MembershipRow | undefined> {
+  const memberships = await membershipsOf(reader, userId);
+  const chosen = memberships.find((membership) => teamId === undefined || membership.teamId === teamId);
+  if (chosen || teamId === undefined) return chosen;
+  throw new Refusal(403, {
+    code: 'members_only',
+    en: "Only this team's members can see this.",
+    ko: '이 팀의 팀원만 볼 수 있습니다.',
+  });
+}
+
+/** Tells open Team Pages to refresh, and these people that their own teams have changed. */
+export function announceTeam(tx: Tx, teamId: string, userIds: string[] = []): void {
+  tx.announce({ kind: 'stale', topics: [`team:${teamId}`] });
+  if (userIds.length > 0) tx.announce({ kind: 'stale', topics: ['me'], userIds });
+}
+
+export async function addMembership(
+  tx: Tx,
+  member: Pick<Membership, 'teamId' | 'userId' | 'role' | 'status'>,
+): Promise<MembershipRow> {
+  if ((await membershipsOf(tx, member.userId, CURRENT)).length >= MOST_TEAMS_A_PERSON) {
+    throw new Refusal(409, {
+      code: 'too_many_teams',
+      en: `One person can be in at most ${MOST_TEAMS_A_PERSON} teams.`,
+      ko: `한 사람은 최대 ${MOST_TEAMS_A_PERSON}개 팀에 속할 수 있습니다.`,
+    });
+  }
+  const now = toIso(tx.now);
+  const row = {
+    ...member,
+    id: newId(),
+    requestedAt: now,
+    joinedAt: member.status === 'active' ? now : null,
+    leftAt: null,
+  };
+  await tx.db.insertInto('memberships').values(row).execute();
+  announceTeam(tx, member.teamId, [member.userId]);
+  return row;
+}

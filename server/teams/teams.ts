@@ -1,0 +1,110 @@
+import { NO_TOTALS } from '@/domain/elo';
+import { toIso } from '@/domain/koreaTime';
+import { checkDistrict } from '@/domain/regions';
+import { nameKey } from '@/domain/text';
+import type { NewTeam, TeamEdit } from '@/types/teams';
+
+import type { TeamRow } from '../db/schema';
+import type { Reader, Tx } from '../db/store';
+import { found, Refusal, refuseIf } from '../refusal';
+import { addMembership, announceTeam, memberIds, requireManager } from './members';
+import { chunksOf, STATEMENT_ROWS } from '../util/chunks';
+import { newId } from '../util/ids';
+
+/** Short, because every phone stores one for each team in the country. */
+const TEAM_ID_LENGTH = 6;
+
+export async function loadTeam({ db }: Reader, id: string): Promise<TeamRow> {
+  const team = await db
+    .selectFrom('teams')
+    .selectAll()
+    .where('id', '=', id)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst();
+  return found(team, { en: 'team', ko: '팀' });
+}
+
+export async function loadManagedTeam(reader: Reader, userId: string, id: string): Promise<TeamRow> {
+  const team = await loadTeam(reader, id);
+  await requireManager(reader, userId, id);
+  return team;
+}
+
+async function requireFreeName({ db }: Reader, name: string, ownId?: string): Promise<void> {
+  const holder = await db
+    .selectFrom('teams')
+    .select('id')
+    .where('nameKey', '=', nameKey(name))
+    .executeTakeFirst();
+  if (!holder || holder.id === ownId) return;
+  throw new Refusal(409, {
+    code: 'team_name_taken',
+    en: 'Another team has this name.',
+    ko: '이미 사용 중인 팀 이름입니다.',
+  });
+}
+
+/** Ids this short do collide now and then, so they are checked. */
+async function unusedTeamIds({ db }: Reader, count: number): Promise<string[]> {
+  const ids = new Set<string>();
+  while (ids.size < count) {
+    while (ids.size < count) ids.add(newId(TEAM_ID_LENGTH));
+    for (const { id } of await db
+      .selectFrom('teams')
+      .select('id')
+      .where('id', 'in', [...ids])
+      .execute())
+      ids.delete(id);
+  }
+  return [...ids];
+}
+
+/** Stores teams whose names and regions have been checked, and gives their ids in the same order. */
+export async function insertTeams(
+  tx: Tx,
+  teams: readonly NewTeam[],
+  createdBy: string | null,
+): Promise<string[]> {
+  const teamIds: string[] = [];
+  for (const batch of chunksOf(teams, STATEMENT_ROWS)) {
+    const ids = await unusedTeamIds(tx, batch.length);
+    const rows = batch.map(({ name, provinceCode, districtCode, intro = '' }, index): TeamRow => ({
+      ...NO_TOTALS,
+      id: ids[index] as string,
+      name,
+      nameKey: nameKey(name),
+      logoId: null,
+      provinceCode,
+      districtCode,
+      intro,
+      createdBy,
+      createdAt: toIso(tx.now),
+      deletedAt: null,
+    }));
+    await tx.db.insertInto('teams').values(rows).execute();
+    teamIds.push(...ids);
+  }
+  if (teamIds.length > 0) tx.announce({ kind: 'teams', teamIds });
+  return teamIds;
+}
+
+export async function createTeam(tx: Tx, userId: string, team: NewTeam): Promise<string> {
+  refuseIf(400, checkDistrict(team.provinceCode, team.districtCode));
+  await requireFreeName(tx, team.name);
+  const [teamId] = (await insertTeams(tx, [team], userId)) as [string];
+  await addMembership(tx, { teamId, userId, role: 'manager', status: 'active' });
+  return teamId;
+}
+
+export async function updateTeam(tx: Tx, id: string, columns: Partial<TeamRow>): Promise<void> {
+  await tx.db.updateTable('teams').set(columns).where('id', '=', id).execute();
+  tx.announce({ kind: 'teams', teamIds: [id] });
+}
+
+export async function editTeam(tx: Tx, userId: string, id: string, edit: TeamEdit): Promise<void> {
+  const team = { ...(await loadManagedTeam(tx, userId, id)), ...edit };
+  refuseIf(400, checkDistrict(team.provinceCode, team.districtCode));
+  await requireFreeName(tx, team.name, id);
+  await updateTeam(tx, id, { ...edit, nameKey: nameKey(team.name) });
+  announceTeam(tx, id, await memberIds(tx, id));
+}

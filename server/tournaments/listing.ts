@@ -1,0 +1,125 @@
+import type { SelectQueryBuilder } from 'kysely';
+
+import { addDays, firstOfMonth, koreaDay, lastOfMonth, type Day } from '@/domain/koreaTime';
+import { entryStatus } from '@/domain/tournament';
+import type { Page } from '@/types/common';
+import type { MonthQuery, Tournament, TournamentBrief, TournamentQuery } from '@/types/tournaments';
+
+import { isCurator } from '../accounts/users';
+import type { Schema, TournamentRow } from '../db/schema';
+import type { Reader } from '../db/store';
+import { found } from '../refusal';
+import { toPage } from '../util/paging';
+
+const CLOSING_SOON_DAYS = 7;
+const MOST_CLOSING_SOON = 3;
+
+const BRIEF = [
+  'id',
+  'name',
+  'organiser',
+  'venue',
+  'provinceCode',
+  'eventStart',
+  'eventEnd',
+  'entryStart',
+  'entryEnd',
+  'published',
+] as const;
+type BriefRow = Pick<TournamentRow, (typeof BRIEF)[number]>;
+type BriefQuery = SelectQueryBuilder<Schema, 'tournaments', BriefRow>;
+
+const selectAll = ({ db }: Reader): BriefQuery => db.selectFrom('tournaments').select(BRIEF);
+const selectPublished = (reader: Reader): BriefQuery => selectAll(reader).where('published', '=', 1);
+
+async function toBriefs(
+  { db, now }: Reader,
+  userId: string,
+  rows: readonly BriefRow[],
+): Promise<TournamentBrief[]> {
+  const follows = await db
+    .selectFrom('follows')
+    .select('tournamentId')
+    .where('userId', '=', userId)
+    .execute();
+  const followed = new Set(follows.map((follow) => follow.tournamentId));
+  const today = koreaDay(now);
+  return rows.map((row) => ({
+    ...row,
+    published: row.published === 1,
+    status: entryStatus(row, today),
+    following: followed.has(row.id),
+  }));
+}
+
+/** Only curators see drafts. */
+function filtered(reader: Reader, seesDrafts: boolean, filter: Omit<TournamentQuery, 'limit'>): BriefQuery {
+  const today = koreaDay(reader.now);
+  let query = seesDrafts ? selectAll(reader) : selectPublished(reader);
+  if (filter.from) query = query.where('eventEnd', '>=', filter.from);
+  if (filter.to) query = query.where('eventStart', '<=', filter.to);
+  if (filter.provinceCode) query = query.where('provinceCode', '=', filter.provinceCode);
+  if (filter.status === 'upcoming') query = query.where('entryStart', '>', today);
+  if (filter.status === 'open') query = query.where('entryStart', '<=', today).where('entryEnd', '>=', today);
+  return filter.status === 'closed' ? query.where('entryEnd', '<', today) : query;
+}
+
+export async function listTournaments(
+  reader: Reader,
+  userId: string,
+  query: TournamentQuery,
+): Promise<Page<TournamentBrief>> {
+  const rows = await filtered(reader, await isCurator(reader, userId), query)
+    .orderBy('eventStart')
+    .orderBy('id')
+    .limit(query.limit + 1)
+    .execute();
+  return toPage(await toBriefs(reader, userId, rows), query.limit);
+}
+
+/** Every day of a month on which some tournament is played, however many the month's list has. */
+export async function eventDays(
+  reader: Reader,
+  userId: string,
+  { month, ...filter }: MonthQuery,
+): Promise<Day[]> {
+  const from = firstOfMonth(month);
+  const to = lastOfMonth(month);
+  const events = await filtered(reader, await isCurator(reader, userId), { ...filter, from, to })
+    .clearSelect()
+    .select(['eventStart', 'eventEnd'])
+    .distinct()
+    .execute();
+  return Array.from({ length: Number(to.slice(8)) }, (_, index) => addDays(from, index)).filter((day) =>
+    events.some((event) => event.eventStart <= day && day <= event.eventEnd),
+  );
+}
+
+export async function closingSoon(reader: Reader, userId: string): Promise<TournamentBrief[]> {
+  const rows = await filtered(reader, false, { status: 'open' })
+    .where('entryEnd', '<=', addDays(koreaDay(reader.now), CLOSING_SOON_DAYS))
+    .orderBy('entryEnd')
+    .limit(MOST_CLOSING_SOON)
+    .execute();
+  return toBriefs(reader, userId, rows);
+}
+
+/** The followed tournaments whose deadline is still ahead: what the phone schedules reminders for. */
+export async function followedTournaments(reader: Reader, userId: string): Promise<TournamentBrief[]> {
+  const rows = await selectPublished(reader)
+    .where('id', 'in', reader.db.selectFrom('follows').select('tournamentId').where('userId', '=', userId))
+    .where('entryEnd', '>=', koreaDay(reader.now))
+    .orderBy('entryEnd')
+    .execute();
+  return toBriefs(reader, userId, rows);
+}
+
+export async function viewTournament(reader: Reader, userId: string, id: string): Promise<Tournament> {
+  const rows = await filtered(reader, await isCurator(reader, userId), {})
+    .select(['divisions', 'fee', 'rulesText', 'updatedBy'])
+    .where('id', '=', id)
+    .execute();
+  const row = found(rows[0], { en: 'tournament', ko: '대회' });
+  const [brief] = (await toBriefs(reader, userId, rows)) as [TournamentBrief];
+  return { ...row, ...brief, divisions: JSON.parse(row.divisions) as string[] };
+}
