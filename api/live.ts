@@ -1,0 +1,64 @@
+import type { WebSocket } from 'ws';
+import { z } from 'zod';
+
+import { CLOSE, PING } from '@/domain/liveProtocol';
+import { Refusal } from '@/server/refusal';
+
+import type { Api } from './plumbing/context';
+import type { Gate } from './plumbing/gate';
+import type { SocketHub } from './plumbing/socketHub';
+
+const SIGN_IN_WITHIN_MS = 5000;
+const CHECK_ALIVE_MS = 30_000;
+const MOST_MESSAGES_A_CHECK = 60;
+
+const Hello = z.object({ token: z.string() });
+
+/** Drops a socket whose link has died without a word, or which talks too much. */
+function police(socket: WebSocket): void {
+  let hasAnswered = true;
+  let messages = 0;
+  const timer = setInterval(() => {
+    if (!hasAnswered) return socket.terminate();
+    hasAnswered = false;
+    messages = 0;
+    socket.ping();
+  }, CHECK_ALIVE_MS);
+  const count = (): void => {
+    if (++messages > MOST_MESSAGES_A_CHECK) socket.terminate();
+  };
+  socket.on('pong', () => (hasAnswered = true));
+  socket.on('message', count).on('ping', count);
+  socket.once('close', () => clearInterval(timer));
+}
+
+function closeCodeFor(error: unknown): number {
+  if (error instanceof Refusal) return error.status === 401 ? CLOSE.signedOut : CLOSE.tooMany;
+  return error instanceof SyntaxError || error instanceof z.ZodError ? CLOSE.malformed : CLOSE.tryAgain;
+}
+
+export function liveRoutes(api: Api, gate: Gate, hub: SocketHub): void {
+  async function signIn(socket: WebSocket, hello: string): Promise<void> {
+    const session = await gate.sessionFor(Hello.parse(JSON.parse(hello)).token);
+    if (socket.readyState !== socket.OPEN) return;
+    hub.join(socket, session);
+    socket.on('message', (data) => {
+      if (String(data) === PING) hub.sendVersion(socket);
+    });
+  }
+
+  // Public in name only: browsers cannot send headers here, so the token is the first message.
+  api.get(
+    '/live',
+    { websocket: true, config: { public: true }, schema: { summary: 'WebSocket; send {token} first' } },
+    (socket) => {
+      police(socket);
+      const impatience = setTimeout(() => socket.close(CLOSE.tooSlowToSignIn), SIGN_IN_WITHIN_MS);
+      socket.once('close', () => clearTimeout(impatience));
+      socket.once('message', (data) => {
+        clearTimeout(impatience);
+        signIn(socket, String(data)).catch((error: unknown) => socket.close(closeCodeFor(error)));
+      });
+    },
+  );
+}

@@ -1,0 +1,67 @@
+import type { IncomingMessage } from 'node:http';
+
+import type { FastifyRequest } from 'fastify';
+
+import { MINUTE } from '@/domain/koreaTime';
+import { signedOut, storedSession, type Session } from '@/server/accounts/sessions';
+import type { Core } from '@/server/core';
+import { onceForKey } from '@/server/db/idempotency';
+import type { Work } from '@/server/db/store';
+import { tooManyRequests } from '@/server/refusal';
+import { digest } from '@/server/util/ids';
+import { RateLimit } from '@/server/util/rateLimit';
+
+import type { Caller } from './context';
+
+const BEARER = /^bearer /i;
+
+function tokenOf({ headers: { authorization = '' } }: IncomingMessage): string {
+  return BEARER.test(authorization) ? authorization.slice('bearer '.length) : '';
+}
+
+/** Lets in signed-in people, each up to their account's rate limit. */
+export class Gate {
+  private readonly limit: RateLimit;
+
+  constructor(
+    private readonly core: Core,
+    requestsAMinute: number,
+  ) {
+    this.limit = new RateLimit(requestsAMinute, MINUTE);
+  }
+
+  /** The quick check, from memory alone. False decides nothing: `admit` then gives the answer. */
+  admitsAtOnce(request: IncomingMessage): boolean {
+    const now = this.core.store.clock();
+    const session = this.core.sessions.peek(tokenOf(request), now);
+    return session !== undefined && this.limit.take(session.userId, now) === 0;
+  }
+
+  async sessionFor(token: string): Promise<Session> {
+    const session = token ? await this.core.sessions.find(token) : undefined;
+    if (!session) throw signedOut();
+    const wait = this.limit.take(session.userId, this.core.store.clock());
+    if (wait > 0) throw tooManyRequests(wait);
+    return session;
+  }
+
+  async admit(request: FastifyRequest): Promise<Caller> {
+    const session = await this.sessionFor(tokenOf(request.raw));
+    return {
+      ...session,
+      read: () => this.core.store.reader(),
+      write: (work) => this.writeAs(session, request, work),
+    };
+  }
+
+  private writeAs<T>({ userId, tokenHash }: Session, request: FastifyRequest, work: Work<T>): Promise<T> {
+    const key = request.headers['idempotency-key'];
+    return this.core.write(async (tx) => {
+      // The account may have been deleted while this write waited for its turn.
+      if (!(await storedSession(tx, tokenHash))) throw signedOut();
+      if (!key) return work(tx);
+      const requestHash = digest(JSON.stringify([request.method, request.url, request.body]));
+      return onceForKey(tx, { userId, key: digest(String(key)), requestHash }, work);
+    });
+  }
+}

@@ -1,0 +1,300 @@
+import { describe, expect, it, vi } from 'vitest';
+
+import { DAY, HOUR } from '@/domain/koreaTime';
+import { decodeTeams } from '@/domain/tableFormat';
+
+import { openWorld, refused } from '../support/openWorld';
+import { GANGNAM, MAPO, regionOf, SUWON, SWEEP } from '../support/world';
+
+async function read(person, fields, query = 'scope=national') {
+  const { rows } = await person.get(`/rankings?${query}`);
+  return rows.map((row) => fields.map((field) => row[field]));
+}
+
+async function fourTeams(options?) {
+  const world = await openWorld(options);
+  const teams = await world.bareTeams(
+    ['가람', '나래', '다온', '라온'],
+    (index) => [GANGNAM, MAPO, SUWON, MAPO][index],
+  );
+  return { world, reader: await world.person(), teams };
+}
+
+describe('order', () => {
+  it('ranks two pairs of new teams 1, 1, 3, 3, and lists the unranked last', async () => {
+    const {
+      world,
+      reader,
+      teams: [a, b, c, d],
+    } = await fourTeams();
+    await world.bareTeams(['가가']);
+    await world.record([d, a], [b, c]);
+
+    expect(await read(reader, ['rank', 'name', 'score', 'trend'])).toEqual([
+      [1, '나래', 1020, null],
+      [1, '라온', 1020, null],
+      [3, '가람', 980, null],
+      [3, '다온', 980, null],
+      [null, '가가', 1000, null],
+    ]);
+  });
+
+  it('renumbers each province and district from 1, and again when a team moves', async () => {
+    const {
+      world,
+      reader,
+      teams: [a, b, c],
+    } = await fourTeams();
+    const mover = await world.team('이사팀', MAPO);
+    await world.record([c, a], [mover, b, '25-20 20-25 15-10']);
+    const district = (code) => read(reader, ['rank', 'name'], `scope=district&code=${code}`);
+
+    expect(await read(reader, ['rank', 'name'], 'scope=province&code=11')).toEqual([
+      [1, '이사팀'],
+      [2, '나래'],
+      [3, '가람'],
+      [null, '라온'],
+    ]);
+    await mover.manager.patch(`/teams/${mover.id}`, regionOf(SUWON));
+    expect(await district(MAPO)).toEqual([
+      [1, '나래'],
+      [null, '라온'],
+    ]);
+    expect(await district(SUWON)).toEqual([
+      [1, '다온'],
+      [2, '이사팀'],
+    ]);
+  });
+
+  it('pages with limit and offset, keeping real ranks', async () => {
+    const {
+      world,
+      reader,
+      teams: [a, b, c, d],
+    } = await fourTeams();
+    await world.record([a, b], [c, d]);
+    expect(await reader.get('/rankings?scope=national&limit=2&offset=1')).toMatchObject({
+      total: 4,
+      rows: [{ rank: 1 }, { rank: 3 }],
+    });
+    expect(await reader.get('/rankings?offset=9')).toMatchObject({ total: 4, rows: [] });
+  });
+
+  it('gives a list of several chunks whole, in both forms', async () => {
+    const world = await openWorld();
+    const reader = await world.person();
+    await world.bareTeams(Array.from({ length: 4500 }, (_, index) => `"팀" \\${index}`));
+    const names = (await read(reader, ['name'])).flat();
+    expect(new Set(names).size).toBe(4500);
+    expect(decodeTeams((await reader.get('/rankings/table')).teams).map((team) => team.name)).toEqual(names);
+  });
+
+  it.each([
+    'scope=province&code=11680',
+    'scope=district&code=11',
+    'scope=district',
+    'scope=province&code=99',
+  ])('refuses %s', async (query) => {
+    const { reader } = await fourTeams();
+    expect(await reader.call('GET', `/rankings?${query}`)).toMatchObject(refused(400, 'region_unknown'));
+  });
+});
+
+describe('trend', () => {
+  it('shows an idle team one place down when it is overtaken, in each scope by its own places', async () => {
+    const {
+      world,
+      reader,
+      teams: [a, b, c, d],
+    } = await fourTeams();
+    await world.record([a, c], [b, d, '25-20 20-25 15-10']);
+    await world.pass(7 * DAY);
+    await world.record([b, c]);
+
+    expect((await read(reader, ['name', 'score', 'trend'])).slice(0, 2)).toEqual([
+      ['나래', 1035, 1],
+      ['가람', 1020, -1],
+    ]);
+    expect(await read(reader, ['name', 'trend'], `scope=district&code=${MAPO}`)).toEqual([
+      ['나래', 0],
+      ['라온', 0],
+    ]);
+  });
+
+  it('puts a result confirmed at 15:30 UTC on 1 March in the snapshot of 2 March', async () => {
+    const {
+      world,
+      reader,
+      teams: [a, b],
+    } = await fourTeams({ at: '2026-03-01T15:30:00Z' });
+    await world.record([a, b]);
+
+    await world.pass(7 * DAY - HOUR); // 23:30 on 8 March in Korea, which compares with 1 March
+    expect((await read(reader, ['trend']))[0]).toEqual([null]);
+    await world.pass(HOUR / 2);
+    expect((await read(reader, ['trend']))[0]).toEqual([0]);
+  });
+
+  it('is right on starting after three days off', async () => {
+    const {
+      world,
+      reader,
+      teams: [a, b],
+    } = await fourTeams();
+    await world.record([a, b]);
+    await world.pass(5 * DAY);
+    await world.record([b, a], [b, a]);
+    await world.stop();
+    world.skip(3 * DAY);
+    await world.start();
+
+    expect((await read(reader, ['name', 'trend'])).slice(0, 2)).toEqual([
+      ['나래', 1],
+      ['가람', -1],
+    ]);
+  });
+
+  it('counts results that are imported into past days', async () => {
+    const {
+      world,
+      reader,
+      teams: [a, b],
+    } = await fourTeams();
+    await world.record([a, b, SWEEP, world.now() - 9 * DAY], [b, a, SWEEP, world.now() - DAY]);
+    expect((await read(reader, ['name', 'trend'])).slice(0, 2)).toEqual([
+      ['나래', 1],
+      ['가람', -1],
+    ]);
+  });
+});
+
+describe('cached pages', () => {
+  it('answers 304 until the table changes, across a restart too', async () => {
+    const {
+      world,
+      reader,
+      teams: [a, b],
+    } = await fourTeams();
+    const etag = (await reader.call('GET', '/rankings')).headers.get('etag');
+    const revalidate = async () =>
+      (await reader.call('GET', '/rankings', undefined, { 'if-none-match': etag })).status;
+
+    expect(await revalidate()).toBe(304);
+    await world.stop();
+    await world.start();
+    expect(await revalidate()).toBe(304);
+    await world.record([a, b]);
+    expect(await revalidate()).toBe(200);
+  });
+
+  it('compresses only for clients that ask', async () => {
+    const { reader } = await fourTeams();
+    const encoding = async (accepted) =>
+      (await reader.call('GET', '/rankings', undefined, { 'accept-encoding': accepted })).headers.get(
+        'content-encoding',
+      );
+    expect([await encoding('gzip, br'), await encoding('identity'), await encoding('gzip;q=0')]).toEqual([
+      'gzip',
+      null,
+      null,
+    ]);
+  });
+
+  it('still needs a live session and keeps to the rate limit', async () => {
+    const { world, reader } = await fourTeams({ env: { RATE_LIMIT: '4' } });
+    const leaver = await world.person();
+    await leaver.get('/rankings');
+    await leaver.post('/auth/sign-out');
+    expect(await leaver.call('GET', '/rankings')).toMatchObject(refused(401, 'signed_out'));
+    expect(await world.anonymous.call('GET', '/rankings')).toMatchObject(refused(401, 'signed_out'));
+
+    for (let count = 0; count < 3; count += 1) await reader.get('/rankings');
+    const limited = await reader.call('GET', '/rankings');
+    expect(limited).toMatchObject(refused(429, 'rate_limited'));
+    expect(limited.headers.get('retry-after')).toBe('60');
+  });
+});
+
+describe('the socket', () => {
+  it('sends each change as the changed teams, chained by version', async () => {
+    const {
+      world,
+      reader,
+      teams: [a, b],
+    } = await fourTeams();
+    const doomed = await world.team('곧삭제');
+    const { messages } = await reader.socket();
+    await world.record([a, b]);
+    await doomed.manager.delete(`/teams/${doomed.id}`);
+    await world.pass(7 * DAY);
+
+    const updates = () => messages.filter((message) => message.type !== 'stale');
+    await vi.waitFor(() => expect(updates()).toHaveLength(4));
+    const [hello, result, deletion, rollover] = updates();
+    expect([result.from, deletion.from, rollover.from]).toEqual([
+      hello.version,
+      result.version,
+      deletion.version,
+    ]);
+    expect(
+      decodeTeams(result.teams)
+        .map((team) => team.score)
+        .sort(),
+    ).toEqual([1020, 980]);
+    expect(JSON.stringify(result).length).toBeLessThan(500);
+    expect(deletion).toMatchObject({ teams: '', removedIds: [doomed.id] });
+    expect(
+      decodeTeams(rollover.teams)
+        .map((team) => team.earlier.score)
+        .sort(),
+    ).toEqual([1020, 980]);
+    expect(rollover.version).toBe((await reader.get('/rankings')).version);
+  });
+});
+
+describe('score history', () => {
+  it('explains every change, adding up to the score', async () => {
+    const {
+      world,
+      reader,
+      teams: [a, b],
+    } = await fourTeams();
+    await world.record([a, b], [b, a, '20-25 18-25']);
+
+    const { items } = await reader.get(`/teams/${a.id}/history`);
+    expect(items[0]).toMatchObject({
+      opponentName: '나래',
+      sets: [
+        { host: 25, guest: 20 },
+        { host: 25, guest: 18 },
+      ],
+      scoreBefore: 1020,
+      opponentScoreBefore: 980,
+      k: 32,
+      setBonus: 4,
+      change: 18,
+      score: 1038,
+    });
+    expect(items[0].expected).toBeCloseTo(0.5573, 4);
+    expect(items.map((item) => item.change)).toEqual([18, 20]);
+    expect(await reader.get(`/teams/${a.id}`)).toMatchObject({
+      score: 1038,
+      nationalRank: 1,
+      provinceRank: 1,
+      districtRank: 1,
+      opponentsMet: 1,
+    });
+  });
+});
+
+it('describes its routes in an OpenAPI document', async () => {
+  const world = await openWorld();
+  const { paths } = await world.anonymous.get('/openapi.json');
+  expect(paths['/api/teams'].post.requestBody.content['application/json'].schema.required).toEqual([
+    'name',
+    'provinceCode',
+    'districtCode',
+  ]);
+  expect(paths['/api/auth/code'].post.security).toEqual([]);
+  expect(await world.anonymous.call('GET', '/nothing')).toMatchObject(refused(404, 'not_found'));
+});
