@@ -1,20 +1,19 @@
 #!/usr/bin/env node
-import { program } from 'commander';
+import { fileURLToPath } from 'node:url';
 
-import { version } from '@/package.json';
-import { readSettings } from '@/server/settings';
+import { errorCode } from '@/server/db/engine';
 
-program
-  .name('volleyrank')
-  .description("Rankings and matches for Korea's amateur volleyball clubs")
-  .version(version);
+import { run } from './program';
 
-program
-  .command('serve')
-  .description('serve the API and the web app')
-  .action(async () => {
-    const { serve } = await import('./serve');
-    await serve(readSettings(process.env));
-  });
+// `volleyrank rankings | head` closes the pipe early, which is no fault.
+process.stdout.on('error', (error) => {
+  if (errorCode(error) !== 'EPIPE') throw error;
+});
 
-await program.parseAsync();
+process.exitCode = await run(process.argv.slice(2), {
+  env: process.env,
+  stdout: process.stdout,
+  stderr: process.stderr,
+  // Worked out here, since only this file lies at the same depth in `cli/` and in the bundle in `dist/`.
+  webRoot: fileURLToPath(new URL('../dist/web', import.meta.url)),
+});

@@ -1,27 +1,35 @@
 import { existsSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
 
 import { startServer } from '@/api/start';
-import { engineFor, Store } from '@/server/db/store';
+import { errorCode } from '@/server/db/engine';
 import { consoleLog } from '@/server/log';
-import type { Settings } from '@/server/settings';
+import { SetupError } from '@/server/refusal';
+import { readSettings } from '@/server/settings';
 
-/** The same folder from the bundle in `dist/` and from the source in `cli/`. */
-const WEB_ROOT = fileURLToPath(new URL('../dist/web', import.meta.url));
+import { openStore } from './database';
+import { print, type Shell } from './shell';
 
-/** Serves until the process is told to stop, and gives the address. */
-export async function serve(settings: Settings): Promise<string> {
-  const webRoot = existsSync(WEB_ROOT) ? WEB_ROOT : undefined;
-  if (!webRoot)
-    consoleLog.info('There is no web build, so only the API is served. `npm run build` makes one.');
+/** Starts the server, which runs until the process is told to stop. */
+export async function serve({ env, stdout, webRoot }: Shell): Promise<void> {
+  const settings = readSettings(env);
+  const hasWebBuild = webRoot !== undefined && existsSync(webRoot);
+  const store = await openStore(settings);
 
-  const server = await startServer({
-    settings,
-    store: await Store.open(engineFor(settings)),
-    log: consoleLog,
-    webRoot,
-  });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
-  consoleLog.info(`VolleyRank is serving at ${server.url}`);
-  return server.url;
+  try {
+    const server = await startServer({
+      settings,
+      store,
+      log: consoleLog,
+      webRoot: hasWebBuild ? webRoot : undefined,
+    });
+    for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
+    if (!hasWebBuild)
+      print(stdout, 'There is no web build, so only the API is served. `npm run build` makes one.');
+    print(stdout, `VolleyRank is serving at ${server.url}`);
+  } catch (error) {
+    // A server that failed to listen has closed it already.
+    await store.close().catch(() => undefined);
+    if (errorCode(error) !== 'EADDRINUSE') throw error;
+    throw new SetupError(`Port ${settings.PORT} is in use. Stop what is using it, or set PORT to another.`);
+  }
 }

@@ -1,0 +1,75 @@
+import { existsSync } from 'node:fs';
+
+import { Kysely } from 'kysely';
+
+import { MINUTE } from '@/domain/koreaTime';
+import { errorCode } from '@/server/db/engine';
+import type { Db, Schema } from '@/server/db/schema';
+import { sqliteFile } from '@/server/db/sqlite';
+import { engineFor, Store } from '@/server/db/store';
+import { Refusal, SetupError } from '@/server/refusal';
+import type { Settings } from '@/server/settings';
+
+export type Location = Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'>;
+
+/** How long a command waits for the write lock, which another import may be holding. */
+export const OPERATOR_PATIENCE = 10 * MINUTE;
+
+/** Never the URL, which may hold a password. */
+export const describe = ({ DATABASE_URL, DATA_DIR }: Location): string =>
+  DATABASE_URL ? 'the PostgreSQL database' : sqliteFile(DATA_DIR);
+
+function unusable(location: Location, error: unknown): Error {
+  if (error instanceof SetupError || error instanceof Refusal) return error;
+  // A host with several addresses fails with an empty message.
+  const cause = (error instanceof Error && error.message) || errorCode(error);
+  return new SetupError(`Cannot use ${describe(location)}: ${cause}`);
+}
+
+/** The database as it is, with no migration. */
+export async function withUnmigrated<T>(location: Location, work: (db: Db) => Promise<T>): Promise<T> {
+  let db: Db | undefined;
+  try {
+    db = new Kysely<Schema>({ dialect: engineFor(location).dialect });
+    return await work(db);
+  } catch (error) {
+    throw unusable(location, error);
+  } finally {
+    await db?.destroy();
+  }
+}
+
+/** For commands that only read: opening a database that is not there would make an empty one. */
+export async function requireDatabase(location: Location): Promise<void> {
+  const hasSchema = async (db: Db): Promise<boolean> =>
+    (await db.introspection.getTables()).some((table) => table.name === 'schemaVersion');
+  if (
+    location.DATABASE_URL
+      ? await withUnmigrated(location, hasSchema)
+      : existsSync(sqliteFile(location.DATA_DIR))
+  )
+    return;
+  throw new SetupError(
+    `There is no league in ${describe(location)} yet. Run \`volleyrank import\` or \`serve\` first, or check DATA_DIR and DATABASE_URL.`,
+  );
+}
+
+export async function openStore(location: Location): Promise<Store> {
+  try {
+    return await Store.open(engineFor(location));
+  } catch (error) {
+    throw unusable(location, error);
+  }
+}
+
+export async function withStore<T>(location: Location, work: (store: Store) => Promise<T>): Promise<T> {
+  const store = await openStore(location);
+  try {
+    return await work(store);
+  } catch (error) {
+    const isStorageFault = store.engine.isOutage(error) || errorCode(error).startsWith('SQLITE_CORRUPT');
+    throw isStorageFault ? unusable(location, error) : error;
+  } finally {
+    await store.close();
+  }
+}
