@@ -10,11 +10,27 @@ export const IN_MEMORY = ':memory:';
 
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'volleyrank.sqlite');
 
+const SWITCH_PATIENCE_MS = 5000;
+
+const isLockTaken = (error: unknown): boolean => errorCode(error).startsWith('SQLITE_BUSY');
+
+/** Of processes that switch a new file together, all but one fail at once, whatever the busy timeout. */
+function switchToWal(database: Database.Database): void {
+  const giveUpAt = performance.now() + SWITCH_PATIENCE_MS;
+  for (;;) {
+    try {
+      return void database.pragma('journal_mode = WAL');
+    } catch (error) {
+      if (!isLockTaken(error) || performance.now() > giveUpAt) throw error;
+    }
+  }
+}
+
 export function sqliteEngine(file: string): Engine {
   // The folder holds contacts, so only its owner may look inside.
   if (file !== IN_MEMORY) mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
   const database = new Database(file);
-  database.pragma('journal_mode = WAL');
+  switchToWal(database);
   // WAL's default does not sync each commit, and would lose acknowledged writes in a power cut.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
@@ -28,7 +44,7 @@ export function sqliteEngine(file: string): Engine {
     dialect: new SqliteDialect({ database }),
     binaryType: 'blob',
     beginWrite: async (connection) => void (await sql`begin immediate`.execute(connection)),
-    isLockTaken: (error) => errorCode(error).startsWith('SQLITE_BUSY'),
+    isLockTaken,
     isOutage: (error) => /^SQLITE_(FULL|IOERR|CANTOPEN|READONLY|BUSY)/.test(errorCode(error)),
   };
 }
