@@ -32,6 +32,7 @@ export class Core extends EventEmitter<CoreEvents> {
   private readonly inTurn = serial();
   private timer: NodeJS.Timeout | undefined;
   private isFailing = false;
+  private isStopped = false;
 
   private constructor(
     readonly store: Store,
@@ -62,7 +63,7 @@ export class Core extends EventEmitter<CoreEvents> {
   catchUp(): Promise<void> {
     return this.inTurn(async () => {
       try {
-        while (await this.follow());
+        while (!this.isStopped && (await this.follow()));
         this.isFailing = false;
       } catch (error) {
         if (!this.isFailing) this.log.error('Following the change log', error);
@@ -72,13 +73,13 @@ export class Core extends EventEmitter<CoreEvents> {
   }
 
   stop(): Promise<void> {
+    this.isStopped = true;
     clearTimeout(this.timer);
-    this.timer = undefined;
     return this.inTurn(() => this.store.close());
   }
 
   private poll(): void {
-    this.timer = setTimeout(() => void this.catchUp().then(() => this.timer && this.poll()), POLL_MS);
+    this.timer = setTimeout(() => void this.catchUp().then(() => this.isStopped || this.poll()), POLL_MS);
   }
 
   /** Applies the next stretch of the log, and says whether more may be waiting. */

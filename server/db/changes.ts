@@ -2,6 +2,7 @@ import { toIso } from '@/domain/koreaTime';
 import type { Topic } from '@/types/live';
 
 import type { Db } from './schema';
+import { chunksOf, STATEMENT_ROWS } from '../util/chunks';
 
 /** What a write tells every server process, through the change log. */
 export type Change =
@@ -36,7 +37,7 @@ export async function appendChanges(db: Db, changes: readonly Change[], now: num
     body: JSON.stringify(change),
     at: toIso(now),
   }));
-  await db.insertInto('changes').values(rows).execute();
+  for (const batch of chunksOf(rows, STATEMENT_ROWS)) await db.insertInto('changes').values(batch).execute();
 }
 
 export async function changesAfter(db: Db, seq: number, limit: number): Promise<LoggedChange[]> {
