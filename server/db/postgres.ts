@@ -1,3 +1,5 @@
+import { Socket } from 'node:net';
+
 import { PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 
@@ -6,17 +8,31 @@ import { errorCode, type Engine } from './engine';
 /** Any number would do, so long as every process of this product uses the same one. */
 const WRITE_LOCK = 7_365_001;
 const LOCK_NOT_AVAILABLE = '55P03';
-/** SQLSTATE classes for connection, resource, shutdown and I/O faults, then Node's network errors. */
+/**
+ * A link that dies without a word would hold up a process's writes until TCP gave up, and a process
+ * that froze in a write would hold up every other's. So each end hangs up after this much silence.
+ */
+const SILENCE_MS = 30_000;
+/**
+ * SQLSTATE classes for connection, resource, shutdown and I/O faults, the codes for a read-only standby
+ * and a silent transaction, then Node's network errors.
+ */
 const OUTAGE_CODE =
-  /^(08|53|57|58)\w{3}$|^E(CONN|PIPE|TIMEDOUT|NOTFOUND|NOENT|HOSTUNREACH|NETUNREACH|AI_AGAIN)/;
+  /^(08|53|57|58)\w{3}$|^(25006|25P03)$|^E(CONN|PIPE|TIMEDOUT|NOTFOUND|NOENT|HOSTUNREACH|NETUNREACH|AI_AGAIN)/;
 /** `pg` gives its own connection errors no code. */
 const OUTAGE_MESSAGE = /Connection terminated|connection error|timeout exceeded when trying to connect/;
+
+function impatientSocket(): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(SILENCE_MS, () => socket.destroy());
+}
 
 export function postgresEngine(url: string): Engine {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: 5000,
-    keepAlive: true,
+    stream: impatientSocket,
+    idle_in_transaction_session_timeout: SILENCE_MS,
     lock_timeout: 1000,
   });
   // A dropped connection fails its query and leaves the pool; unheard, its event would end the process.
