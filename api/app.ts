@@ -1,11 +1,9 @@
 import { createServer } from 'node:http';
 
-import multipart from '@fastify/multipart';
 import websocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
-import { MAX_LOGO_BYTES } from '@/domain/team';
 import type { Core } from '@/server/core';
 import { Refusal } from '@/server/refusal';
 import type { Settings } from '@/server/settings';
@@ -17,13 +15,14 @@ import { logoRoutes } from './logos';
 import { meRoutes } from './me';
 import { notificationRoutes } from './notifications';
 import { offerRoutes } from './offers';
+import { acceptJson, acceptUploads } from './plumbing/bodies';
 import type { Api } from './plumbing/context';
 import { Gate } from './plumbing/gate';
 import { describeApi } from './plumbing/openapi';
 import { PageCache, sendPage } from './plumbing/pageCache';
 import { errorHandler, NO_SUCH_ROUTE } from './plumbing/refusals';
 import { SocketHub } from './plumbing/socketHub';
-import { acceptEmptyJson, validatorCompiler } from './plumbing/validation';
+import { validatorCompiler } from './plumbing/validation';
 import { serveWebApp } from './plumbing/webApp';
 import { rankingRoutes } from './rankings';
 import { resultRoutes } from './results';
@@ -40,10 +39,8 @@ async function registerApi(api: Api, core: Core, gate: Gate, pages: PageCache): 
   api.setValidatorCompiler(validatorCompiler);
   // Replies are parsed by their schemas, which drops every field that a schema does not name.
   api.setSerializerCompiler(serializerCompiler);
-  acceptEmptyJson(api);
-  await api.register(multipart, {
-    limits: { fileSize: MAX_LOGO_BYTES, files: 1, parts: 10, fieldSize: 1024 },
-  });
+  acceptJson(api);
+  await acceptUploads(api);
   await describeApi(api);
 
   api.decorateRequest('caller');
@@ -78,6 +75,8 @@ export async function createApp(core: Core, settings: Settings, webRoot?: string
   const app = Fastify({
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: (_address, hop) => hop < settings.TRUST_PROXY,
+    // A request that arrives on an open connection during a stop is served, not refused in Fastify's words.
+    return503OnClosing: false,
     frameworkErrors: errorHandler(core),
     serverFactory(route) {
       // A ranking page that is already built, for a session that is already known, skips the router.
@@ -89,7 +88,8 @@ export async function createApp(core: Core, settings: Settings, webRoot?: string
           else route(request, response);
         },
       );
-      return server;
+      // Without this, a client that stops reading would hold its reply in memory for good.
+      return server.setTimeout(REQUEST_TIMEOUT_MS);
     },
   });
   app.setErrorHandler(errorHandler(core));

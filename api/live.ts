@@ -6,6 +6,7 @@ import { Refusal } from '@/server/refusal';
 
 import type { Api } from './plumbing/context';
 import type { Gate } from './plumbing/gate';
+import { malformed } from './plumbing/refusals';
 import type { SocketHub } from './plumbing/socketHub';
 
 const SIGN_IN_WITHIN_MS = 5000;
@@ -28,7 +29,7 @@ function police(socket: WebSocket): void {
     if (++messages > MOST_MESSAGES_A_CHECK) socket.terminate();
   };
   socket.on('pong', () => (hasAnswered = true));
-  socket.on('message', count).on('ping', count);
+  socket.on('message', count).on('ping', count).on('pong', count);
   socket.once('close', () => clearInterval(timer));
 }
 
@@ -48,10 +49,15 @@ export function liveRoutes(api: Api, gate: Gate, hub: SocketHub): void {
   }
 
   // Public in name only: browsers cannot send headers here, so the token is the first message.
-  api.get(
-    '/live',
-    { websocket: true, config: { public: true }, schema: { summary: 'WebSocket; send {token} first' } },
-    (socket) => {
+  api.route({
+    method: 'GET',
+    url: '/live',
+    config: { public: true },
+    schema: { hide: true },
+    handler() {
+      throw malformed('open this route as a WebSocket');
+    },
+    wsHandler(socket) {
       police(socket);
       const impatience = setTimeout(() => socket.close(CLOSE.tooSlowToSignIn), SIGN_IN_WITHIN_MS);
       socket.once('close', () => clearTimeout(impatience));
@@ -60,5 +66,5 @@ export function liveRoutes(api: Api, gate: Gate, hub: SocketHub): void {
         signIn(socket, String(data)).catch((error: unknown) => socket.close(closeCodeFor(error)));
       });
     },
-  );
+  });
 }

@@ -4,7 +4,6 @@ import type { z } from 'zod';
 import type { Problem } from '@/domain/problem';
 import { Refusal } from '@/server/refusal';
 
-import type { Api } from './context';
 import { malformed } from './refusals';
 
 /** A broken domain rule speaks for itself; any other issue is a fault in the calling program. */
@@ -23,12 +22,3 @@ export const validatorCompiler: FastifySchemaCompiler<z.ZodType> =
       ? { value: parsed.data }
       : { error: refusalFor(parsed.error.issues[0] as z.core.$ZodIssue) };
   };
-
-/** Many clients label a bodiless POST as JSON, which Fastify would refuse. */
-export function acceptEmptyJson(api: Api): void {
-  const parseJson = api.getDefaultJsonParser('error', 'error');
-  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
-    if (body === '') done(null, undefined);
-    else void parseJson(request, body, done);
-  });
-}
