@@ -1,0 +1,73 @@
+import { expect, it } from 'vitest';
+
+import { DAY, MINUTE } from '@/domain/koreaTime';
+import { inboxOf } from '@/server/alerts/inbox';
+
+import { openWorld } from '../support/openWorld';
+
+const count = async (world, table) => (await world.db().selectFrom(table).selectAll().execute()).length;
+
+/** How many rows the table has at the last moment of `age`, and a millisecond later. */
+async function countsAround(world, table, age) {
+  await world.pass(age);
+  const before = await count(world, table);
+  await world.pass(1);
+  return [before, await count(world, table)];
+}
+
+it.each([
+  ['codeRequests', 10 * MINUTE],
+  ['signInCodes', 10 * MINUTE + DAY],
+  ['sessions', 90 * DAY],
+  ['idempotencyKeys', 90 * DAY],
+])('drops %s when their time is up, and not before', async (table, age) => {
+  const world = await openWorld();
+  await world.anonymous.post('/auth/code', { contact: 'someone@example.com' });
+  await (await world.person()).patch('/me', {}, { 'idempotency-key': 'one' });
+
+  expect(await countsAround(world, table, age)).toEqual([1, 0]);
+});
+
+it('keeps a session that is in use', async () => {
+  const world = await openWorld();
+  const person = await world.person();
+
+  for (let visit = 0; visit < 3; visit += 1) {
+    await world.pass(89 * DAY);
+    await person.patch('/me', {});
+  }
+
+  expect(await count(world, 'sessions')).toBe(1);
+});
+
+it("drops alerts after 90 days but for each person's newest, so ids never repeat", async () => {
+  const world = await openWorld();
+  const { id } = await world.person();
+  const alert = { kind: 'joinApproved', subject: '가람', targetId: 'team', deadline: null };
+  const notify = () => world.write((tx) => inboxOf(tx, [id]).notify(alert));
+  for (let alerts = 0; alerts < 3; alerts += 1) await notify();
+
+  expect(await countsAround(world, 'alerts', 90 * DAY)).toEqual([3, 1]);
+  await notify();
+  expect(await world.db().selectFrom('alerts').select('id').orderBy('id').execute()).toEqual([
+    { id: 3 },
+    { id: 4 },
+  ]);
+});
+
+it('drops changes after a day, in several steps, and the version survives a restart', async () => {
+  const world = await openWorld();
+  const { manager } = await world.team('가람');
+  await world.write(async (tx) => {
+    for (let changes = 0; changes < 1200; changes += 1) tx.announce({ kind: 'stale', topics: ['board'] });
+  });
+  const logged = await count(world, 'changes');
+
+  expect(await countsAround(world, 'changes', DAY)).toEqual([logged, 2]);
+  const { version } = await manager.get('/rankings');
+  await world.stop();
+  await world.start();
+  expect(await manager.get('/rankings')).toMatchObject({ version });
+  await world.team('나래');
+  expect((await manager.get('/rankings')).version).toBeGreaterThan(version);
+});
