@@ -3,6 +3,7 @@ import { importLeague } from '@/server/import/importLeague';
 import { readMatchesFile } from '@/server/import/matchesFile';
 import { readTeamsFile } from '@/server/import/teamsFile';
 import { readTextFile, type TextFile } from '@/server/import/textFile';
+import { prepareForBulk } from '@/server/operator/bulk';
 import { SetupError } from '@/server/refusal';
 import { readSettings } from '@/server/settings';
 
@@ -24,12 +25,13 @@ export async function importFiles(shell: Shell, names: { teams?: string; matches
     progress(shell, 'Reading matches'),
   );
 
-  const { teams, matches } = await withStore(settings, (store) =>
-    store.write(
+  const { teams, matches } = await withStore(settings, async (store) => {
+    await prepareForBulk(store);
+    return store.write(
       (tx) => importLeague(tx, teamsFile, matchesFile, progress(shell, 'Scoring matches')),
       OPERATOR_PATIENCE,
-    ),
-  );
+    );
+  });
 
   const period = matches.added > 0 ? `, from ${matches.firstDay} to ${matches.lastDay}` : '';
   if (names.teams)

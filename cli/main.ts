@@ -10,10 +10,10 @@ process.stdout.on('error', (error) => {
   if (errorCode(error) !== 'EPIPE') throw error;
 });
 
-process.exitCode = await run(process.argv.slice(2), {
+void run(process.argv.slice(2), {
   env: process.env,
   stdout: process.stdout,
   stderr: process.stderr,
   // Worked out here, since only this file lies at the same depth in `cli/` and in the bundle in `dist/`.
   webRoot: fileURLToPath(new URL('../dist/web', import.meta.url)),
-});
+}).then((code) => (process.exitCode = code));

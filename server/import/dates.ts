@@ -10,7 +10,7 @@ const SPREADSHEET_EPOCH = '1899-12-30';
 
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const ZONED_TIME = /^\d{4}-\d\d-\d\d[t ]\d\d:\d\d(:\d\d(\.\d+)?)? ?(z|utc|[+-]\d\d:?\d\d)$/;
-const TIME = /t?(오전|오후)? ?(\d\d?:\d\d(:\d\d(\.\d+)?)?|\d\d?시( ?\d\d?분)?) ?([ap]m)? ?(kst)?$/;
+const TIME = /((?<=\d)t)?(오전|오후)? ?(\d\d?:\d\d(:\d\d(\.\d+)?)?|\d\d?시( ?\d\d?분)?) ?([ap]m)? ?(kst)?$/;
 const WEEKDAY =
   /\([월화수목금토일]\)|[월화수목금토일]요일| [월화수목금토일](?= |$)|\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 const PUNCTUATION = /[\s\p{Pd}.,/()'년월일]+/u;

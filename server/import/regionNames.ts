@@ -27,7 +27,7 @@ function provinceNames(province: Region): string[] {
 /** A former district, or a ward with its city, with the city's stem, or alone. */
 function formerNames(name: string): string[] {
   const [city = '', ward] = name.split(' ');
-  return ward ? [name, stemOf(city) + ward, ward] : [name, stemOf(name)];
+  return ward ? [name, stemOf(city) + ward, ward, stemOf(ward)] : [name, stemOf(name)];
 }
 
 function buildIndexes(): { provinces: Index; all: Index[] } {

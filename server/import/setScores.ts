@@ -2,7 +2,7 @@ import { checkSets, countSets, formatOf, SETS_TO_WIN, type SetScore } from '@/do
 
 import { Fault, quote } from './faults';
 
-const SET = /(\d{1,3}) ?[\p{Pd}−:~대] ?(\d{1,3})/gu;
+const SET = /\b(\d{1,3}) ?[\p{Pd}−:~대] ?(\d{1,3})\b/gu;
 const BETWEEN_SETS = /^[\s\p{Pd},;/|·()[\]]*$/u;
 
 /** Reads `25-20 23-25 15-12`, or `2:1 (25:20, 23:25, 15:12)`, as a whole and possible match. */

@@ -1,3 +1,5 @@
+import type { CompiledQuery } from 'kysely';
+
 import { playMatch, type Outcome, type Totals } from '@/domain/elo';
 import { koreaDay, toIso } from '@/domain/koreaTime';
 import { setsToText, swapSides, type SetScore } from '@/domain/sets';
@@ -88,6 +90,19 @@ async function saveTotals(db: Db, totals: ReadonlyMap<string, Totals>): Promise<
   }
 }
 
+/** Building an insert of 500 rows costs as much as running it, so batches of one size share the first's. */
+function ledgerAppender(db: Db): (rows: LedgerRow[]) => Promise<unknown> {
+  let statement: CompiledQuery | undefined;
+  return (rows) => {
+    // `ledgerRows` gives every row its columns in the same order.
+    const parameters: unknown[] = [];
+    for (const row of rows) parameters.push(...Object.values(row));
+    if (statement?.parameters.length !== parameters.length)
+      statement = db.insertInto('ledger').values(rows).compile();
+    return db.executeQuery({ ...statement, parameters });
+  };
+}
+
 /**
  * The one place where scores change, whoever confirms: a manager, the 72-hour job, a curator or an
  * import. Applies the matches in order, appends them to the ledger and announces the teams.
@@ -104,6 +119,7 @@ export async function confirmMatches(
     .select((eb) => eb.fn.max('matchNumber').as('number'))
     .executeTakeFirst();
   const deltas: ScoreDeltas[] = [];
+  const append = ledgerAppender(tx.db);
 
   for (const batch of chunksOf(matches, STATEMENT_ROWS / 2)) {
     const rows = batch.flatMap((match) => {
@@ -115,7 +131,7 @@ export async function confirmMatches(
       deltas.push({ hostScoreDelta: pair[0].change, guestScoreDelta: pair[1].change });
       return pair;
     });
-    await tx.db.insertInto('ledger').values(rows).execute();
+    await append(rows);
     onProgress?.(deltas.length);
   }
 
