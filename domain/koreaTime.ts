@@ -58,4 +58,8 @@ export function addMonths(day: Day, count: number): Day {
   return toIso(Math.min(sameDate, lastDate)).slice(0, 10);
 }
 
-export const lastOfMonth = (day: Day): Day => addDays(addMonths(firstOfMonth(day), 1), -1);
+export function lastOfMonth(day: Day): Day {
+  const end = new Date(`${firstOfMonth(day)}T00:00:00Z`);
+  // Day 0 of a month is the last of the one before.
+  return toIso(end.setUTCMonth(end.getUTCMonth() + 1, 0)).slice(0, 10);
+}

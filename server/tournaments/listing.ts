@@ -99,6 +99,7 @@ export async function closingSoon(reader: Reader, userId: string): Promise<Tourn
   const rows = await filtered(reader, false, { status: 'open' })
     .where('entryEnd', '<=', addDays(koreaDay(reader.now), CLOSING_SOON_DAYS))
     .orderBy('entryEnd')
+    .orderBy('id')
     .limit(MOST_CLOSING_SOON)
     .execute();
   return toBriefs(reader, userId, rows);
