@@ -2,7 +2,6 @@ import type { FastifyRequest } from 'fastify';
 
 import { LOGO_TOO_LARGE } from '@/domain/team';
 import type { Core } from '@/server/core';
-import { errorCode } from '@/server/db/engine';
 import { Refusal } from '@/server/refusal';
 import { loadLogo, LOGO_TYPE, prepareLogo, saveLogo } from '@/server/teams/logos';
 import { viewTeam } from '@/server/teams/teamPage';
@@ -13,14 +12,13 @@ import { Team } from '@/types/teams';
 import type { Api } from './plumbing/context';
 import { malformed } from './plumbing/refusals';
 
+/** Asks the stream whether it was cut: the plugin's own error is missed when the limit falls between two chunks. */
 async function readUpload(request: FastifyRequest): Promise<Buffer> {
-  try {
-    const file = await request.file();
-    if (file) return await file.toBuffer();
-  } catch (error) {
-    if (errorCode(error) === 'FST_REQ_FILE_TOO_LARGE') throw new Refusal(413, LOGO_TOO_LARGE);
-  }
-  throw malformed('send the logo as the one file of a multipart form');
+  const part = await request.file({ throwFileSizeLimit: false }).catch(() => undefined);
+  const bytes = await part?.toBuffer().catch(() => undefined);
+  if (part?.file.truncated) throw new Refusal(413, LOGO_TOO_LARGE);
+  if (!bytes) throw malformed('send the logo as the one file of a multipart form');
+  return bytes;
 }
 
 export function logoRoutes(api: Api, core: Core): void {
