@@ -2,12 +2,10 @@ import { toIso } from '@/domain/koreaTime';
 import type { Home } from '@/types/home';
 
 import type { Reader } from './db/store';
-import { recommendOffers } from './matches/board';
+import { recommendOpponents } from './matches/board';
 import { offersUnderWay } from './matches/teamOffers';
 import { chosenMembership } from './teams/members';
 import { closingSoon } from './tournaments/listing';
-
-const MOST_OPPONENTS = 3;
 
 export async function viewHome(reader: Reader, userId: string, chosenTeamId?: string): Promise<Home> {
   const membership = await chosenMembership(reader, userId, chosenTeamId);
@@ -23,7 +21,7 @@ export async function viewHome(reader: Reader, userId: string, chosenTeamId?: st
   const { teamId, role } = membership;
   const [offers, recommended, requests] = await Promise.all([
     offersUnderWay(reader, teamId),
-    recommendOffers(reader, userId, teamId),
+    recommendOpponents(reader, userId, teamId),
     reader.db
       .selectFrom('memberships')
       .select('id')
@@ -38,10 +36,6 @@ export async function viewHome(reader: Reader, userId: string, chosenTeamId?: st
       joinRequests: requests.length,
     }),
     nextMatch: offers.find((offer) => offer.status === 'booked' && offer.startAt > toIso(reader.now)) ?? null,
-    recommended: recommended
-      .filter(
-        (offer, index) => recommended.findIndex((other) => other.hostTeamId === offer.hostTeamId) === index,
-      )
-      .slice(0, MOST_OPPONENTS),
+    recommended,
   };
 }

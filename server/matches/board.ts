@@ -16,6 +16,7 @@ import { toPage } from '../util/paging';
 const REMATCH_AFTER = 14 * DAY;
 const FEWEST_RECOMMENDED = 3;
 const MOST_RECOMMENDED = 10;
+const MOST_OPPONENTS = 3;
 const ANY_GAP = 1_000_000;
 /** Past this, a time is written with a sign and no longer compares as text. */
 const LAST_DAY = '9999-12-30';
@@ -38,19 +39,24 @@ function openOffers(
 const forAnyone = (query: OfferQuery): OfferQuery =>
   query.where((eb) => eb.fn.coalesce('invitedTeamId', eb.val('')), '=', '');
 
-/** Walks the score index up and down from `score`, so the cost follows `limit` and not the size of the board. */
+/**
+ * Closest score first, then soonest. Walks the score index up and down from `score`, so the cost
+ * follows `limit` and not the size of the board.
+ */
 async function closest(query: OfferQuery, score: number, gap: number, limit: number): Promise<OfferRow[]> {
   const [above, below] = await Promise.all([
     query
       .where('hostScore', '>=', score)
       .where('hostScore', '<=', score + gap)
       .orderBy('hostScore')
+      .orderBy('startAt')
       .limit(limit)
       .execute(),
     query
       .where('hostScore', '<', score)
       .where('hostScore', '>=', score - gap)
       .orderBy('hostScore', 'desc')
+      .orderBy('startAt')
       .limit(limit)
       .execute(),
   ]);
@@ -84,31 +90,56 @@ export async function listBoard(reader: Reader, userId: string, query: BoardQuer
   return toPage(await completeOffers(reader, rows.slice(0, wanted)), query.limit);
 }
 
-/** Leaves out opponents of the last 14 days first, and widens the gap only if too few offers remain. */
-export async function recommendOffers(reader: Reader, userId: string, teamId: string): Promise<Offer[]> {
+/** The teams met in the last 14 days, whether or not the result is in yet. */
+async function recentOpponentIds(reader: Reader, teamId: string): Promise<string[]> {
+  const since = toIso(reader.now - REMATCH_AFTER);
+  const [confirmed, unsettled] = await Promise.all([
+    reader.db
+      .selectFrom('ledger')
+      .select('opponentId')
+      .where('teamId', '=', teamId)
+      .where('playedAt', '>', since)
+      .execute(),
+    selectOffersOfTeam(reader, teamId, ['booked', 'resultPending', 'disputed'])
+      .where('startAt', '>', since)
+      .where('startAt', '<=', toIso(reader.now))
+      .execute(),
+  ]);
+  return [...confirmed.map((row) => row.opponentId), ...unsettled.flatMap(sidesOf)];
+}
+
+/** Leaves out recent opponents first, and widens the gap only if too few offers remain. */
+async function recommendable(
+  reader: Reader,
+  userId: string,
+  teamId: string,
+): Promise<{ offers: OfferQuery; score: number; gap: number }> {
   const { score } = await loadTeam(reader, teamId);
-  const recent = await reader.db
-    .selectFrom('ledger')
-    .select('opponentId')
-    .where('teamId', '=', teamId)
-    .where('playedAt', '>', toIso(reader.now - REMATCH_AFTER))
-    .execute();
-  const unsettled = await selectOffersOfTeam(reader, teamId, ['resultPending', 'disputed'])
-    .where('startAt', '>', toIso(reader.now - REMATCH_AFTER))
-    .execute();
   const leftOut = [
     teamId,
     ...(await managedTeamIds(reader, userId)),
-    ...recent.map((row) => row.opponentId),
-    ...unsettled.flatMap(sidesOf),
+    ...(await recentOpponentIds(reader, teamId)),
   ];
+  const offers = forAnyone(openOffers(reader)).where('hostTeamId', 'not in', leftOut);
+  const usual = await closest(offers, score, USUAL_GAP, FEWEST_RECOMMENDED);
+  return { offers, score, gap: usual.length >= FEWEST_RECOMMENDED ? USUAL_GAP : WIDE_GAP };
+}
 
-  const wide = await closest(
-    forAnyone(openOffers(reader)).where('hostTeamId', 'not in', leftOut),
-    score,
-    WIDE_GAP,
-    MOST_RECOMMENDED,
-  );
-  const usual = wide.filter((offer) => Math.abs(offer.hostScore - score) <= USUAL_GAP);
-  return completeOffers(reader, usual.length >= FEWEST_RECOMMENDED ? usual : wide);
+export async function recommendOffers(reader: Reader, userId: string, teamId: string): Promise<Offer[]> {
+  const { offers, score, gap } = await recommendable(reader, userId, teamId);
+  return completeOffers(reader, await closest(offers, score, gap, MOST_RECOMMENDED));
+}
+
+/** The soonest offer of each of the closest teams, so that one team's many offers crowd nobody out. */
+export async function recommendOpponents(reader: Reader, userId: string, teamId: string): Promise<Offer[]> {
+  const { offers, score, gap } = await recommendable(reader, userId, teamId);
+  const picks: OfferRow[] = [];
+  let rest = offers;
+  while (picks.length < MOST_OPPONENTS) {
+    const [next] = await closest(rest, score, gap, 1);
+    if (!next) break;
+    picks.push(next);
+    rest = rest.where('hostTeamId', '!=', next.hostTeamId);
+  }
+  return completeOffers(reader, picks);
 }
