@@ -101,15 +101,19 @@ export async function bookOffer(tx: Tx, userId: string, id: string, teamId: stri
   await alertSides(tx, await loadOffer(tx, id), 'matchBooked', { except: userId });
 }
 
-/** Also how an invited team declines a proposal. */
-export async function cancelOffer(tx: Tx, userId: string, id: string, teamId: string): Promise<void> {
-  const offer = await loadOffer(tx, id);
-  await requireManager(tx, userId, teamId);
-  refuseStep(checkCancelling(offer, teamId, tx.now));
-
+/** Cancels in one team's name, and tells those who were counting on the match. */
+export async function callOff(tx: Tx, userId: string, offer: Offer, teamId: string): Promise<void> {
   const isLate = isLateCancel(offer, tx.now);
   await moveOffer(tx, offer, { status: 'cancelled', cancelledBy: teamId, lateCancel: toFlag(isLate) });
   if (isLate) announceTeam(tx, teamId);
   const managersOf = offer.status === 'open' ? otherSide(offer, teamId) : undefined;
   await alertSides(tx, offer, 'matchCancelled', { managersOf, except: userId });
+}
+
+/** Also how an invited team declines a proposal. */
+export async function cancelOffer(tx: Tx, userId: string, id: string, teamId: string): Promise<void> {
+  const offer = await loadOffer(tx, id);
+  await requireManager(tx, userId, teamId);
+  refuseStep(checkCancelling(offer, teamId, tx.now));
+  await callOff(tx, userId, offer, teamId);
 }

@@ -6,7 +6,6 @@ import { isCurator, requireCurator } from '../accounts/users';
 import type { Reader } from '../db/store';
 import { found } from '../refusal';
 import { completeOffers, loadOffer, MATCH } from './offerRecords';
-import { viewResult } from './results';
 import { teamIdsOf } from '../teams/members';
 import { toPage } from '../util/paging';
 
@@ -26,11 +25,7 @@ export async function viewOffer(reader: Reader, userId: string, id: string): Pro
     .where('offerId', '=', id)
     .execute();
   const seesReason = isInvolved || (await isCurator(reader, userId));
-  return {
-    ...offer,
-    appearances,
-    result: seesReason ? await viewResult(reader, offer.result.id) : offer.result,
-  };
+  return { ...offer, appearances, result: { ...offer.result, ...(!seesReason && { disputeReason: null }) } };
 }
 
 /** The curators' review list, oldest match first. */

@@ -24,14 +24,9 @@ const NOT_YOURS: readonly Problem[] = [
 export const refuseStep = (problem: Problem | null): void =>
   refuseIf(problem && NOT_YOURS.includes(problem) ? 403 : 409, problem);
 
-/** Without the dispute's reason, which is not for everyone. */
-const publicResult = (row: ResultRow): MatchResult => ({
-  ...row,
-  sets: setsFromText(row.sets),
-  disputeReason: null,
-});
+export const toResult = (row: ResultRow): MatchResult => ({ ...row, sets: setsFromText(row.sets) });
 
-/** Adds the teams and the result to each stored offer. */
+/** Adds the teams and the result to each stored offer. A dispute's reason is included: `viewOffer` says who may see it. */
 export async function completeOffers<Row extends OfferRow>(
   { db }: Reader,
   rows: readonly Row[],
@@ -51,7 +46,7 @@ export async function completeOffers<Row extends OfferRow>(
   const teamsById = new Map(
     teams.map((team) => [team.id, { ...team, logoUrl: logoPath(team.id, team.logoId) }]),
   );
-  const resultsByOffer = new Map(results.map((result) => [result.offerId, publicResult(result)]));
+  const resultsByOffer = new Map(results.map((result) => [result.offerId, toResult(result)]));
 
   return rows.map((row) => {
     const [host, opponent = null] = sidesOf(row).map((id) => teamsById.get(id));

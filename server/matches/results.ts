@@ -7,18 +7,18 @@ import {
   otherSide,
   sidesOf,
 } from '@/domain/offer';
-import { checkSets, setsFromText, setsToText } from '@/domain/sets';
+import { checkSets, setsToText } from '@/domain/sets';
 import type { Confirmation, Dispute, MatchResult, NewResult, Offer, Review } from '@/types/matches';
 
 import { requireCurator } from '../accounts/users';
 import { audit } from '../audit';
 import { listAppearances } from './appearances';
-import { alertSides, loadOffer, moveOffer, refuseStep } from './offerRecords';
+import { alertSides, loadOffer, moveOffer, refuseStep, toResult } from './offerRecords';
 import type { ResultRow } from '../db/schema';
 import type { Reader, Tx } from '../db/store';
 import { confirmMatches } from '../rankings/ledger';
 import { Refusal } from '../refusal';
-import { requireManager, teamIdsOf } from '../teams/members';
+import { requireManager } from '../teams/members';
 import { newId } from '../util/ids';
 
 async function loadResult({ db }: Reader, id: string): Promise<ResultRow> {
@@ -31,10 +31,8 @@ async function loadResult({ db }: Reader, id: string): Promise<ResultRow> {
   });
 }
 
-export async function viewResult(reader: Reader, id: string): Promise<MatchResult> {
-  const result = await loadResult(reader, id);
-  return { ...result, sets: setsFromText(result.sets) };
-}
+export const viewResult = async (reader: Reader, id: string): Promise<MatchResult> =>
+  toResult(await loadResult(reader, id));
 
 /** A correction takes a new id, so that a confirmation of the old figures is refused. */
 export async function enterResult(
@@ -131,18 +129,28 @@ export async function disputeResult(tx: Tx, userId: string, id: string, { reason
   tx.announce({ kind: 'stale', topics: ['disputes'] });
 }
 
+/** Counts a team that the curator has left since the match, so leaving is no way to judge it. */
+async function requireNeutral({ db }: Reader, userId: string, offer: Offer): Promise<void> {
+  const membership = await db
+    .selectFrom('memberships')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('teamId', 'in', sidesOf(offer))
+    .where('joinedAt', 'is not', null)
+    .where((eb) => eb.or([eb('leftAt', 'is', null), eb('leftAt', '>=', offer.startAt)]))
+    .executeTakeFirst();
+  if (!membership) return;
+  throw new Refusal(403, {
+    code: 'own_match',
+    en: "Another curator must review your own team's match.",
+    ko: '소속 팀의 경기는 다른 큐레이터가 검토해야 합니다.',
+  });
+}
+
 export async function reviewResult(tx: Tx, userId: string, id: string, { decision }: Review): Promise<void> {
   await requireCurator(tx, userId);
-  const result = await loadResult(tx, id);
-  const offer = await loadOffer(tx, result.offerId);
-  const ownTeamIds = await teamIdsOf(tx, userId);
-  if (result.enteredByUserId === userId || sidesOf(offer).some((teamId) => ownTeamIds.includes(teamId))) {
-    throw new Refusal(403, {
-      code: 'own_match',
-      en: "Another curator must review your own team's match.",
-      ko: '소속 팀의 경기는 다른 큐레이터가 검토해야 합니다.',
-    });
-  }
+  const offer = await loadOffer(tx, (await loadResult(tx, id)).offerId);
+  await requireNeutral(tx, userId, offer);
   if (offer.status !== 'disputed') refuseStep(OFFER_PROBLEMS.notPending);
 
   await (decision === 'confirm' ? settle(tx, offer) : voidMatch(tx, offer));

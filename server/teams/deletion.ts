@@ -1,7 +1,7 @@
 import { toIso } from '@/domain/koreaTime';
 
 import type { Tx } from '../db/store';
-import { moveOffer } from '../matches/offerRecords';
+import { callOff } from '../matches/booking';
 import { offersOfTeam, UNDER_WAY } from '../matches/teamOffers';
 import { Refusal } from '../refusal';
 import { announceTeam, CURRENT } from './members';
@@ -18,7 +18,7 @@ export async function deleteTeam(tx: Tx, userId: string, id: string): Promise<vo
       ko: '예약된 경기나 확정되지 않은 결과가 있어 삭제할 수 없습니다. 경기를 취소하거나 마무리한 뒤 삭제하세요.',
     });
   }
-  for (const offer of offers) await moveOffer(tx, offer, { status: 'cancelled', cancelledBy: id });
+  for (const offer of offers) await callOff(tx, userId, offer, id);
 
   const now = toIso(tx.now);
   const members = await tx.db
