@@ -1,0 +1,106 @@
+import { describe, expect, it } from 'vitest';
+
+import { DAY, toIso } from '@/domain/koreaTime';
+
+import { openWorld, refused } from '../support/openWorld';
+import { pageOf, tally } from '../support/scenes';
+
+const edit = (person, membership, fields) => person.call('PATCH', `/members/${membership.id}`, fields);
+
+async function requestMade() {
+  const world = await openWorld();
+  const team = await world.team('강남배구');
+  const [founding] = (await pageOf(team)).roster;
+  const player = await world.person({ nickname: '김세터', position: 'setter', vbti: 'enfp' });
+  const askToJoin = () => player.call('POST', `/teams/${team.id}/members`);
+  return { world, team, founding, player, askToJoin, request: (await askToJoin()).body };
+}
+
+describe('a request to join', () => {
+  it('acceptance check 11: once approved, puts the position and VBTI on the roster', async () => {
+    const { team, request } = await requestMade();
+    const entry = { nickname: '김세터', position: 'setter', vbti: 'ENFP', role: 'member' };
+    expect(await pageOf(team)).toMatchObject({ roster: [{ role: 'manager' }], joinRequests: [entry] });
+
+    await edit(team.manager, request, { status: 'active' });
+    expect(await pageOf(team)).toMatchObject({ roster: [{ role: 'manager' }, entry], joinRequests: [] });
+  });
+
+  it('is seen by the managers alone, and cannot be approved by its maker', async () => {
+    const { team, player, request } = await requestMade();
+    expect((await player.get(`/teams/${team.id}`)).joinRequests).toEqual([]);
+    expect(await edit(player, request, { status: 'active' })).toMatchObject(refused(403, 'managers_only'));
+  });
+
+  it('cannot be made twice, or by a member', async () => {
+    const { team, askToJoin, request } = await requestMade();
+    expect(await askToJoin()).toMatchObject(refused(409, 'already_member'));
+    await edit(team.manager, request, { status: 'active' });
+    expect(await askToJoin()).toMatchObject(refused(409, 'already_member'));
+  });
+
+  it("becomes `removed` when rejected, stays out of the person's history, and may be made again", async () => {
+    const { team, player, askToJoin, request } = await requestMade();
+    const { body } = await edit(team.manager, request, { status: 'removed' });
+    expect(body).toMatchObject({ status: 'removed', joinedAt: null });
+    expect((await player.get('/me')).memberships).toEqual([]);
+    expect((await askToJoin()).status).toBe(201);
+  });
+
+  it('cannot be approved once withdrawn', async () => {
+    const { team, player, request } = await requestMade();
+    await edit(player, request, { status: 'left' });
+    expect(await edit(team.manager, request, { status: 'active' })).toMatchObject(
+      refused(409, 'membership_ended'),
+    );
+  });
+});
+
+describe('a member', () => {
+  it('who leaves and rejoins has two memberships, each with its dates', async () => {
+    const { world, team, player, request } = await requestMade();
+    const day = (count) => toIso(Date.parse('2026-09-01T03:00:00Z') + count * DAY);
+    world.skip(DAY);
+    await edit(team.manager, request, { status: 'active' });
+    world.skip(DAY);
+    await edit(player, request, { status: 'left' });
+    world.skip(DAY);
+    await world.join(team, player);
+
+    expect((await player.get('/me')).memberships).toMatchObject([
+      { id: request.id, teamName: '강남배구', status: 'left', joinedAt: day(1), leftAt: day(2) },
+      { status: 'active', joinedAt: day(3), leftAt: null },
+    ]);
+  });
+
+  it('cannot promote themselves or make someone else leave', async () => {
+    const { team, founding, player, request } = await requestMade();
+    await edit(team.manager, request, { status: 'active' });
+    expect(await edit(player, request, { role: 'manager' })).toMatchObject(refused(403, 'managers_only'));
+    expect(await edit(player, founding, { status: 'left' })).toMatchObject(refused(403, 'managers_only'));
+  });
+});
+
+describe('the last manager', () => {
+  it('cannot leave or step down before handing over, and a request is no handover', async () => {
+    const { team, founding, player, request } = await requestMade();
+    await edit(team.manager, request, { role: 'manager' });
+    for (const fields of [{ status: 'left' }, { status: 'removed' }, { role: 'member' }]) {
+      expect(await edit(team.manager, founding, fields)).toMatchObject(refused(409, 'last_manager'));
+    }
+
+    await edit(team.manager, request, { status: 'active' });
+    await edit(team.manager, founding, { status: 'left' });
+    expect((await pageOf(team)).roster).toMatchObject([{ userId: player.id, role: 'manager' }]);
+  });
+
+  it('is whichever of two is slower to leave', async () => {
+    const { team, founding, player, request } = await requestMade();
+    await edit(team.manager, request, { status: 'active', role: 'manager' });
+    const replies = await Promise.all([
+      edit(team.manager, founding, { status: 'left' }),
+      edit(player, request, { status: 'left' }),
+    ]);
+    expect(tally(replies)).toEqual({ 200: 1, last_manager: 1 });
+  });
+});

@@ -1,0 +1,50 @@
+import { addDays, koreaDay } from '@/domain/koreaTime';
+
+import { openWorld } from './openWorld';
+
+/** A world with two new teams, `host` and `guest`. */
+export async function twoTeams(options?) {
+  const world = await openWorld(options);
+  return { world, host: await world.team('강남배구'), guest: await world.team('마포배구') };
+}
+
+/** Books or cancels as a team's manager, and gives the whole reply. */
+export const attempt = (step, offer, team, person = team.manager) =>
+  person.call('POST', `/offers/${offer.id}/${step}`, { teamId: team.id });
+
+export const statusOf = async (offerId, person) => (await person.get(`/offers/${offerId}`)).status;
+
+export const pageOf = (team) => team.manager.get(`/teams/${team.id}`);
+
+export const scoresOf = (...teams) => Promise.all(teams.map(async (team) => (await pageOf(team)).score));
+
+/** Someone's inbox as `kind subject`, oldest first. */
+export async function alertsOf(person) {
+  const { items } = await person.get('/notifications');
+  return items.map(({ kind, subject }) => `${kind} ${subject}`).reverse();
+}
+
+/** A published tournament whose entry opened a month ago and closes in `daysLeft`. */
+export function tournamentFields(world, daysLeft, fields = {}) {
+  const today = koreaDay(world.now());
+  return {
+    name: '가을 배구 축제',
+    organiser: '구 배구협회',
+    venue: '구민 체육관',
+    provinceCode: '11',
+    entryStart: addDays(today, -30),
+    entryEnd: addDays(today, daysLeft),
+    eventStart: addDays(today, 60),
+    eventEnd: addDays(today, 61),
+    published: true,
+    ...fields,
+  };
+}
+
+/** How many replies had each outcome: a refusal's code, or else the status. */
+export function tally(replies) {
+  const counts = {};
+  for (const { status, body } of replies)
+    counts[body?.code ?? status] = (counts[body?.code ?? status] ?? 0) + 1;
+  return counts;
+}
