@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+
 import type { Language } from '@/domain/problem';
 
 import { errorCode } from '../db/engine';
@@ -19,6 +21,13 @@ const codeText = (code: string, language: Language): string =>
     ? `[발리랭크] 인증번호 ${code} (10분 안에 입력하세요)`
     : `Your VolleyRank code is ${code}. It works for 10 minutes.`;
 
+/** nodemailer's time limits are for each step, so a slow server could pass them all and still take a minute. */
+async function failWhenOutOfTime(): Promise<never> {
+  const signal = AbortSignal.timeout(SEND_TIMEOUT_MS);
+  await once(signal, 'abort');
+  throw signal.reason;
+}
+
 function mailSender(url: string, from: string | undefined): SendCode {
   return async (to, code, language) => {
     const { createTransport } = await import('nodemailer');
@@ -28,7 +37,8 @@ function mailSender(url: string, from: string | undefined): SendCode {
       greetingTimeout: SEND_TIMEOUT_MS,
       socketTimeout: SEND_TIMEOUT_MS,
     });
-    await transport.sendMail({ from, to, subject: SUBJECT[language], text: codeText(code, language) });
+    const mail = { from, to, subject: SUBJECT[language], text: codeText(code, language) };
+    await Promise.race([transport.sendMail(mail), failWhenOutOfTime()]);
   };
 }
 
