@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { DAY, HOUR, MINUTE, toIso } from '@/domain/koreaTime';
+import { postOffer } from '@/server/matches/booking';
 
 import { refused } from '../support/openWorld';
 import { attempt, pageOf, tally, twoTeams } from '../support/scenes';
@@ -34,6 +35,16 @@ describe('posting an offer', () => {
       const reply = await host.manager.call('POST', '/offers', world.offerFields(host, fields));
       expect(reply).toMatchObject(refused(status, code));
     }
+  });
+
+  it('stops at 200 open offers for a team', async () => {
+    const { world, host } = await twoTeams();
+    const fields = world.offerFields(host);
+    await world.write(async (tx) => {
+      for (let count = 0; count < 199; count += 1) await postOffer(tx, host.manager.id, fields);
+    });
+    const post = () => host.manager.call('POST', '/offers', fields);
+    expect(tally([await post(), await post()])).toEqual({ 201: 1, too_many_offers: 1 });
   });
 });
 

@@ -47,6 +47,14 @@ describe('a request to join', () => {
     expect((await askToJoin()).status).toBe(201);
   });
 
+  it('is refused for someone in 100 teams, counting other requests', async () => {
+    const { world, player } = await requestMade();
+    const teams = await world.bareTeams(Array.from({ length: 100 }, (_, index) => `팀${index}`));
+    const replies = [];
+    for (const { id } of teams) replies.push(await player.call('POST', `/teams/${id}/members`));
+    expect(tally(replies)).toEqual({ 201: 99, too_many_teams: 1 });
+  });
+
   it('cannot be approved once withdrawn', async () => {
     const { team, player, request } = await requestMade();
     await edit(player, request, { status: 'left' });
