@@ -63,7 +63,7 @@ module.exports = defineConfig([
   {
     files: ['**/*.ts', '**/*.tsx'],
     ignores: ['tests/**'],
-    languageOptions: { parser: typescript.parser, parserOptions: { projectService: true } },
+    languageOptions: { parser: typescript.parser, parserOptions: { project: ['tsconfig.json', 'tsconfig.server.json'] } },
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',

@@ -22,6 +22,8 @@ export const OFFER_STATUSES = [
 ] as const;
 export type OfferStatus = (typeof OFFER_STATUSES)[number];
 
+export const UNDER_WAY: readonly OfferStatus[] = ['open', 'booked', 'resultPending', 'disputed'];
+
 export const OVERLAP = 120 * MINUTE;
 export const LATE_CANCEL = 24 * HOUR;
 export const ANSWER_WITHIN = 72 * HOUR;

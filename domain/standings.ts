@@ -113,7 +113,7 @@ export const replaceTeams = (
 });
 
 /** One more than the number of better teams, which makes ties read 1, 1, 3. */
-const rankAmong = (merits: readonly Merit[], merit: Merit): number =>
+export const rankAmong = (merits: readonly Merit[], merit: Merit): number =>
   countBefore(merits, merit, compareMerit) + 1;
 
 export function placeOf(standings: Standings, team: Entrant): Place {

@@ -1,6 +1,6 @@
 import type { SelectQueryBuilder } from 'kysely';
 
-import { awaitedStep, type OfferStatus } from '@/domain/offer';
+import { awaitedStep, UNDER_WAY, type OfferStatus } from '@/domain/offer';
 import type { Page } from '@/types/common';
 import type { Offer, TeamOffer } from '@/types/matches';
 
@@ -9,7 +9,6 @@ import type { OfferRow, Schema } from '../db/schema';
 import type { Reader } from '../db/store';
 import { toPage } from '../util/paging';
 
-export const UNDER_WAY: readonly OfferStatus[] = ['open', 'booked', 'resultPending', 'disputed'];
 const OVER: readonly OfferStatus[] = ['confirmed', 'cancelled', 'void'];
 
 export type OfferQuery = SelectQueryBuilder<Schema, 'offers', OfferRow>;

@@ -1,8 +1,9 @@
 import { toIso } from '@/domain/koreaTime';
+import { UNDER_WAY } from '@/domain/offer';
 
 import type { Tx } from '../db/store';
 import { callOff } from '../matches/booking';
-import { offersOfTeam, UNDER_WAY } from '../matches/teamOffers';
+import { offersOfTeam } from '../matches/teamOffers';
 import { Refusal } from '../refusal';
 import { announceTeam, CURRENT } from './members';
 import { loadManagedTeam, updateTeam } from './teams';
