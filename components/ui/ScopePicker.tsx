@@ -1,0 +1,67 @@
+import { useState, type ReactNode } from 'react';
+
+import type { Language } from '@/domain/problem';
+import { NATIONWIDE, provinceOf, regionName } from '@/domain/regions';
+import { commonWords } from '@/lib/i18n/common';
+import { useLanguage } from '@/lib/i18n/words';
+
+import { Chips } from './Chip';
+import { Opener } from './Field';
+import { districtOptions, provinceOptions } from './RegionFields';
+import { Section } from './Section';
+import { Sheet } from './Sheet';
+
+export const scopeName = (code: string, language: Language): string =>
+  code === NATIONWIDE ? commonWords[language].nationwide : regionName(code, language);
+
+interface Props {
+  value: string;
+  onChange: (scopeCode: string) => void;
+}
+
+/** Nationwide, then a province, then one of its districts. Each step applies at once. */
+export function ScopePicker({ value, onChange }: Props): ReactNode {
+  const language = useLanguage();
+  const words = commonWords[language];
+  const [isOpen, setIsOpen] = useState(false);
+  const provinceCode = provinceOf(value);
+
+  function finish(code: string): void {
+    onChange(code);
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      <Opener
+        testID="scope-picker"
+        label={words.region}
+        text={scopeName(value, language)}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={words.region} onClose={() => setIsOpen(false)}>
+          <Chips
+            label={words.province}
+            options={[{ value: NATIONWIDE, label: words.nationwide }, ...provinceOptions(language)]}
+            value={provinceCode}
+            onChange={(code) => (code === NATIONWIDE ? finish(code) : onChange(code))}
+          />
+          {provinceCode !== NATIONWIDE && (
+            <Section title={words.district}>
+              <Chips
+                label={words.district}
+                options={[
+                  { value: provinceCode, label: words.allOf(regionName(provinceCode, language)) },
+                  ...districtOptions(provinceCode, language),
+                ]}
+                value={value}
+                onChange={finish}
+              />
+            </Section>
+          )}
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,4 @@
+// Imported by its deep path, because the package's index would bring all of Paper along.
+declare module 'react-native-paper/lib/module/styles/themes/v3/DarkTheme' {
+  export { MD3DarkTheme } from 'react-native-paper';
+}

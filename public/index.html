@@ -1,0 +1,52 @@
+<!doctype html>
+<html lang="ko">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="dark" />
+    <meta name="theme-color" content="#1a1a1a" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      @font-face {
+        font-family: Pretendard;
+        font-weight: 400;
+        font-display: swap;
+        src: url(/fonts/Pretendard-Regular.subset.woff2);
+      }
+      @font-face {
+        font-family: Pretendard;
+        font-weight: 600;
+        font-display: swap;
+        src: url(/fonts/Pretendard-SemiBold.subset.woff2);
+      }
+      @font-face {
+        font-family: Pretendard;
+        font-weight: 700;
+        font-display: swap;
+        src: url(/fonts/Pretendard-Bold.subset.woff2);
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #1a1a1a;
+        /* Korean breaks between words, not between syllables. */
+        word-break: keep-all;
+      }
+      #root {
+        display: flex;
+      }
+      /* The ranking list keeps the reader's place itself. */
+      div {
+        overflow-anchor: none;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>JavaScript가 필요합니다. This app needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,9 @@
+import { NATIONWIDE } from '@/domain/regions';
+
+import { createSignal } from './signal';
+
+/** The team that is pinned and drives Home. Null, or a team since left, means the first joined. */
+export const chosenTeamId = createSignal<string | null>(null);
+
+/** The scope that Rankings shows. */
+export const rankingScope = createSignal(NATIONWIDE);
