@@ -1,0 +1,75 @@
+import { serial } from '@/domain/serial';
+import type { Entrant } from '@/domain/standings';
+import { decodeTeams, encodeTeams } from '@/domain/tableFormat';
+import type { TableStamp } from '@/types/rankings';
+
+import { READ_KEYS, TABLE_KEYS, type Shelf } from './storage';
+
+/** About 250 KB, and under 600 KB with the longest names: well within Android's 2 MB an entry. */
+const TEAMS_A_CHUNK = 5000;
+const HEAD_KEY = `${TABLE_KEYS}head`;
+const CHUNK_KEYS = `${TABLE_KEYS}chunk:`;
+
+export interface TableCopy {
+  stamp: TableStamp;
+  /** When the server last vouched for it. */
+  checkedAt: number;
+  teams: readonly Entrant[];
+}
+
+interface Head extends Omit<TableCopy, 'teams'> {
+  chunkKeys: string[];
+}
+
+/**
+ * The national table on the device. A new copy is written beside the old, and one small write of the
+ * head switches to it, so a crash or a full store part of the way leaves the old copy whole.
+ */
+export class SavedTable {
+  private readonly inTurn = serial();
+
+  constructor(private readonly shelf: Shelf) {}
+
+  async load(): Promise<TableCopy | undefined> {
+    const head = await this.shelf.read<Head>(HEAD_KEY);
+    if (!head) return undefined;
+    const chunks = await Promise.all(head.chunkKeys.map((key) => this.shelf.readText(key)));
+    if (chunks.every((chunk) => chunk !== undefined)) return { ...head, teams: chunks.flatMap(decodeTeams) };
+    await this.shelf.remove([HEAD_KEY]);
+    return undefined;
+  }
+
+  save({ stamp, checkedAt, teams }: TableCopy): Promise<void> {
+    return this.inTurn(async () => {
+      const old = await this.shelf.read<Head>(HEAD_KEY);
+      if (old?.stamp.version === stamp.version && old.stamp.updatedAt === stamp.updatedAt) {
+        await this.shelf.write(HEAD_KEY, { ...old, checkedAt });
+        return;
+      }
+      // First the remains of any earlier attempt, which take the room that this one needs.
+      await this.keepOnly(old);
+      const chunkKeys = await this.writeChunks(teams);
+      const head = chunkKeys && { stamp, checkedAt, chunkKeys };
+      const isSwitched = head && (await this.shelf.write(HEAD_KEY, head, [READ_KEYS]));
+      await this.keepOnly(isSwitched ? head : old);
+    });
+  }
+
+  private async writeChunks(teams: readonly Entrant[]): Promise<string[] | undefined> {
+    const copyId = Math.random().toString(36).slice(2, 8);
+    const keys: string[] = [];
+    for (let start = 0; start < teams.length; start += TEAMS_A_CHUNK) {
+      const key = `${CHUNK_KEYS}${copyId}:${keys.length}`;
+      const chunk = encodeTeams(teams.slice(start, start + TEAMS_A_CHUNK));
+      if (!(await this.shelf.writeText(key, chunk, [READ_KEYS]))) return undefined;
+      keys.push(key);
+    }
+    return keys;
+  }
+
+  private async keepOnly(head: Head | undefined): Promise<void> {
+    await this.shelf.remove(
+      (await this.shelf.keys(CHUNK_KEYS)).filter((key) => !head?.chunkKeys.includes(key)),
+    );
+  }
+}

@@ -1,0 +1,82 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+/** The format of everything stored. A release that changes a stored shape must migrate from this. */
+const FORMAT = 'v1:';
+
+/** What is given up when the device is full, in this order. Nothing else ever is. */
+export const READ_KEYS = 'read:';
+export const TABLE_KEYS = 'table:';
+
+/** FNV-1a. It tells a torn or damaged value from a whole one, even when the damage is still JSON. */
+function checksum(text: string): string {
+  let sum = 0x811c9dc5;
+  for (let index = 0; index < text.length; index += 1)
+    sum = Math.imul(sum ^ text.charCodeAt(index), 0x01000193);
+  return (sum >>> 0).toString(16).padStart(8, '0');
+}
+
+/** The keys under one prefix of the device's store. No method throws: a failed read is a missing value. */
+export class Shelf {
+  private isClosed = false;
+
+  constructor(private readonly prefix: string) {}
+
+  async readText(key: string): Promise<string | undefined> {
+    const stored = await AsyncStorage.getItem(this.prefix + key).catch(() => null);
+    const text = stored?.slice(8);
+    return text !== undefined && stored?.startsWith(checksum(text)) ? text : undefined;
+  }
+
+  async read<Value>(key: string): Promise<Value | undefined> {
+    const text = await this.readText(key);
+    return text === undefined ? undefined : (JSON.parse(text) as Value);
+  }
+
+  /** Says whether it fitted, after dropping the keys that start with each of `sacrifices` in turn. */
+  async writeText(key: string, text: string, sacrifices: readonly string[] = []): Promise<boolean> {
+    if (this.isClosed) return false;
+    try {
+      await AsyncStorage.setItem(this.prefix + key, checksum(text) + text);
+      return true;
+    } catch {
+      const [next, ...rest] = sacrifices;
+      if (next === undefined) return false;
+      await this.remove(await this.keys(next));
+      return this.writeText(key, text, rest);
+    }
+  }
+
+  write(key: string, value: unknown, sacrifices?: readonly string[]): Promise<boolean> {
+    return this.writeText(key, JSON.stringify(value), sacrifices);
+  }
+
+  /** The keys that begin with `start`, in order. */
+  async keys(start = ''): Promise<string[]> {
+    const all = await AsyncStorage.getAllKeys().catch(() => []);
+    return all
+      .filter((key) => key.startsWith(this.prefix + start))
+      .map((key) => key.slice(this.prefix.length))
+      .sort();
+  }
+
+  async readAll<Value>(start: string): Promise<Value[]> {
+    const values = await Promise.all((await this.keys(start)).map((key) => this.read<Value>(key)));
+    return values.filter((value) => value !== undefined);
+  }
+
+  async remove(keys: readonly string[]): Promise<void> {
+    if (keys.length > 0)
+      await AsyncStorage.multiRemove(keys.map((key) => this.prefix + key)).catch(() => undefined);
+  }
+
+  /** Refuses all later writes, so that a reply which arrives after sign-out leaves no trace. */
+  close(): void {
+    this.isClosed = true;
+  }
+}
+
+export const deviceShelf = new Shelf(FORMAT);
+
+export const accountKeys = (userId: string): string => `account:${userId}:`;
+
+export const accountShelf = (userId: string): Shelf => new Shelf(FORMAT + accountKeys(userId));
