@@ -1,0 +1,1 @@
+export { Matches as default } from '@/components/matches/Matches';

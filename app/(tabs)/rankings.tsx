@@ -1,0 +1,1 @@
+export { Rankings as default } from '@/components/rankings/Rankings';

@@ -1,0 +1,1 @@
+export { Tournaments as default } from '@/components/tournaments/Tournaments';

@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { FormPage } from '@/components/shell/FormBody';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { commonWords } from '@/lib/i18n/common';
+import { useWords } from '@/lib/i18n/words';
+import { currentAccount } from '@/lib/session';
+
+export default function NotFoundRoute(): ReactNode {
+  const words = useWords(commonWords);
+  return (
+    <FormPage>
+      <Notice icon="compass-outline" title={words.noPageTitle}>
+        <Button
+          label={words.goHome}
+          onPress={() => router.replace(currentAccount.get() ? '/' : '/sign-in')}
+        />
+      </Notice>
+    </FormPage>
+  );
+}

@@ -1,0 +1,1 @@
+export { FindTeam as default } from '@/components/team/FindTeam';

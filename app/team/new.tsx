@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { CreateTeam } from '@/components/team/CreateTeam';
+
+export default function CreateTeamRoute(): ReactNode {
+  const { code } = useLocalSearchParams<{ code?: string }>();
+  return <CreateTeam regionCode={code} />;
+}

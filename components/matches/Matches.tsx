@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { useMyTeams } from '@/lib/hooks/useMe';
+import { commonWords } from '@/lib/i18n/common';
+import { matchWords } from '@/lib/i18n/matches';
+import { useWords } from '@/lib/i18n/words';
+
+import { TeamSwitcher } from '../me/TeamSwitcher';
+import { Screen } from '../shell/Screen';
+import { FloatingButton } from '../ui/Button';
+import { Chips, optionsOf } from '../ui/Chip';
+import { Board } from './Board';
+import { OurMatches } from './OurMatches';
+import { WaitingWrites } from './WaitingWrites';
+
+const VIEWS = ['board', 'ours'] as const;
+
+export function Matches(): ReactNode {
+  const words = useWords(matchWords);
+  const title = useWords(commonWords).tabs.matches;
+  const { chosen, acting } = useMyTeams();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('board');
+
+  return (
+    <Screen
+      isTab
+      title={title}
+      floating={acting && <FloatingButton label={words.newOffer} onPress={() => router.push('/match/new')} />}
+    >
+      {chosen && (
+        <Chips label={title} options={optionsOf(VIEWS, words.views)} value={view} onChange={setView} />
+      )}
+      <WaitingWrites />
+      {chosen && view === 'ours' ? (
+        <>
+          <TeamSwitcher />
+          <OurMatches teamId={chosen.teamId} />
+        </>
+      ) : (
+        <Board />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,101 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { AwaitedStep } from '@/domain/offer';
+import { placeName } from '@/domain/regions';
+import { countSets } from '@/domain/sets';
+import { resources } from '@/lib/api/resources';
+import { useAccount } from '@/lib/hooks/useAccount';
+import { useMyTeams } from '@/lib/hooks/useMe';
+import { formatDateTime } from '@/lib/i18n/dates';
+import { matchWords } from '@/lib/i18n/matches';
+import { signed } from '@/lib/i18n/numbers';
+import { rankingWords } from '@/lib/i18n/rankings';
+import { joined, useLanguage } from '@/lib/i18n/words';
+import type { Offer } from '@/types/matches';
+
+import { Card } from '../ui/Card';
+import { Pill } from '../ui/Chip';
+import { layout } from '../ui/layout';
+import { Logo } from '../ui/Logo';
+import { Text } from '../ui/Text';
+import { statusPill } from './offerText';
+
+/** Team, bold score, team, with the winner in accent. */
+function Pairing({ offer: { host, opponent, result, status } }: { offer: Offer }): ReactNode {
+  const words = matchWords[useLanguage()];
+  const count = result && status !== 'void' ? countSets(result.sets) : undefined;
+  const lead = count ? count.setsWon - count.setsLost : 0;
+  return (
+    <View style={layout.looseRow}>
+      <Text variant="row" tone={lead > 0 ? 'accent' : 'text'} style={[layout.grow, { textAlign: 'right' }]}>
+        {host.name}
+      </Text>
+      <Text variant="figure" tone={count ? 'text' : 'secondary'}>
+        {count ? `${count.setsWon} : ${count.setsLost}` : words.versus}
+      </Text>
+      <Text variant="row" tone={lead < 0 ? 'accent' : 'text'} style={layout.grow}>
+        {opponent?.name}
+      </Text>
+    </View>
+  );
+}
+
+function Host({ offer: { host }, myScore }: { offer: Offer; myScore?: number }): ReactNode {
+  const language = useLanguage();
+  const isMine = useMyTeams().active.some(({ teamId }) => teamId === host.id);
+  const gap = myScore === undefined ? '' : ` (${signed(host.score - myScore)})`;
+  return (
+    <View style={layout.row}>
+      <Logo team={host} size={28} />
+      <Text variant="row" numberOfLines={1} style={layout.grow}>
+        {host.name}
+      </Text>
+      <Text variant="meta" tone={isMine ? 'accent' : 'text'}>
+        {isMine ? rankingWords[language].myTeam : matchWords[language].points(host.score) + gap}
+      </Text>
+    </View>
+  );
+}
+
+interface Props {
+  offer: Offer & { awaits?: AwaitedStep | null };
+  /** Shows how far the host's score is from it. */
+  myScore?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function OfferRow({ offer, myScore, style }: Props): ReactNode {
+  const language = useLanguage();
+  const words = matchWords[language];
+  const { reads } = useAccount();
+
+  // The row is all of Match Detail but the players, so a match opens at once, and in a gym with no signal.
+  function open(): void {
+    const detail = resources.offer(offer.id);
+    const known = reads.signal(detail).get().data;
+    if (known?.status !== offer.status || known.result?.id !== offer.result?.id)
+      reads.seed(detail, { ...offer, appearances: [] });
+    router.push(`/match/${offer.id}`);
+  }
+
+  return (
+    <Card testID="offer-row" onPress={open} style={style}>
+      <View style={layout.row}>
+        <Text variant="row" style={layout.grow}>
+          {formatDateTime(offer.startAt, language)}
+        </Text>
+        <Pill
+          {...(offer.awaits
+            ? { label: words.steps[offer.awaits], tone: 'warning' }
+            : statusPill(offer, language))}
+        />
+      </View>
+      {offer.opponent ? <Pairing offer={offer} /> : <Host offer={offer} myScore={myScore} />}
+      <Text variant="meta" numberOfLines={2}>
+        {joined(offer.venue, placeName(offer.districtCode, language), words.formats[offer.format])}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { countSets } from '@/domain/sets';
+import { matchWords } from '@/lib/i18n/matches';
+import { signed } from '@/lib/i18n/numbers';
+import { joined, useLanguage, useWords } from '@/lib/i18n/words';
+import type { Offer } from '@/types/matches';
+import type { TeamBrief } from '@/types/teams';
+
+import { Card } from '../ui/Card';
+import { Pill } from '../ui/Chip';
+import { layout } from '../ui/layout';
+import { Logo } from '../ui/Logo';
+import { Stats } from '../ui/Stats';
+import { Text, toneOfChange } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { statusPill } from './offerText';
+
+function Side({ team, role, change }: { team: TeamBrief; role: string; change?: number | null }): ReactNode {
+  const words = useWords(matchWords);
+  return (
+    <Touchable onPress={() => router.push(`/team/${team.id}`)} style={styles.side}>
+      <Logo team={team} size={48} />
+      <Text variant="row" style={layout.centredText}>
+        {team.name}
+      </Text>
+      <Text variant="meta" style={layout.centredText}>
+        {joined(role, words.points(team.score))}
+      </Text>
+      {typeof change === 'number' && (
+        <Text variant="figure" tone={toneOfChange(change)}>
+          {signed(change)}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+/** Both teams and the status; once there is a result, its sets and what it did to each score. */
+export function Scoreboard({ offer }: { offer: Offer }): ReactNode {
+  const language = useLanguage();
+  const words = matchWords[language];
+  const { host, opponent, result } = offer;
+  const count = result && countSets(result.sets);
+
+  return (
+    <Card testID="scoreboard">
+      <View style={layout.centred}>
+        <Pill {...statusPill(offer, language)} />
+      </View>
+      <View style={layout.columns}>
+        <Side team={host} role={words.host} change={result?.hostScoreDelta} />
+        <Text variant="numeral" tone={count ? 'text' : 'secondary'} style={styles.score}>
+          {count ? `${count.setsWon}:${count.setsLost}` : words.versus}
+        </Text>
+        {opponent ? (
+          <Side
+            team={opponent}
+            role={offer.guestTeamId ? words.guest : words.invited}
+            change={result?.guestScoreDelta}
+          />
+        ) : (
+          <Text tone="secondary" style={[layout.grow, layout.centredText, styles.score]}>
+            {words.noOpponent}
+          </Text>
+        )}
+      </View>
+      {result && (
+        <Stats
+          stats={result.sets.map((set, index) => ({
+            label: words.set(index + 1),
+            value: `${set.host}–${set.guest}`,
+          }))}
+          isDense
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  side: { flex: 1, minWidth: 0, alignItems: 'center', gap: 2 },
+  score: { marginTop: 8 },
+});

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+
+import { checkVbti, checkYearsPlayed, NICKNAME, POSITIONS } from '@/domain/profile';
+import { checkDistrict } from '@/domain/regions';
+import { checkText } from '@/domain/text';
+import { resources } from '@/lib/api/resources';
+import { useAccount } from '@/lib/hooks/useAccount';
+import { useForm } from '@/lib/hooks/useForm';
+import { accountWords } from '@/lib/i18n/account';
+import { commonWords } from '@/lib/i18n/common';
+import { readWholeNumber } from '@/lib/i18n/numbers';
+import { useWords } from '@/lib/i18n/words';
+import type { Me, ProfileEdit } from '@/types/accounts';
+
+import { Submit } from '../shell/FormBody';
+import { optionsOf } from '../ui/Chip';
+import { TextField } from '../ui/Field';
+import { RegionFields } from '../ui/RegionFields';
+import { SelectField } from '../ui/Select';
+
+export function ProfileForm({ me, onSaved }: { me: Me; onSaved?: () => void }): ReactNode {
+  const words = useWords(accountWords);
+  const common = useWords(commonWords);
+  const account = useAccount();
+  const form = useForm(
+    {
+      nickname: me.nickname ?? '',
+      position: me.position,
+      yearsPlayed: String(me.yearsPlayed),
+      provinceCode: me.provinceCode ?? '',
+      districtCode: me.districtCode ?? '',
+      vbti: me.vbti ?? '',
+    },
+    (values) => ({
+      nickname: checkText(values.nickname, NICKNAME),
+      yearsPlayed: checkYearsPlayed(readWholeNumber(values.yearsPlayed)),
+      districtCode: checkDistrict(values.provinceCode, values.districtCode),
+      vbti: checkVbti(values.vbti),
+    }),
+  );
+
+  const save = (): void =>
+    form.submit(async (values) => {
+      const edit: ProfileEdit = { ...values, yearsPlayed: readWholeNumber(values.yearsPlayed) };
+      account.reads.put(resources.me(), await account.write<Me>('PATCH', '/me', edit));
+      onSaved?.();
+    });
+
+  return (
+    <>
+      <TextField
+        {...form.field('nickname')}
+        label={words.nickname}
+        hint={words.nicknameHint}
+        autoComplete="nickname"
+      />
+      <SelectField
+        {...form.field('position')}
+        label={words.position}
+        options={optionsOf(POSITIONS, common.positions)}
+      />
+      <TextField
+        {...form.field('yearsPlayed')}
+        label={words.yearsPlayed}
+        inputMode="numeric"
+        selectTextOnFocus
+      />
+      <RegionFields form={form} />
+      <TextField
+        {...form.field('vbti')}
+        label={words.vbti}
+        hint={words.vbtiHint}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <Submit form={form} label={common.save} onPress={save} />
+    </>
+  );
+}

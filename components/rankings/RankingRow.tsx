@@ -1,0 +1,124 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { isProvisional } from '@/domain/elo';
+import { placeName } from '@/domain/regions';
+import { logoPath } from '@/domain/team';
+import { commonWords } from '@/lib/i18n/common';
+import { rankingWords } from '@/lib/i18n/rankings';
+import { joined, useLanguage } from '@/lib/i18n/words';
+import { colors, LARGEST_ROW_TEXT, MEDALS, radius, space } from '@/lib/theme/tokens';
+
+import { highlight } from '../ui/Card';
+import { layout } from '../ui/layout';
+import { Logo } from '../ui/Logo';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { rowSentence, tieBreakText, type RowFacts } from './rowFacts';
+import { Trend } from './Trend';
+
+const LINE = { numberOfLines: 1, maxFontSizeMultiplier: LARGEST_ROW_TEXT };
+
+function Rank({ rank, tieBreak }: RowFacts): ReactNode {
+  const text = rank === null ? '–' : `${tieBreak === 'shared' ? '=' : ''}${rank}`;
+  const medal = rank === null ? undefined : MEDALS[rank - 1];
+  return (
+    <Text
+      variant={text.length > 4 ? 'label' : text.length > 3 ? 'heading' : 'figure'}
+      maxFontSizeMultiplier={1.1}
+      style={medal && [styles.medal, { backgroundColor: medal }]}
+    >
+      {text}
+    </Text>
+  );
+}
+
+interface Props extends RowFacts {
+  isMine: boolean;
+  onPress: (teamId: string) => void;
+  onPressIn?: (teamId: string) => void;
+  /** Makes it the pin, and takes the place of the region and tie-break lines. */
+  pinNote?: string;
+}
+
+export const RankingRow = memo(function RankingRow({
+  isMine,
+  onPress,
+  onPressIn,
+  pinNote,
+  ...facts
+}: Props): ReactNode {
+  const language = useLanguage();
+  const words = rankingWords[language];
+  const { team } = facts;
+  const sentence = rowSentence(facts, isMine, language);
+  const note = pinNote ?? tieBreakText(facts, language);
+
+  return (
+    <Touchable
+      testID={pinNote ? 'pinned-team' : 'ranking-row'}
+      aria-label={pinNote ? `${sentence}. ${pinNote}. ${words.showMyRow}` : sentence}
+      onPress={() => onPress(team.id)}
+      onPressIn={onPressIn && (() => onPressIn(team.id))}
+      style={[styles.row, isMine && highlight]}
+    >
+      <View style={styles.rank}>
+        <Rank {...facts} />
+        <Trend {...facts} />
+      </View>
+      <Logo team={{ id: team.id, name: team.name, logoUrl: logoPath(team.id, team.logoId) }} size={34} />
+      <View style={layout.grow}>
+        <Text {...LINE} variant="row" tone={isMine ? 'accent' : 'text'}>
+          {team.name}
+        </Text>
+        {!pinNote && (
+          <Text {...LINE} variant="small">
+            {joined(
+              isMine && words.myTeam,
+              isProvisional(team.matchesPlayed) && words.provisional,
+              placeName(team.districtCode, language),
+            )}
+          </Text>
+        )}
+        {note && (
+          <Text {...LINE} numberOfLines={pinNote ? 2 : 1} variant="small" tone="text">
+            {note}
+          </Text>
+        )}
+      </View>
+      <View style={layout.end}>
+        <Text {...LINE} variant="figure">
+          {team.score}
+        </Text>
+        <Text {...LINE} variant="small">
+          {commonWords[language].record(team.wins, team.matchesPlayed - team.wins)}
+        </Text>
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gap,
+    paddingLeft: space.tight,
+    paddingRight: space.loose,
+    borderRadius: radius.row,
+    borderWidth: 1,
+    borderColor: colors.card,
+    backgroundColor: colors.card,
+  },
+  rank: { minWidth: 42, alignItems: 'center', gap: 1 },
+  medal: {
+    width: 26,
+    lineHeight: 26,
+    fontSize: 14,
+    borderRadius: 13,
+    overflow: 'hidden',
+    textAlign: 'center',
+    color: colors.page,
+  },
+});

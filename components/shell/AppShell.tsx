@@ -1,0 +1,53 @@
+import { ThemeProvider } from 'expo-router';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StatusBar, StyleSheet, View } from 'react-native';
+import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { commonWords } from '@/lib/i18n/common';
+import { useWords } from '@/lib/i18n/words';
+import { paperTheme, routerTheme } from '@/lib/theme/themes';
+import { colors, space, WIDEST_PAGE } from '@/lib/theme/tokens';
+import { isOnline } from '@/store/connection';
+import { useSignal } from '@/store/signal';
+
+import { layout } from '../ui/layout';
+import { Text } from '../ui/Text';
+import { Overlays } from './Overlays';
+
+function OfflineStrip(): ReactNode {
+  const words = useWords(commonWords);
+  if (useSignal(isOnline)) return null;
+  return (
+    <View testID="offline-strip" role="alert" style={styles.strip}>
+      <Text variant="label" style={layout.centredText}>
+        {words.offline}
+      </Text>
+    </View>
+  );
+}
+
+/** What surrounds every screen: the themes, the offline strip, room for the keyboard, and the overlays. */
+export function AppShell({ children }: { children: ReactNode }): ReactNode {
+  const { top } = useSafeAreaInsets();
+  return (
+    <PaperThemeProvider theme={paperTheme}>
+      <ThemeProvider value={routerTheme}>
+        <StatusBar barStyle="light-content" />
+        <View style={[styles.page, { paddingTop: top }]}>
+          <OfflineStrip />
+          <KeyboardAvoidingView behavior="padding" style={styles.column}>
+            {children}
+          </KeyboardAvoidingView>
+        </View>
+        <Overlays />
+      </ThemeProvider>
+    </PaperThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  column: { flex: 1, width: '100%', maxWidth: WIDEST_PAGE, alignSelf: 'center' },
+  strip: { padding: space.tight, backgroundColor: colors.offline },
+});

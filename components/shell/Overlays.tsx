@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+
+import { commonWords } from '@/lib/i18n/common';
+import { useWords } from '@/lib/i18n/words';
+import { openQuestion } from '@/lib/question';
+import { colors, radius, space, WIDEST_PAGE } from '@/lib/theme/tokens';
+import { useSignal } from '@/store/signal';
+
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { layout } from '../ui/layout';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+function toastCard({ type, text1, isVisible, onPress }: ToastConfigParams<unknown>): ReactNode {
+  if (!isVisible) return null;
+  const isFailure = type === 'error';
+  return (
+    <Touchable testID="toast" onPress={onPress} style={[layout.looseRow, styles.toast]}>
+      <Icon name={isFailure ? 'alert-circle' : 'information-circle'} tone={isFailure ? 'down' : 'accent'} />
+      <Text variant="row" role="alert" style={layout.grow}>
+        {text1}
+      </Text>
+    </Touchable>
+  );
+}
+
+const TOASTS = { info: toastCard, error: toastCard, success: toastCard };
+
+/** What can appear over any screen: a question and a toast. */
+export function Overlays(): ReactNode {
+  const words = useWords(commonWords);
+  const question = useSignal(openQuestion);
+  const { top } = useSafeAreaInsets();
+  return (
+    <>
+      {question && (
+        <Sheet title={question.title} onClose={() => question.answer(false)}>
+          <Text tone="secondary">{question.hint}</Text>
+          <Button
+            testID="go-ahead"
+            look={question.isDestructive ? 'destructive' : 'filled'}
+            label={question.action}
+            onPress={() => question.answer(true)}
+          />
+          <Button look="outline" label={words.keep} onPress={() => question.answer(false)} />
+        </Sheet>
+      )}
+      {/* Below the header, so that it never covers the back arrow. */}
+      <Toast config={TOASTS} topOffset={top + 56} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    width: '92%',
+    maxWidth: WIDEST_PAGE,
+    padding: space.loose,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+    boxShadow: `0 4px 16px ${colors.backdrop}`,
+  },
+});

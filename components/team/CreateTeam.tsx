@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { findRegion, provinceOf } from '@/domain/regions';
+import { resources } from '@/lib/api/resources';
+import { useAccount } from '@/lib/hooks/useAccount';
+import { useMe } from '@/lib/hooks/useMe';
+import { teamWords } from '@/lib/i18n/teams';
+import { useWords } from '@/lib/i18n/words';
+import { showToast } from '@/lib/toast';
+import { chosenTeamId } from '@/store/choices';
+import type { NewTeam, Team } from '@/types/teams';
+
+import { FormPage } from '../shell/FormBody';
+import { Frame } from '../shell/Screen';
+import { TeamForm } from './TeamForm';
+
+/** Starts in the region that invited it, or else in the player's own. */
+export function CreateTeam({ regionCode = '' }: { regionCode?: string }): ReactNode {
+  const words = useWords(teamWords);
+  const account = useAccount();
+  const myDistrict = useMe()?.districtCode ?? '';
+  const region = findRegion(regionCode) ?? findRegion(myDistrict);
+
+  async function create(fields: NewTeam): Promise<void> {
+    const team = await account.write<Team>('POST', '/teams', fields);
+    account.reads.put(resources.team(team.id), team);
+    chosenTeamId.set(team.id);
+    account.alerts.askPermission();
+    showToast(words.created);
+    router.replace(`/team/${team.id}`);
+  }
+
+  return (
+    <Frame title={words.create}>
+      <FormPage>
+        <TeamForm
+          team={{
+            name: '',
+            provinceCode: provinceOf(region?.code ?? ''),
+            districtCode: region?.parentCode ? region.code : '',
+          }}
+          action={words.create}
+          onSave={create}
+        />
+      </FormPage>
+    </Frame>
+  );
+}

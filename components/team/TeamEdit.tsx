@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { resources, teamPath } from '@/lib/api/resources';
+import { useAccount } from '@/lib/hooks/useAccount';
+import { useAction } from '@/lib/hooks/useAction';
+import { useMyTeams } from '@/lib/hooks/useMe';
+import { useRead } from '@/lib/hooks/useRead';
+import { commonWords } from '@/lib/i18n/common';
+import { teamWords } from '@/lib/i18n/teams';
+import { useWords } from '@/lib/i18n/words';
+import { showToast } from '@/lib/toast';
+import type { NewTeam, Team } from '@/types/teams';
+
+import { FormPage } from '../shell/FormBody';
+import { Frame } from '../shell/Screen';
+import { Button } from '../ui/Button';
+import { Loaded } from '../ui/Loaded';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+import { LogoEditor } from './LogoEditor';
+import { JoinRequest, ManagedMember } from './MemberControls';
+import { ManagersOnly } from './NoTeam';
+import { TeamForm } from './TeamForm';
+
+function Editor({ team }: { team: Team }): ReactNode {
+  const words = useWords(teamWords);
+  const common = useWords(commonWords);
+  const account = useAccount();
+  const { run, isBusy } = useAction();
+
+  async function save(fields: NewTeam): Promise<void> {
+    await account.write('PATCH', teamPath(team.id), fields);
+    showToast(common.saved);
+  }
+  async function deleteTeam(): Promise<void> {
+    await account.write('DELETE', teamPath(team.id));
+    router.dismissTo('/');
+  }
+  const question = {
+    title: words.deleteTitle(team.name),
+    hint: words.deleteHint,
+    action: words.delete,
+    isDestructive: true,
+  };
+
+  return (
+    <>
+      <Section title={words.joinRequests}>
+        {team.joinRequests.map((player) => (
+          <JoinRequest key={player.id} player={player} />
+        ))}
+      </Section>
+      <LogoEditor team={team} />
+      <TeamForm team={team} action={common.save} onSave={save} />
+      <Section title={words.members}>
+        <Text variant="meta">{words.membersHint}</Text>
+        {team.roster.map((player) => (
+          <ManagedMember key={player.id} player={player} />
+        ))}
+      </Section>
+      <Button
+        look="destructive"
+        label={words.delete}
+        isBusy={isBusy}
+        onPress={() => run(deleteTeam, { question })}
+      />
+    </>
+  );
+}
+
+export function TeamEdit({ teamId }: { teamId: string }): ReactNode {
+  const read = useRead(resources.team(teamId));
+  const isManager = useMyTeams().managedIds.includes(teamId);
+  return (
+    <Frame title={useWords(teamWords).edit}>
+      <FormPage>
+        <Loaded read={read}>{(team) => (isManager ? <Editor team={team} /> : <ManagersOnly />)}</Loaded>
+      </FormPage>
+    </Frame>
+  );
+}
