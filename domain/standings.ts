@@ -71,6 +71,17 @@ function countBefore<T>(sorted: readonly T[], target: T, compare: (a: T, b: T) =
   return low;
 }
 
+/** Drops one equal item for each that leaves. Not by identity: tied merits stand in for each other. */
+function withoutEach<T>(sorted: readonly T[], leaving: readonly T[], compare: (a: T, b: T) => number): T[] {
+  const due = leaving.slice().sort(compare);
+  let dropped = 0;
+  return sorted.filter((item) => {
+    const isDue = dropped < due.length && compare(item, due[dropped] as T) === 0;
+    if (isDue) dropped += 1;
+    return !isDue;
+  });
+}
+
 function replaceSorted<T>(
   sorted: readonly T[],
   leaving: readonly T[],
@@ -78,11 +89,7 @@ function replaceSorted<T>(
   compare: (a: T, b: T) => number,
 ): readonly T[] {
   if (leaving.length + joining.length > MOST_MOVES) {
-    const gone = new Set(leaving);
-    return sorted
-      .filter((item) => !gone.has(item))
-      .concat(joining)
-      .sort(compare);
+    return withoutEach(sorted, leaving, compare).concat(joining).sort(compare);
   }
   const next = sorted.slice();
   for (const item of leaving) next.splice(countBefore(next, item, compare), 1);

@@ -3,7 +3,15 @@ import { describe, expect, it } from 'vitest';
 
 import { League } from '@/domain/league';
 import { NATIONWIDE } from '@/domain/regions';
-import { indexOfTeam, nextAbove, placeOf, rankTeams, tieBreakOf, trendDay } from '@/domain/standings';
+import {
+  indexOfTeam,
+  MOST_MOVES,
+  nextAbove,
+  placeOf,
+  rankTeams,
+  tieBreakOf,
+  trendDay,
+} from '@/domain/standings';
 
 import { anyEntrants, DISTRICTS } from '../support/arbitraries';
 
@@ -143,6 +151,13 @@ describe('a league', () => {
 
   it('ends a run of small changes as if built afresh', () => {
     fc.assert(fc.property(anyEntrants(), fc.array(anyEntrants(), { maxLength: 3 }), expectSameAsAfresh));
+  });
+
+  it('ends a mix of sweeping and small changes as if built afresh', () => {
+    const many = anyEntrants({ minLength: 2 * MOST_MOVES, maxLength: 3 * MOST_MOVES });
+    // Shrinking a failure of this size would take many minutes.
+    const options = { numRuns: 5, endOnFailure: true };
+    fc.assert(fc.property(many, fc.tuple(many, anyEntrants(), many), expectSameAsAfresh), options);
   });
 
   const threeTeams = () =>
