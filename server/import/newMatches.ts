@@ -22,10 +22,11 @@ function soundRowsByDay(
   listed: TeamsFile,
   known: KnownTeams,
 ): [Day, SoundRow[]][] {
-  const checkTeam = ({ name, key }: TeamName): Fault | null =>
-    known.imported.has(key) || listed.teams.has(key)
-      ? null
-      : (clashOf(known, name, key) ?? new Fault(`Unknown team ${quote(name)}. List it in the teams file.`));
+  function checkTeam({ name, key }: TeamName, column: 'host' | 'guest'): Fault | null {
+    if (key === '') return new Fault(`The ${column} is empty.`);
+    if (known.imported.has(key) || listed.teams.has(key)) return null;
+    return clashOf(known, name, key) ?? new Fault(`Unknown team ${quote(name)}. List it in the teams file.`);
+  }
 
   const days = new Map<Day, SoundRow[]>();
   for (const row of rows) {
@@ -33,8 +34,8 @@ function soundRowsByDay(
     const isAlone = host.key === guest.key && host.key !== '';
     faults.add(
       line,
-      checkTeam(host),
-      isAlone ? new Fault(`${quote(host.name)} cannot play itself.`) : checkTeam(guest),
+      checkTeam(host, 'host'),
+      isAlone ? new Fault(`${quote(host.name)} cannot play itself.`) : checkTeam(guest, 'guest'),
     );
     if (!isSound(row)) continue;
     if (!days.get(row.day)?.push(row)) days.set(row.day, [row]);

@@ -69,6 +69,11 @@ test.each([
     { matches: matchesOf('2025-03-01,"한강,갈매기,25-20 25-18', FIRST_MATCH) },
     'line 2: A quotation mark',
   ],
+  [
+    'an empty team',
+    { matches: matchesOf('2025-03-01,,,25-20 25-18') },
+    'The host is empty. The guest is empty.',
+  ],
   ['a stray separator', { teams: teamsOf('한강,마포,서울,마포구') }, 'line 2: The row has more cells'],
   ['lost characters', { teams: teamsOf('한강\ufffd,서울,마포구') }, 'line 2: Some characters cannot be read'],
   ['a missing column', { matches: csv('date,host,sets') }, 'must name these columns: guest (원정팀).'],
