@@ -11,8 +11,8 @@ const MOST_VALUES = 1000;
 /** Normalising a run of marks takes time by the square of its length. Unicode's stream-safe limit is 30. */
 const ENDLESS_MARKS = /\p{M}{31}/u;
 
-/** Room for the form around a logo of the largest size. */
-const MOST_FORM_BYTES = MAX_LOGO_BYTES + 64 * 1024;
+/** Up to here a photo that is too large is read to its end first, since some clients miss an early refusal. */
+const MOST_FORM_BYTES = 4 * MAX_LOGO_BYTES;
 /** Each is held in memory until its image has been made small. */
 const UPLOADS_AN_ACCOUNT = 4;
 
@@ -57,7 +57,6 @@ export async function acceptUploads(api: Api): Promise<void> {
 
   api.addHook('preHandler', async (request, { raw: response }) => {
     if (!request.isMultipart() || request.routeOptions.config.public || response.closed) return;
-    // The parser would read to the end of the file before refusing it.
     if (Number(request.headers['content-length']) > MOST_FORM_BYTES) throw new Refusal(413, LOGO_TOO_LARGE);
 
     const { userId } = request.caller;

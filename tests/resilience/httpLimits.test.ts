@@ -53,9 +53,11 @@ describe('a logo upload', () => {
   it('is refused by its stated length, before any of it is sent', async () => {
     const world = await openWorld();
 
-    expect(await (await upload(world, await world.team('가람'), { 'content-length': 6 * MB })).status).toBe(
-      413,
-    );
+    expect(
+      await (
+        await upload(world, await world.team('가람'), { 'content-length': 20 * MB + 1 })
+      ).status,
+    ).toBe(413);
   });
 
   it('is refused while its account has four under way, until one ends', async () => {
