@@ -22,9 +22,11 @@ function pruning<Table extends keyof Schema>(
   { key, time, keepFor, unless }: Retention<Table>,
 ): Job {
   const columns = sql.join(key.map((column) => sql.ref(column)));
+  // Newest first, so that only the last step walks past the rows that have stayed from earlier times.
   const old = (now: number, limit: number): RawBuilder<unknown> =>
     sql`select ${columns} from ${sql.table(table)}
-        where ${sql.ref(time)} < ${toIso(now - keepFor)} and not (${unless?.(now) ?? sql`false`}) limit ${limit}`;
+        where ${sql.ref(time)} < ${toIso(now - keepFor)} and not (${unless?.(now) ?? sql`false`})
+        order by ${sql.ref(time)} desc limit ${limit}`;
   return {
     name: `Pruning ${table}`,
     isDue: async ({ db, now }) => (await old(now, 1).execute(db)).rows.length > 0,

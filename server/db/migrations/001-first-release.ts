@@ -222,5 +222,5 @@ export const firstRelease = (binary: string): string => `
     read integer not null,
     primary key ("userId", id)
   );
-  create index alerts_by_time on alerts ("createdAt")
+  create index alerts_by_time on alerts ("createdAt", "userId", id)
 `;
