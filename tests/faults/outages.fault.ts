@@ -135,6 +135,5 @@ async function expectTimelyRefusal(contact, mood) {
 describe('says in time that no code was sent, and serves others meanwhile', () => {
   it('when an SMS gateway hangs', () => expectTimelyRefusal(PHONE, 'hang'));
   it('when a mail server hangs', () => expectTimelyRefusal(EMAIL, 'hang'));
-  // A known fault: the mail sender's time limit is for each step, and not for the whole send.
-  it.fails('when a mail server dawdles over every step', () => expectTimelyRefusal(EMAIL, 'dawdle'));
+  it('when a mail server dawdles over every step', () => expectTimelyRefusal(EMAIL, 'dawdle'));
 });

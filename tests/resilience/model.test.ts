@@ -8,11 +8,11 @@ import { LATE, opponentOf, Reference, TO_ANSWER, TO_ENTER } from './support/refe
 import { openWorld } from '../support/openWorld';
 import { GANGNAM, regionOf } from '../support/world';
 
-const SEEDS = Array.from({ length: Number(process.env.MODEL_SEEDS ?? 2) }, (_, index) => index + 1);
-const STEPS = 400;
+const SEEDS = Array.from({ length: Number(process.env.MODEL_SEEDS ?? 3) }, (_, index) => index + 1);
+const STEPS = 500;
 const RESULTS = ['25-20 25-23', '18-25 25-27', '25-20 20-25 15-10', '25-9 23-25 14-16'].map(setsFromText);
 const WEIGHTS = {
-  ...{ post: 7, book: 8, cancel: 2, enter: 8, confirm: 4, dispute: 2, review: 1, pass: 5 },
+  ...{ post: 10, book: 14, cancel: 2, enter: 8, confirm: 7, dispute: 2, review: 1, pass: 3 },
   ...{ join: 2, leave: 1, deleteTeam: 1, deleteAccount: 1 },
 };
 const MOVES = Object.entries(WEIGHTS).flatMap(([move, weight]) => Array(weight).fill(move));
@@ -94,11 +94,11 @@ async function openGame(world, { pick, oneIn }) {
         model.cancel(team, offer),
       );
     },
-    enter() {
-      const offer = offerThatIs(
-        ({ status, start }) => start <= model.now && (status === 'booked' || status === 'resultPending'),
-      );
+    async enter() {
+      const offer = offerThatIs(({ status }) => status === 'booked' || status === 'resultPending');
       if (!offer) return;
+      if (offer.status === 'booked' && offer.start > model.now && !oneIn(4))
+        await pass(offer.start - model.now);
       const team = sideOf(offer);
       const person = managerOf(team);
       const sets = pick(RESULTS);
