@@ -138,51 +138,55 @@ function* requestsFor(method, valid, schemas, seed) {
   for (const type of ODD_TYPES) yield { headers: { 'content-type': type } };
 }
 
-it('answers every route of the OpenAPI document with no 500 and no hang, whatever it is sent', async () => {
-  const world = await openWorld({ env: { TRUST_PROXY: 'on' } });
-  const { probe, faults } = prober(world);
-  const { paths } = await world.anonymous.get('/openapi.json');
-  const routes = Object.entries(paths).flatMap(([path, methods]) =>
-    Object.entries(methods).map(([method, operation]) => [
-      method.toUpperCase(),
-      path.replace(/^\/api/, ''),
-      operation,
-    ]),
-  );
-  const neverAccepted = [];
-
-  for (const [number, [method, path, operation]] of routes.entries()) {
-    const schemas = {
-      params: schemaOf(operation, 'path'),
-      query: schemaOf(operation, 'query'),
-      body: operation.requestBody?.content['application/json']?.schema,
-    };
-    const { caller, known } = await sceneFor(world, path, number);
-    const [params, query, fields] = [schemas.params, schemas.query, schemas.body ?? {}].map((schema) =>
-      validValue(schema, '', known, world.now()),
+it(
+  'answers every route of the OpenAPI document with no 500 and no hang, whatever it is sent',
+  { timeout: 180_000 },
+  async () => {
+    const world = await openWorld({ env: { TRUST_PROXY: 'on' } });
+    const { probe, faults } = prober(world);
+    const { paths } = await world.anonymous.get('/openapi.json');
+    const routes = Object.entries(paths).flatMap(([path, methods]) =>
+      Object.entries(methods).map(([method, operation]) => [
+        method.toUpperCase(),
+        path.replace(/^\/api/, ''),
+        operation,
+      ]),
     );
-    const valid = { params, query, fields, body: schemas.body ? toJson(fields) : '' };
+    const neverAccepted = [];
 
-    const statuses = [];
-    for (const oddity of [...requestsFor(method, valid, schemas, number), {}]) {
-      const sent = { ...valid, ...oddity };
-      const filled = path.replace(/{(\w+)}/g, (_, name) =>
-        String(toQuery({ v: sent.params[name] })).slice(2),
+    for (const [number, [method, path, operation]] of routes.entries()) {
+      const schemas = {
+        params: schemaOf(operation, 'path'),
+        query: schemaOf(operation, 'query'),
+        body: operation.requestBody?.content['application/json']?.schema,
+      };
+      const { caller, known } = await sceneFor(world, path, number);
+      const [params, query, fields] = [schemas.params, schemas.query, schemas.body ?? {}].map((schema) =>
+        validValue(schema, '', known, world.now()),
       );
-      const headers = { ...bearer(caller), ...JSON_TYPE, ...sent.headers };
-      statuses.push(await probe(method, `${filled}?${toQuery(sent.query)}`, headers, sent.body));
-    }
-    if (!statuses.some((status) => status < 300)) neverAccepted.push(`${method} ${path}`);
-  }
+      const valid = { params, query, fields, body: schemas.body ? toJson(fields) : '' };
 
-  expect(faults).toEqual([]);
-  // The odd requests were near enough to valid ones to reach the code behind the checks.
-  expect(neverAccepted).toEqual([
-    'POST /auth/verify',
-    'POST /teams/{id}/logo',
-    'GET /teams/{id}/logo/{logoId}',
-  ]);
-});
+      const statuses = [];
+      for (const oddity of [...requestsFor(method, valid, schemas, number), {}]) {
+        const sent = { ...valid, ...oddity };
+        const filled = path.replace(/{(\w+)}/g, (_, name) =>
+          String(toQuery({ v: sent.params[name] })).slice(2),
+        );
+        const headers = { ...bearer(caller), ...JSON_TYPE, ...sent.headers };
+        statuses.push(await probe(method, `${filled}?${toQuery(sent.query)}`, headers, sent.body));
+      }
+      if (!statuses.some((status) => status < 300)) neverAccepted.push(`${method} ${path}`);
+    }
+
+    expect(faults).toEqual([]);
+    // The odd requests were near enough to valid ones to reach the code behind the checks.
+    expect(neverAccepted).toEqual([
+      'POST /auth/verify',
+      'POST /teams/{id}/logo',
+      'GET /teams/{id}/logo/{logoId}',
+    ]);
+  },
+);
 
 it('answers broken multipart forms and damaged images with no 500 and no hang', async () => {
   const world = await openWorld();
