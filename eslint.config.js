@@ -63,7 +63,10 @@ module.exports = defineConfig([
   {
     files: ['**/*.ts', '**/*.tsx'],
     ignores: ['tests/**'],
-    languageOptions: { parser: typescript.parser, parserOptions: { project: ['tsconfig.json', 'tsconfig.server.json'] } },
+    languageOptions: {
+      parser: typescript.parser,
+      parserOptions: { project: ['tsconfig.json', 'tsconfig.server.json'] },
+    },
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',

@@ -6,7 +6,7 @@ import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { commonWords } from '@/lib/i18n/common';
 import { useWords } from '@/lib/i18n/words';
 import { openQuestion } from '@/lib/question';
-import { colors, radius, space, WIDEST_PAGE } from '@/lib/theme/tokens';
+import { colors, radius, space, TOUCH_TARGET, WIDEST_PAGE } from '@/lib/theme/tokens';
 import { useSignal } from '@/store/signal';
 
 import { Button } from '../ui/Button';
@@ -20,7 +20,7 @@ function toastCard({ type, text1, isVisible, onPress }: ToastConfigParams<unknow
   if (!isVisible) return null;
   const isFailure = type === 'error';
   return (
-    <Touchable testID="toast" onPress={onPress} style={[layout.looseRow, styles.toast]}>
+    <Touchable testID="toast" onPress={onPress} style={[layout.row, styles.toast]}>
       <Icon name={isFailure ? 'alert-circle' : 'information-circle'} tone={isFailure ? 'down' : 'accent'} />
       <Text variant="row" role="alert" style={layout.grow}>
         {text1}
@@ -50,17 +50,18 @@ export function Overlays(): ReactNode {
           <Button look="outline" label={words.keep} onPress={() => question.answer(false)} />
         </Sheet>
       )}
-      {/* Below the header, so that it never covers the back arrow. */}
-      <Toast config={TOASTS} topOffset={top + 56} />
+      {/* Over the title, and clear of the buttons on either side of it. */}
+      <Toast config={TOASTS} topOffset={top + space.tight} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   toast: {
-    width: '92%',
-    maxWidth: WIDEST_PAGE,
-    padding: space.loose,
+    width: '68%',
+    maxWidth: WIDEST_PAGE * 0.75,
+    minHeight: TOUCH_TARGET,
+    padding: space.gap,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.outline,

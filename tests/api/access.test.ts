@@ -5,7 +5,7 @@ import { setsFromText } from '@/domain/sets';
 
 import { formWith, redImage } from '../support/images';
 import { openWorld } from '../support/openWorld';
-import { tournamentFields } from '../support/scenes';
+import { tournamentFields } from '../support/tournament';
 import { GANGNAM, regionOf, SWEEP } from '../support/world';
 
 const SIGNED_IN = ['stranger', 'applicant', 'member', 'removedManager', 'otherManager', 'curator', 'manager'];

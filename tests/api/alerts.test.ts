@@ -3,7 +3,8 @@ import { describe, expect, it, vi } from 'vitest';
 import { DAY } from '@/domain/koreaTime';
 import { PING } from '@/domain/liveProtocol';
 
-import { alertsOf, attempt, tournamentFields, twoTeams } from '../support/scenes';
+import { alertsOf, attempt, twoTeams } from '../support/scenes';
+import { tournamentFields } from '../support/tournament';
 
 /** Two teams, a member of the host who does not manage it, and a fan with no team. */
 async function club() {

@@ -3,7 +3,8 @@ import { expect, it } from 'vitest';
 import { DAY, HOUR, toIso } from '@/domain/koreaTime';
 
 import { openWorld, refused } from '../support/openWorld';
-import { tournamentFields, twoTeams } from '../support/scenes';
+import { twoTeams } from '../support/scenes';
+import { tournamentFields } from '../support/tournament';
 
 it('shows someone with no team only the three open tournaments that close soonest', async () => {
   const world = await openWorld();

@@ -3,7 +3,8 @@ import { describe, expect, it } from 'vitest';
 import { DAY } from '@/domain/koreaTime';
 
 import { openWorld, refused } from '../support/openWorld';
-import { alertsOf, tournamentFields } from '../support/scenes';
+import { alertsOf } from '../support/scenes';
+import { tournamentFields } from '../support/tournament';
 
 const REMINDER = 'entryClosing 가을 배구 축제';
 

@@ -1,5 +1,3 @@
-import { addDays, koreaDay } from '@/domain/koreaTime';
-
 import { openWorld } from './openWorld';
 
 /** A world with two new teams, `host` and `guest`. */
@@ -22,23 +20,6 @@ export const scoresOf = (...teams) => Promise.all(teams.map(async (team) => (awa
 export async function alertsOf(person) {
   const { items } = await person.get('/notifications');
   return items.map(({ kind, subject }) => `${kind} ${subject}`).reverse();
-}
-
-/** A published tournament whose entry opened a month ago and closes in `daysLeft`. */
-export function tournamentFields(world, daysLeft, fields = {}) {
-  const today = koreaDay(world.now());
-  return {
-    name: '가을 배구 축제',
-    organiser: '구 배구협회',
-    venue: '구민 체육관',
-    provinceCode: '11',
-    entryStart: addDays(today, -30),
-    entryEnd: addDays(today, daysLeft),
-    eventStart: addDays(today, 60),
-    eventEnd: addDays(today, 61),
-    published: true,
-    ...fields,
-  };
 }
 
 /** How many replies had each outcome: a refusal's code, or else the status. */

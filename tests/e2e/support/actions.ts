@@ -1,0 +1,61 @@
+import { expect } from '@playwright/test';
+
+/* Screens behind the front one stay in the page, so everything here looks only at what is visible. */
+
+export const shown = (page, text) => page.getByText(text).filter({ visible: true });
+export const byId = (page, testId) => page.getByTestId(testId).filter({ visible: true });
+export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+export const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
+export const choice = (page, name) => page.getByRole('radio', { name, exact: true }).last();
+
+export const rows = (page) => byId(page, 'ranking-row');
+export const rowOf = (page, name) => rows(page).filter({ has: page.getByText(name, { exact: true }) });
+
+/** The start of each drawn row's sentence: `Rank 1, 강남배구`. */
+export const listed = (page) =>
+  rows(page).evaluateAll((elements) =>
+    elements.map((row) => row.ariaLabel.split(', ').slice(0, 2).join(', ')),
+  );
+
+export const expectListed = (page, expected) => expect.poll(() => listed(page)).toEqual(expected);
+
+export const scrollList = (page, top) =>
+  byId(page, 'long-list').evaluate((list, y) => (list.scrollTop = y), top);
+
+export async function chooseScope(page, province, district = `All of ${province}`) {
+  await byId(page, 'scope-picker').click();
+  await choice(page, province).click();
+  await choice(page, district).click();
+}
+
+export async function pickDay(page, label, day) {
+  await button(page, new RegExp(`^${label}:`)).click();
+  const calendar = page.getByRole('dialog');
+  await calendar.getByRole('radio').first().waitFor();
+  while (!(await calendar.getByTestId(`day-${day}`).isVisible()))
+    await button(calendar, 'Next month').click();
+  await calendar.getByTestId(`day-${day}`).click();
+}
+
+export async function typeSets(page, text) {
+  for (const [index, set] of text.split(' ').entries()) {
+    const [host, guest] = set.split('-');
+    await byId(page, `set-${index + 1}-host`).fill(host);
+    await byId(page, `set-${index + 1}-guest`).fill(guest);
+  }
+}
+
+export const storedKeys = (page) => page.evaluate(() => Object.keys(localStorage));
+
+/** Cuts the network, once the table is saved and the app itself is kept for offline. */
+export async function goOffline(page) {
+  await page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));
+  await expect.poll(() => storedKeys(page)).toContainEqual(expect.stringContaining('table:head'));
+  await page.context().setOffline(true);
+  await expect(page.getByTestId('offline-strip')).toBeVisible();
+}
+
+export async function goOnline(page) {
+  await page.context().setOffline(false);
+  await expect(page.getByTestId('offline-strip')).toBeHidden();
+}

@@ -1,0 +1,29 @@
+import { DAY } from '@/domain/koreaTime';
+
+import { GANGNAM, MAPO, SUWON, SWEEP } from '../../support/world';
+
+/** Nationwide: 수원스파이크 1020, 마포클럽 1017, 강남블루 983, 강남배구 980 (`mine`), then 강남새내기, unranked. */
+export async function smallLeague(world, playedAt = world.now()) {
+  const mine = await world.team('강남배구', GANGNAM);
+  const [suwon, mapo, blue] = await world.bareTeams(
+    ['수원스파이크', '마포클럽', '강남블루', '강남새내기'],
+    (index) => [SUWON, MAPO, GANGNAM, GANGNAM][index],
+  );
+  await world.record([suwon, mine, SWEEP, playedAt], [mapo, blue, '25-20 20-25 15-10', playedAt]);
+  return { mine, suwon, mapo, blue };
+}
+
+/** `count` teams in Suwon, of which the first half beat the second, last week: two long runs of shared ranks. */
+export async function longLeague(world, count) {
+  const teams = await world.bareTeams(
+    Array.from({ length: count }, (_, index) => `클럽 ${String(index).padStart(5, '0')}`),
+    () => SUWON,
+  );
+  const half = count / 2;
+  await world.record(
+    ...teams
+      .slice(0, half)
+      .map((winner, index) => [winner, teams[half + index], SWEEP, world.now() - 10 * DAY]),
+  );
+  return teams;
+}
