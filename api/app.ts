@@ -52,7 +52,7 @@ async function registerApi(api: Api, core: Core, gate: Gate, pages: PageCache): 
   healthRoutes(api, core);
   authRoutes(api, core);
   meRoutes(api);
-  rankingRoutes(api, core, pages);
+  rankingRoutes(api, core, gate, pages);
   teamRoutes(api, core);
   logoRoutes(api, core);
   offerRoutes(api);

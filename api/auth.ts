@@ -1,4 +1,5 @@
 import type { FastifyRequest } from 'fastify';
+import ipaddr from 'ipaddr.js';
 
 import { endSession } from '@/server/accounts/sessions';
 import { CODE_WINDOW, requestCode, verifyCode } from '@/server/accounts/signIn';
@@ -15,11 +16,16 @@ import { languageOf, type Api } from './plumbing/context';
 const CODES_AN_ADDRESS = 100;
 const GUESSES_AN_ADDRESS = 600;
 
+/** One subscriber has a single IPv4 address, or a whole /64 of IPv6. */
+function subscriberOf(ip: string): string {
+  return ipaddr.isValid(ip) ? ipaddr.process(ip).toByteArray().slice(0, 8).join() : ip;
+}
+
 export function authRoutes(api: Api, core: Core): void {
   function perAddress(most: number): (request: FastifyRequest) => Promise<void> {
     const limit = new RateLimit(most, CODE_WINDOW);
     return async ({ ip }) => {
-      const wait = limit.take(ip, core.store.clock());
+      const wait = limit.take(subscriberOf(ip), core.store.clock());
       if (wait > 0) throw tooManyRequests(wait);
     };
   }

@@ -55,7 +55,7 @@ export function offerRoutes(api: Api): void {
     },
     async ({ caller, params, query }) => {
       await chosenMembership(caller.read(), caller.userId, params.id);
-      return listTeamOffers(caller.read(), params.id, query.limit);
+      return listTeamOffers(caller.read(), caller.userId, params.id, query.limit);
     },
   );
 

@@ -1,13 +1,32 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+
 import { NATIONWIDE } from '@/domain/regions';
 import type { Core } from '@/server/core';
 import { compactTableJson, rankingJson, scopeCodeOf } from '@/server/rankings/serialise';
-import { CompactTable, Ranking, RankingQuery } from '@/types/rankings';
+import { CompactTable, Ranking, RankingQuery, type TableStamp } from '@/types/rankings';
 
 import type { Api } from './plumbing/context';
+import type { Gate } from './plumbing/gate';
 import { sendPage, type PageCache } from './plumbing/pageCache';
 
+/** Building a page counts as a request for each so many rows, which bounds the work and memory one account can take. */
+const ROWS_A_REQUEST = 1000;
+
 /** These routes build a page once for each version. After that, `createApp` answers from the cache. */
-export function rankingRoutes(api: Api, core: Core, pages: PageCache): void {
+export function rankingRoutes(api: Api, core: Core, gate: Gate, pages: PageCache): void {
+  async function answer(
+    { raw, caller }: FastifyRequest,
+    reply: FastifyReply,
+    rows: number,
+    serialise: (stamp: TableStamp) => Promise<Buffer>,
+  ): Promise<void> {
+    const page = await pages.build(raw, (stamp) => {
+      gate.charge(caller, Math.floor(rows / ROWS_A_REQUEST));
+      return serialise(stamp);
+    });
+    sendPage(raw, reply.hijack().raw, page);
+  }
+
   api.get(
     '/rankings',
     {
@@ -17,10 +36,11 @@ export function rankingRoutes(api: Api, core: Core, pages: PageCache): void {
         response: { 200: Ranking },
       },
     },
-    async ({ raw, query }, reply) => {
-      const standings = core.table.league.standings(scopeCodeOf(query));
-      const page = await pages.build(raw, (stamp) => rankingJson(stamp, standings, query));
-      sendPage(raw, reply.hijack().raw, page);
+    (request, reply) => {
+      const { offset, limit = Infinity } = request.query;
+      const standings = core.table.league.standings(scopeCodeOf(request.query));
+      const teams = standings.order.slice(offset, offset + limit);
+      return answer(request, reply, teams.length, (stamp) => rankingJson(stamp, standings, teams));
     },
   );
 
@@ -32,11 +52,9 @@ export function rankingRoutes(api: Api, core: Core, pages: PageCache): void {
         response: { 200: CompactTable },
       },
     },
-    async ({ raw }, reply) => {
-      const page = await pages.build(raw, (stamp) =>
-        compactTableJson(stamp, core.table.league.standings(NATIONWIDE)),
-      );
-      sendPage(raw, reply.hijack().raw, page);
+    (request, reply) => {
+      const { order } = core.table.league.standings(NATIONWIDE);
+      return answer(request, reply, order.length, (stamp) => compactTableJson(stamp, order));
     },
   );
 }

@@ -187,9 +187,15 @@ export function checkAnswering(
 export const AWAITED_STEPS = ['book', 'enterResult', 'answerResult'] as const;
 export type AwaitedStep = (typeof AWAITED_STEPS)[number];
 
-/** What an offer is waiting for this team to do, if anything. */
-export function awaitedStep(offer: OfferState, teamId: string, now: number): AwaitedStep | null {
-  if (offer.invitedTeamId === teamId && !checkBooking(offer, teamId, [teamId], now)) return 'book';
+/** What an offer is waiting for someone who manages `managedIds` to do for this team, if anything. */
+export function awaitedStep(
+  offer: OfferState,
+  teamId: string,
+  managedIds: readonly string[],
+  now: number,
+): AwaitedStep | null {
+  if (!managedIds.includes(teamId)) return null;
+  if (offer.invitedTeamId === teamId && !checkBooking(offer, teamId, managedIds, now)) return 'book';
   if (offer.status === 'booked' && !checkEntering(offer, teamId, now)) return 'enterResult';
-  return checkAnswering(offer, teamId, [teamId]) ? null : 'answerResult';
+  return checkAnswering(offer, teamId, managedIds) ? null : 'answerResult';
 }

@@ -20,7 +20,7 @@ export async function viewHome(reader: Reader, userId: string, chosenTeamId?: st
 
   const { teamId, role } = membership;
   const [offers, recommended, requests] = await Promise.all([
-    offersUnderWay(reader, teamId),
+    offersUnderWay(reader, userId, teamId),
     recommendOpponents(reader, userId, teamId),
     reader.db
       .selectFrom('memberships')
@@ -31,10 +31,8 @@ export async function viewHome(reader: Reader, userId: string, chosenTeamId?: st
   ]);
   return {
     ...home,
-    ...(role === 'manager' && {
-      awaiting: offers.filter((offer) => offer.awaits),
-      joinRequests: requests.length,
-    }),
+    awaiting: offers.filter((offer) => offer.awaits),
+    joinRequests: role === 'manager' ? requests.length : 0,
     nextMatch: offers.find((offer) => offer.status === 'booked' && offer.startAt > toIso(reader.now)) ?? null,
     recommended,
   };

@@ -35,9 +35,11 @@ function excessIn(body: unknown): Refusal | null {
 export function acceptJson(api: Api): void {
   const parseJson = api.getDefaultJsonParser('error', 'error');
   api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) => {
-    // Many clients label a bodiless POST as JSON, which Fastify would refuse.
-    if (text === '') done(null, undefined);
-    else void parseJson(request, text, (error, body) => done(error ?? excessIn(body), body));
+    void parseJson(request, text, (error, body) => done(error ?? excessIn(body), body));
+  });
+  // Many clients label a bodiless POST as JSON or as a form, which Fastify would refuse.
+  api.addHook('onRequest', async ({ headers }) => {
+    if (!Number(headers['content-length']) && !headers['transfer-encoding']) delete headers['content-type'];
   });
 }
 

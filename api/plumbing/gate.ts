@@ -40,9 +40,14 @@ export class Gate {
   async sessionFor(token: string): Promise<Session> {
     const session = token ? await this.core.sessions.find(token) : undefined;
     if (!session) throw signedOut();
-    const wait = this.limit.take(session.userId, this.core.store.clock());
-    if (wait > 0) throw tooManyRequests(wait);
+    this.charge(session, 1);
     return session;
+  }
+
+  /** Counts so many requests against the account, or refuses if it has none left. */
+  charge({ userId }: Session, requests: number): void {
+    const wait = requests > 0 ? this.limit.take(userId, this.core.store.clock(), requests) : 0;
+    if (wait > 0) throw tooManyRequests(wait);
   }
 
   async admit(request: FastifyRequest): Promise<Caller> {

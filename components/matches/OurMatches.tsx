@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { UNDER_WAY } from '@/domain/offer';
 import { resources } from '@/lib/api/resources';
-import { useMyTeams } from '@/lib/hooks/useMe';
 import { usePagedRead } from '@/lib/hooks/useRead';
 import { matchWords } from '@/lib/i18n/matches';
 import { useWords } from '@/lib/i18n/words';
@@ -21,12 +20,10 @@ const groupOf = ({ awaits, status }: TeamOffer): (typeof GROUPS)[number] =>
 export function OurMatches({ teamId }: { teamId: string }): ReactNode {
   const words = useWords(matchWords);
   const read = usePagedRead((limit) => resources.teamOffers(teamId, limit));
-  const isManager = useMyTeams().managedIds.includes(teamId);
 
-  function list(items: TeamOffer[]): ReactNode {
-    if (items.length === 0)
+  function list(offers: TeamOffer[]): ReactNode {
+    if (offers.length === 0)
       return <Notice icon="calendar-outline" title={words.emptyOurs} hint={words.emptyOursHint} />;
-    const offers = isManager ? items : items.map((offer) => ({ ...offer, awaits: null }));
     return GROUPS.map((group) => (
       <Section key={group} title={words[group]}>
         {offers

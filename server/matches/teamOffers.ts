@@ -7,6 +7,7 @@ import type { Offer, TeamOffer } from '@/types/matches';
 import { completeOffers } from './offerRecords';
 import type { OfferRow, Schema } from '../db/schema';
 import type { Reader } from '../db/store';
+import { managedTeamIds } from '../teams/members';
 import { toPage } from '../util/paging';
 
 const OVER: readonly OfferStatus[] = ['confirmed', 'cancelled', 'void'];
@@ -36,21 +37,23 @@ export const offersOfTeam = async (
 ): Promise<Offer[]> =>
   completeOffers(reader, await selectOffersOfTeam(reader, teamId, statuses).orderBy('startAt').execute());
 
-/** Those that await the team first, then the rest by start. */
-export async function offersUnderWay(reader: Reader, teamId: string): Promise<TeamOffer[]> {
+/** Those that await this person first, then the rest by start. */
+export async function offersUnderWay(reader: Reader, userId: string, teamId: string): Promise<TeamOffer[]> {
   const offers = await offersOfTeam(reader, teamId, UNDER_WAY);
+  const managedIds = await managedTeamIds(reader, userId);
   return offers
-    .map((offer) => ({ ...offer, awaits: awaitedStep(offer, teamId, reader.now) }))
+    .map((offer) => ({ ...offer, awaits: awaitedStep(offer, teamId, managedIds, reader.now) }))
     .sort((a, b) => Number(b.awaits !== null) - Number(a.awaits !== null));
 }
 
 /** All that are under way, then up to `limit` that are over, newest first. */
 export async function listTeamOffers(
   reader: Reader,
+  userId: string,
   teamId: string,
   limit: number,
 ): Promise<Page<TeamOffer>> {
-  const underWay = await offersUnderWay(reader, teamId);
+  const underWay = await offersUnderWay(reader, userId, teamId);
   const rows = await selectOffersOfTeam(reader, teamId, OVER)
     .orderBy('startAt', 'desc')
     .limit(limit + 1)

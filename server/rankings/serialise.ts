@@ -40,18 +40,16 @@ async function fillJson(
   return Buffer.concat([...parts, Buffer.from(shell.slice(-2))]);
 }
 
-/** A `Ranking`, as JSON. */
-export function rankingJson(
+/** A `Ranking` with the rows of these teams, as JSON. */
+export const rankingJson = (
   stamp: TableStamp,
   standings: Standings,
-  { offset, limit = Infinity }: RankingQuery,
-): Promise<Buffer> {
-  const head = { ...stamp, total: standings.order.length, rows: [] };
-  return fillJson(head, standings.order.slice(offset, offset + limit), ',', (teams) =>
-    teams.map((team) => rankingRow(standings, team)),
+  teams: readonly Entrant[],
+): Promise<Buffer> =>
+  fillJson({ ...stamp, total: standings.order.length, rows: [] }, teams, ',', (chunk) =>
+    chunk.map((team) => rankingRow(standings, team)),
   );
-}
 
 /** A `CompactTable`, as JSON. */
-export const compactTableJson = (stamp: TableStamp, standings: Standings): Promise<Buffer> =>
-  fillJson({ ...stamp, teams: '' }, standings.order, '\\n', encodeTeams);
+export const compactTableJson = (stamp: TableStamp, teams: readonly Entrant[]): Promise<Buffer> =>
+  fillJson({ ...stamp, teams: '' }, teams, '\\n', encodeTeams);

@@ -11,16 +11,17 @@ export class RateLimit {
     private readonly windowMs: number,
   ) {}
 
-  /** Counts one use. Gives 0 if it is allowed, else the milliseconds until one will be. */
-  take(key: string, now: number): number {
+  /** Gives 0 and counts `cost` uses if any are left; else gives the milliseconds until some will be. */
+  take(key: string, now: number, cost = 1): number {
     if (now >= this.nextSweep) this.sweep(now);
     const count = this.counts.get(key);
     if (!count || now >= count.endsAt) {
-      this.counts.set(key, { used: 1, endsAt: now + this.windowMs });
+      this.counts.set(key, { used: cost, endsAt: now + this.windowMs });
       return 0;
     }
-    count.used += 1;
-    return count.used > this.limit ? count.endsAt - now : 0;
+    if (count.used >= this.limit) return count.endsAt - now;
+    count.used += cost;
+    return 0;
   }
 
   private sweep(now: number): void {

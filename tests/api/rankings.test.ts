@@ -215,6 +215,16 @@ describe('cached pages', () => {
   });
 });
 
+it('counts each thousand rows of a newly built page as a request, and a kept page as one', async () => {
+  const world = await openWorld({ env: { RATE_LIMIT: '12' } });
+  const reader = await world.person();
+  await world.bareTeams(Array.from({ length: 3100 }, (_, index) => `팀 ${index}`));
+  const statuses = [];
+  for (const offset of [0, 0, 0, 1, 2, 3])
+    statuses.push((await reader.call('GET', `/rankings?offset=${offset}`)).status);
+  expect(statuses).toEqual([200, 200, 200, 200, 429, 429]);
+});
+
 describe('the socket', () => {
   it('sends each change as the changed teams, chained by version', async () => {
     const {

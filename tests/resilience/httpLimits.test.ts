@@ -146,4 +146,11 @@ describe('request rates', () => {
       expect(allowed).toEqual(afresh);
     },
   );
+
+  it('count a whole IPv6 /64 as one address', async () => {
+    const world = await openWorld({ env: { TRUST_PROXY: 'on' } });
+    for (let host = 1; host <= 100; host += 1) await knock(world, '/auth/code', `2001:db8::${host}`);
+    expect(await knock(world, '/auth/code', '2001:db8::ffff')).toBe(429);
+    expect(await knock(world, '/auth/code', '2001:db8:0:1::1')).not.toBe(429);
+  });
 });

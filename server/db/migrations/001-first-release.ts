@@ -123,9 +123,9 @@ export const firstRelease = (binary: string): string => `
     "lateCancel" integer not null
   );
   create index offers_by_start on offers (status, "startAt");
-  create index offers_by_score on offers (status, "hostScore");
-  create index offers_by_province on offers (status, "provinceCode", "hostScore");
-  create index offers_by_district on offers (status, "districtCode", "hostScore");
+  create index offers_by_score on offers (status, "hostScore", "startAt");
+  create index offers_by_province on offers (status, "provinceCode", "hostScore", "startAt");
+  create index offers_by_district on offers (status, "districtCode", "hostScore", "startAt");
   create index offers_by_host on offers ("hostTeamId", status, "startAt");
   create index offers_by_guest on offers ("guestTeamId", status, "startAt");
   create index offers_by_invited on offers ("invitedTeamId", status, "startAt");
