@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { HOUR } from '@/domain/koreaTime';
 import { commonWords } from '@/lib/i18n/common';
@@ -17,7 +17,7 @@ async function busyAccount(world) {
   const { mine, suwon, blue } = await smallLeague(world);
   await world.record([mine, suwon], [mine, blue]);
   await world.write(({ db }) => db.updateTable('users').set({ role: 'curator' }).execute());
-  const rival = await world.team('이름이 아주 길어서 줄을 넘기는 배구단');
+  const rival = await world.team('이름이 아주 길어서 줄이 넘는 배구단');
   const pending = await world.entered(rival, mine, '25-20 20-25 25-23 23-25 15-13');
   const started = await world.booked(mine, rival, { format: 'bo5' });
   world.skip(4 * HOUR);
