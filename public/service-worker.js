@@ -1,6 +1,6 @@
 // Keeps one whole release of the web build, so that the app opens at once and offline.
 // The build puts `RELEASE` above this line; a new release therefore changes this file, and installs.
-/* global RELEASE, caches */
+/* global RELEASE */
 
 self.addEventListener('install', (event) => {
   const requests = RELEASE.files.map((file) => new Request(file, { cache: 'no-cache' }));

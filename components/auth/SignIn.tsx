@@ -14,13 +14,13 @@ import { showToast } from '@/lib/toast';
 import { wasSignedOut } from '@/store/session';
 import { useSignal } from '@/store/signal';
 
+import { LanguageChips } from './LanguageChips';
 import { FormPage } from '../shell/FormBody';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/Field';
 import { layout } from '../ui/layout';
 import { Mark } from '../ui/Mark';
 import { Text } from '../ui/Text';
-import { LanguageChips } from './LanguageChips';
 
 export function SignIn(): ReactNode {
   const language = useLanguage();

@@ -12,6 +12,7 @@ import { teamWords } from '@/lib/i18n/teams';
 import { useLanguage, useWords } from '@/lib/i18n/words';
 import type { Home } from '@/types/home';
 
+import { Shortcuts } from './Shortcuts';
 import { OfferRow } from '../matches/OfferRow';
 import { WaitingWrites } from '../matches/WaitingWrites';
 import { TeamSwitcher } from '../me/TeamSwitcher';
@@ -22,7 +23,6 @@ import { TournamentRow } from '../tournaments/TournamentRow';
 import { ListItem } from '../ui/ListItem';
 import { Loaded } from '../ui/Loaded';
 import { Section } from '../ui/Section';
-import { Shortcuts } from './Shortcuts';
 
 function TeamNews({ home, teamId }: { home: Home; teamId: string }): ReactNode {
   const words = useWords(homeWords);

@@ -10,6 +10,7 @@ import { teamWords } from '@/lib/i18n/teams';
 import { useWords } from '@/lib/i18n/words';
 import type { FullInsights } from '@/types/insights';
 
+import { ScoreChart } from './ScoreChart';
 import { Screen } from '../shell/Screen';
 import { Card } from '../ui/Card';
 import { Chips, optionsOf, Pill } from '../ui/Chip';
@@ -20,7 +21,6 @@ import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { Stats } from '../ui/Stats';
 import { Text, toneOfChange } from '../ui/Text';
-import { ScoreChart } from './ScoreChart';
 
 function Report({ insights }: { insights: FullInsights }): ReactNode {
   const words = useWords(insightWords);

@@ -10,14 +10,14 @@ import { matchWords } from '@/lib/i18n/matches';
 import { useWords } from '@/lib/i18n/words';
 import type { MatchResult, Offer } from '@/types/matches';
 
+import { matchTitle, sideName } from './offerText';
+import { PlayerChecks, useRoster } from './PlayerChecks';
+import { Scoreboard } from './Scoreboard';
 import { Submit } from '../shell/FormBody';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/Field';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
-import { matchTitle, sideName } from './offerText';
-import { PlayerChecks, useRoster } from './PlayerChecks';
-import { Scoreboard } from './Scoreboard';
 
 /** Confirms or disputes the other team's result. */
 export function AnswerForm({

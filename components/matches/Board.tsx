@@ -13,14 +13,14 @@ import { matchWords } from '@/lib/i18n/matches';
 import { useWords } from '@/lib/i18n/words';
 import { space } from '@/lib/theme/tokens';
 
-import { DayPicker } from '../ui/DayField';
+import { OfferRow } from './OfferRow';
 import { Columns } from '../ui/Columns';
+import { DayPicker } from '../ui/DayField';
 import { Loaded } from '../ui/Loaded';
 import { Notice } from '../ui/Notice';
 import { ScopePicker } from '../ui/ScopePicker';
 import { Section } from '../ui/Section';
 import { Select } from '../ui/Select';
-import { OfferRow } from './OfferRow';
 
 const GAPS = [50, USUAL_GAP, WIDE_GAP];
 

@@ -11,6 +11,10 @@ import { matchWords } from '@/lib/i18n/matches';
 import { useLanguage, useWords } from '@/lib/i18n/words';
 import type { OfferDetail } from '@/types/matches';
 
+import { MatchActions } from './MatchActions';
+import { sideName } from './offerText';
+import { Scoreboard } from './Scoreboard';
+import { WaitingWrites } from './WaitingWrites';
 import { Screen } from '../shell/Screen';
 import { Card } from '../ui/Card';
 import { ListItem } from '../ui/ListItem';
@@ -18,10 +22,6 @@ import { Loaded } from '../ui/Loaded';
 import { Section } from '../ui/Section';
 import { Facts } from '../ui/Stats';
 import { Text } from '../ui/Text';
-import { MatchActions } from './MatchActions';
-import { sideName } from './offerText';
-import { Scoreboard } from './Scoreboard';
-import { WaitingWrites } from './WaitingWrites';
 
 /** What the status pill leaves unsaid. */
 function statusNote(offer: OfferDetail, language: Language): string | undefined {

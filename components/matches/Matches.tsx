@@ -6,13 +6,13 @@ import { commonWords } from '@/lib/i18n/common';
 import { matchWords } from '@/lib/i18n/matches';
 import { useWords } from '@/lib/i18n/words';
 
+import { Board } from './Board';
+import { OurMatches } from './OurMatches';
+import { WaitingWrites } from './WaitingWrites';
 import { TeamSwitcher } from '../me/TeamSwitcher';
 import { Screen } from '../shell/Screen';
 import { FloatingButton } from '../ui/Button';
 import { Chips, optionsOf } from '../ui/Chip';
-import { Board } from './Board';
-import { OurMatches } from './OurMatches';
-import { WaitingWrites } from './WaitingWrites';
 
 const VIEWS = ['board', 'ours'] as const;
 

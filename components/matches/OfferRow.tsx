@@ -15,12 +15,12 @@ import { rankingWords } from '@/lib/i18n/rankings';
 import { joined, useLanguage } from '@/lib/i18n/words';
 import type { Offer } from '@/types/matches';
 
+import { statusPill } from './offerText';
 import { Card } from '../ui/Card';
 import { Pill } from '../ui/Chip';
 import { layout } from '../ui/layout';
 import { Logo } from '../ui/Logo';
 import { Text } from '../ui/Text';
-import { statusPill } from './offerText';
 
 /** Team, bold score, team, with the winner in accent. */
 function Pairing({ offer: { host, opponent, result, status } }: { offer: Offer }): ReactNode {

@@ -7,10 +7,10 @@ import { matchWords } from '@/lib/i18n/matches';
 import { useWords } from '@/lib/i18n/words';
 import type { TeamOffer } from '@/types/matches';
 
+import { OfferRow } from './OfferRow';
 import { Loaded } from '../ui/Loaded';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
-import { OfferRow } from './OfferRow';
 
 const GROUPS = ['awaiting', 'underWay', 'over'] as const;
 

@@ -9,14 +9,14 @@ import { matchWords } from '@/lib/i18n/matches';
 import { useLanguage, useWords } from '@/lib/i18n/words';
 import type { OfferDetail } from '@/types/matches';
 
+import { AnswerForm } from './AnswerForm';
+import { useMySide } from './MatchActions';
+import { SetsForm } from './SetsForm';
 import { FormPage } from '../shell/FormBody';
 import { Frame } from '../shell/Screen';
 import { ManagersOnly } from '../team/NoTeam';
 import { Loaded } from '../ui/Loaded';
 import { Notice } from '../ui/Notice';
-import { AnswerForm } from './AnswerForm';
-import { useMySide } from './MatchActions';
-import { SetsForm } from './SetsForm';
 
 /** If the other team enters its result first, this turns from the sets into Confirm and Dispute. */
 function Step({ offer }: { offer: OfferDetail }): ReactNode {

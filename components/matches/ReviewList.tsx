@@ -5,10 +5,10 @@ import { usePagedRead } from '@/lib/hooks/useRead';
 import { matchWords } from '@/lib/i18n/matches';
 import { useWords } from '@/lib/i18n/words';
 
+import { OfferRow } from './OfferRow';
 import { Screen } from '../shell/Screen';
 import { Loaded } from '../ui/Loaded';
 import { Notice } from '../ui/Notice';
-import { OfferRow } from './OfferRow';
 
 export function ReviewList(): ReactNode {
   const words = useWords(matchWords);

@@ -9,6 +9,7 @@ import { joined, useLanguage, useWords } from '@/lib/i18n/words';
 import type { Offer } from '@/types/matches';
 import type { TeamBrief } from '@/types/teams';
 
+import { statusPill } from './offerText';
 import { Card } from '../ui/Card';
 import { Pill } from '../ui/Chip';
 import { layout } from '../ui/layout';
@@ -16,7 +17,6 @@ import { Logo } from '../ui/Logo';
 import { Stats } from '../ui/Stats';
 import { Text, toneOfChange } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { statusPill } from './offerText';
 
 function Side({ team, role, change }: { team: TeamBrief; role: string; change?: number | null }): ReactNode {
   const words = useWords(matchWords);

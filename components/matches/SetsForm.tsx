@@ -10,12 +10,12 @@ import { readWholeNumber } from '@/lib/i18n/numbers';
 import { useWords } from '@/lib/i18n/words';
 import type { NewResult, OfferDetail } from '@/types/matches';
 
+import { matchTitle } from './offerText';
+import { PlayerChecks, useRoster } from './PlayerChecks';
 import { Submit } from '../shell/FormBody';
 import { ErrorText, Input } from '../ui/Field';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
-import { matchTitle } from './offerText';
-import { PlayerChecks, useRoster } from './PlayerChecks';
 
 const SIDES = ['host', 'guest'] as const;
 type TypedSet = Record<(typeof SIDES)[number], string>;

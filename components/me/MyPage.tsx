@@ -13,6 +13,8 @@ import { teamWords } from '@/lib/i18n/teams';
 import { joined, useLanguage, useWords } from '@/lib/i18n/words';
 import type { Me } from '@/types/accounts';
 
+import { DeleteAccountButton, SignOutButton } from './AccountActions';
+import { TeamSwitcher } from './TeamSwitcher';
 import { LanguageChips } from '../auth/LanguageChips';
 import { OfferRow } from '../matches/OfferRow';
 import { Screen } from '../shell/Screen';
@@ -24,8 +26,6 @@ import { ListItem } from '../ui/ListItem';
 import { Loaded, NotLoaded } from '../ui/Loaded';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
-import { DeleteAccountButton, SignOutButton } from './AccountActions';
-import { TeamSwitcher } from './TeamSwitcher';
 
 function ProfileCard({ me }: { me: Me }): ReactNode {
   const language = useLanguage();

@@ -12,14 +12,14 @@ import { rankingWords } from '@/lib/i18n/rankings';
 import { joined, useLanguage } from '@/lib/i18n/words';
 import type { Team, TeamBrief } from '@/types/teams';
 
+import { gapText } from './rowFacts';
+import { Trend } from './Trend';
 import { Card } from '../ui/Card';
 import { layout } from '../ui/layout';
 import { Logo } from '../ui/Logo';
 import { scopeName } from '../ui/ScopePicker';
 import { Stats } from '../ui/Stats';
 import { Text } from '../ui/Text';
-import { gapText } from './rowFacts';
-import { Trend } from './Trend';
 
 type Figures = TeamBrief & Ranks & Pick<Team, 'districtCode' | 'wins' | 'matchesPlayed'>;
 

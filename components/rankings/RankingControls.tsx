@@ -13,12 +13,12 @@ import { space } from '@/lib/theme/tokens';
 import { isOnline } from '@/store/connection';
 import { useSignal } from '@/store/signal';
 
+import { HowItWorks } from './HowItWorks';
 import { Chips } from '../ui/Chip';
 import { Columns } from '../ui/Columns';
 import { scopeName, ScopePicker } from '../ui/ScopePicker';
 import { SearchBox } from '../ui/SearchBox';
 import { Text } from '../ui/Text';
-import { HowItWorks } from './HowItWorks';
 
 /** Its own component, so that each heartbeat redraws this line and not the list. */
 function Summary({ teamCount }: { teamCount: number }): ReactNode {

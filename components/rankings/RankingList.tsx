@@ -10,12 +10,12 @@ import { rankingWords } from '@/lib/i18n/rankings';
 import { useWords } from '@/lib/i18n/words';
 import { colors, LARGEST_ROW_TEXT, space } from '@/lib/theme/tokens';
 
+import { RankingRow } from './RankingRow';
+import { factsOf } from './rowFacts';
 import { usePullToRefresh } from '../shell/Screen';
 import { LongList, type RowRange } from '../ui/LongList';
 import { Heading } from '../ui/Section';
 import { Text } from '../ui/Text';
-import { RankingRow } from './RankingRow';
-import { factsOf } from './rowFacts';
 
 /** A row and the gap under it, at the usual text size. */
 const ROW_HEIGHT = 68;

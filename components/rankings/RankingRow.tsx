@@ -9,13 +9,13 @@ import { rankingWords } from '@/lib/i18n/rankings';
 import { joined, useLanguage } from '@/lib/i18n/words';
 import { colors, LARGEST_ROW_TEXT, MEDALS, radius, space } from '@/lib/theme/tokens';
 
+import { rowSentence, tieBreakText, type RowFacts } from './rowFacts';
+import { Trend } from './Trend';
 import { highlight } from '../ui/Card';
 import { layout } from '../ui/layout';
 import { Logo } from '../ui/Logo';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { rowSentence, tieBreakText, type RowFacts } from './rowFacts';
-import { Trend } from './Trend';
 
 const LINE = { numberOfLines: 1, maxFontSizeMultiplier: LARGEST_ROW_TEXT };
 

@@ -11,11 +11,11 @@ import { useWords } from '@/lib/i18n/words';
 import { space } from '@/lib/theme/tokens';
 import { rankingScope } from '@/store/choices';
 
-import { Frame } from '../shell/Screen';
 import { NoRows, NoTable } from './NoRows';
 import { Pin } from './Pin';
 import { RankingControls } from './RankingControls';
 import { RankingList } from './RankingList';
+import { Frame } from '../shell/Screen';
 
 export function Rankings(): ReactNode {
   const league = useTable()?.league;

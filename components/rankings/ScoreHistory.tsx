@@ -9,13 +9,13 @@ import { signed } from '@/lib/i18n/numbers';
 import { rankingWords } from '@/lib/i18n/rankings';
 import { useWords } from '@/lib/i18n/words';
 
+import { HowItWorks } from './HowItWorks';
+import { LedgerRow } from './LedgerRow';
 import { Frame, useContentStyle, usePullToRefresh } from '../shell/Screen';
 import { layout } from '../ui/layout';
 import { Loaded } from '../ui/Loaded';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
-import { HowItWorks } from './HowItWorks';
-import { LedgerRow } from './LedgerRow';
 
 export function ScoreHistory({ teamId }: { teamId: string }): ReactNode {
   const words = useWords(rankingWords);

@@ -11,9 +11,9 @@ import { colors, space, WIDEST_PAGE } from '@/lib/theme/tokens';
 import { isOnline } from '@/store/connection';
 import { useSignal } from '@/store/signal';
 
+import { Overlays } from './Overlays';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
-import { Overlays } from './Overlays';
 
 function OfflineStrip(): ReactNode {
   const words = useWords(commonWords);

@@ -11,9 +11,9 @@ import { showToast } from '@/lib/toast';
 import { chosenTeamId } from '@/store/choices';
 import type { NewTeam, Team } from '@/types/teams';
 
+import { TeamForm } from './TeamForm';
 import { FormPage } from '../shell/FormBody';
 import { Frame } from '../shell/Screen';
-import { TeamForm } from './TeamForm';
 
 /** Starts in the region that invited it, or else in the player's own. */
 export function CreateTeam({ regionCode = '' }: { regionCode?: string }): ReactNode {

@@ -8,8 +8,8 @@ import { useWords } from '@/lib/i18n/words';
 import type { Question } from '@/lib/question';
 import type { MembershipEdit, Player } from '@/types/teams';
 
-import { Chip } from '../ui/Chip';
 import { PlayerLine } from './PlayerLine';
+import { Chip } from '../ui/Chip';
 
 function useEditor(player: Player): (edit: MembershipEdit, question?: Question) => () => void {
   const account = useAccount();

@@ -12,16 +12,16 @@ import { useWords } from '@/lib/i18n/words';
 import { showToast } from '@/lib/toast';
 import type { NewTeam, Team } from '@/types/teams';
 
+import { LogoEditor } from './LogoEditor';
+import { JoinRequest, ManagedMember } from './MemberControls';
+import { ManagersOnly } from './NoTeam';
+import { TeamForm } from './TeamForm';
 import { FormPage } from '../shell/FormBody';
 import { Frame } from '../shell/Screen';
 import { Button } from '../ui/Button';
 import { Loaded } from '../ui/Loaded';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
-import { LogoEditor } from './LogoEditor';
-import { JoinRequest, ManagedMember } from './MemberControls';
-import { ManagersOnly } from './NoTeam';
-import { TeamForm } from './TeamForm';
 
 function Editor({ team }: { team: Team }): ReactNode {
   const words = useWords(teamWords);

@@ -10,6 +10,8 @@ import { teamWords } from '@/lib/i18n/teams';
 import { useLanguage, useWords } from '@/lib/i18n/words';
 import type { Team } from '@/types/teams';
 
+import { PlayerLine } from './PlayerLine';
+import { LeaveButton, TeamActions } from './TeamActions';
 import { Forecast } from '../rankings/Forecast';
 import { LedgerRow } from '../rankings/LedgerRow';
 import { RankCard } from '../rankings/RankCard';
@@ -20,8 +22,6 @@ import { Loaded } from '../ui/Loaded';
 import { Section } from '../ui/Section';
 import { Stats } from '../ui/Stats';
 import { Text } from '../ui/Text';
-import { PlayerLine } from './PlayerLine';
-import { LeaveButton, TeamActions } from './TeamActions';
 
 function About({ team }: { team: Team }): ReactNode {
   const language = useLanguage();

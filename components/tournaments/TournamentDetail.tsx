@@ -13,6 +13,8 @@ import { tournamentWords } from '@/lib/i18n/tournaments';
 import { useLanguage, useWords } from '@/lib/i18n/words';
 import type { Tournament } from '@/types/tournaments';
 
+import { RichText } from './RichText';
+import { TournamentPills } from './TournamentRow';
 import { Screen } from '../shell/Screen';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -21,8 +23,6 @@ import { Loaded } from '../ui/Loaded';
 import { Section } from '../ui/Section';
 import { Facts } from '../ui/Stats';
 import { Text } from '../ui/Text';
-import { RichText } from './RichText';
-import { TournamentPills } from './TournamentRow';
 
 function Details({ tournament }: { tournament: Tournament }): ReactNode {
   const language = useLanguage();

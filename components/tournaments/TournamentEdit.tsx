@@ -13,6 +13,7 @@ import { useLanguage, useWords } from '@/lib/i18n/words';
 import { goBack } from '@/lib/navigation';
 import type { Tournament } from '@/types/tournaments';
 
+import { BLANK_VALUES, checkValues, DAY_FIELDS, fromValues, toValues } from './tournamentValues';
 import { FormPage, Submit } from '../shell/FormBody';
 import { Frame } from '../shell/Screen';
 import { DayField } from '../ui/DayField';
@@ -23,7 +24,6 @@ import { Notice } from '../ui/Notice';
 import { provinceOptions } from '../ui/RegionFields';
 import { SelectField } from '../ui/Select';
 import { Text } from '../ui/Text';
-import { BLANK_VALUES, checkValues, DAY_FIELDS, fromValues, toValues } from './tournamentValues';
 
 function Fields({ tournament }: { tournament?: Tournament }): ReactNode {
   const language = useLanguage();

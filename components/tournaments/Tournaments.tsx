@@ -12,6 +12,7 @@ import { tournamentWords } from '@/lib/i18n/tournaments';
 import { useLanguage, useWords } from '@/lib/i18n/words';
 import type { TournamentQuery } from '@/types/tournaments';
 
+import { TournamentRow } from './TournamentRow';
 import { Screen } from '../shell/Screen';
 import { FloatingButton } from '../ui/Button';
 import { Calendar } from '../ui/Calendar';
@@ -21,7 +22,6 @@ import { Loaded } from '../ui/Loaded';
 import { Notice } from '../ui/Notice';
 import { provinceOptions } from '../ui/RegionFields';
 import { Select } from '../ui/Select';
-import { TournamentRow } from './TournamentRow';
 
 const VIEWS = ['calendar', 'list'] as const;
 

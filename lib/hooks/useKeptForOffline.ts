@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
-import { resources } from '../api/resources';
 import { useAccount } from './useAccount';
 import { useMyTeams } from './useMe';
 import { firstPage } from './useRead';
+import { resources } from '../api/resources';
 
 /** Keeps the chosen team's roster and matches on the device, so a result can be entered with no signal. */
 export function useKeptForOffline(): void {

@@ -4,8 +4,8 @@ import { chosenTeamId } from '@/store/choices';
 import { useSignal } from '@/store/signal';
 import type { Me } from '@/types/accounts';
 
-import { resources } from '../api/resources';
 import { useAccount } from './useAccount';
+import { resources } from '../api/resources';
 
 export type MyMembership = Me['memberships'][number];
 

@@ -3,8 +3,8 @@ import { useCallback } from 'react';
 
 import { useSignal } from '@/store/signal';
 
-import type { Table } from '../offline/rankingTable';
 import { useAccount } from './useAccount';
+import type { Table } from '../offline/rankingTable';
 
 /** The one table that Home, the list, the pin and the Team Page all read, so they always agree. */
 export function useTable(): Table | undefined {

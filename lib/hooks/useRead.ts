@@ -3,9 +3,9 @@ import { useCallback, useState } from 'react';
 
 import { useSignal } from '@/store/signal';
 
+import { useAccount } from './useAccount';
 import type { Resource } from '../api/resources';
 import type { ReadState } from '../offline/reads';
-import { useAccount } from './useAccount';
 
 const PAGE_LENGTH = 30;
 const LONGEST_LIST = 1000;

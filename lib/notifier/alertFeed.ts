@@ -3,11 +3,11 @@ import { serial } from '@/domain/serial';
 import { reminderTime } from '@/domain/tournament';
 import type { TournamentBrief } from '@/types/tournaments';
 
+import { device } from './device';
+import { LocalNotifier } from './localNotifier';
 import { resources } from '../api/resources';
 import type { Reads } from '../offline/reads';
 import type { Shelf } from '../offline/storage';
-import { device } from './device';
-import { LocalNotifier } from './localNotifier';
 
 const LAST_TOLD_KEY = 'lastAlertTold';
 /** After a long absence the inbox has the rest. */

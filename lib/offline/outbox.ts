@@ -1,10 +1,10 @@
 import { isOnline } from '@/store/connection';
 import { createSignal } from '@/store/signal';
 
+import { READ_KEYS, TABLE_KEYS, type Shelf } from './storage';
 import type { CallError, Send } from '../api/client';
 import { commonWords } from '../i18n/common';
 import { wordsNow } from '../i18n/words';
-import { READ_KEYS, TABLE_KEYS, type Shelf } from './storage';
 
 /** A key for each write, so that no save can overwrite another's, even from a second browser tab. */
 export const OUTBOX_KEYS = 'outbox:';

@@ -5,8 +5,8 @@ import { createSignal } from '@/store/signal';
 import type { TableUpdate } from '@/types/live';
 import type { CompactTable, TableStamp } from '@/types/rankings';
 
-import type { CallError, Send } from '../api/client';
 import type { SavedTable } from './savedTable';
+import type { CallError, Send } from '../api/client';
 
 /** Live changes are saved together, after a pause that grows with the cost of saving. */
 const SHORTEST_SAVE_PAUSE_MS = 300;

@@ -1,9 +1,9 @@
 import { createSignal, type Signal } from '@/store/signal';
 import type { Topic } from '@/types/live';
 
+import { READ_KEYS, type Shelf } from './storage';
 import type { CallError, Send } from '../api/client';
 import type { Resource } from '../api/resources';
-import { READ_KEYS, type Shelf } from './storage';
 
 const MOST_KEPT = 80;
 /** A read this young is not fetched again on focus: a press has just prefetched it. */
