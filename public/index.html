@@ -43,6 +43,29 @@
       div {
         overflow-anchor: none;
       }
+      /* For components/ui/Lean.web.tsx. `:where` gives them no weight, so that any other style wins. */
+      :where(.box) {
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        box-sizing: border-box;
+        min-width: 0;
+      }
+      :where(.line) {
+        font-kerning: none;
+        font-variant-ligatures: none;
+      }
+      :where(.lines-1) {
+        overflow: hidden;
+        text-overflow: ellipsis;
+        white-space: nowrap;
+      }
+      :where(.lines-2) {
+        display: -webkit-box;
+        -webkit-box-orient: vertical;
+        -webkit-line-clamp: 2;
+        overflow: hidden;
+      }
     </style>
   </head>
   <body>

@@ -48,7 +48,7 @@ function Host({ offer: { host }, myScore }: { offer: Offer; myScore?: number }):
   const gap = myScore === undefined ? '' : ` (${signed(host.score - myScore)})`;
   return (
     <View style={layout.row}>
-      <Logo team={host} size={28} />
+      <Logo team={host} />
       <Text variant="row" numberOfLines={1} style={layout.grow}>
         {host.name}
       </Text>

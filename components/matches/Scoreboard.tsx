@@ -22,7 +22,7 @@ function Side({ team, role, change }: { team: TeamBrief; role: string; change?: 
   const words = useWords(matchWords);
   return (
     <Touchable onPress={() => router.push(`/team/${team.id}`)} style={styles.side}>
-      <Logo team={team} size={48} />
+      <Logo team={team} size="card" />
       <Text variant="row" style={layout.centredText}>
         {team.name}
       </Text>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { rankingWords } from '@/lib/i18n/rankings';
@@ -11,7 +11,7 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
 /** The button that opens the rules. */
-export function HowItWorks(): ReactNode {
+export const HowItWorks = memo(function HowItWorks(): ReactNode {
   const words = useWords(rankingWords);
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -29,4 +29,4 @@ export function HowItWorks(): ReactNode {
       )}
     </>
   );
-}
+});

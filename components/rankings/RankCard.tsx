@@ -55,7 +55,7 @@ export function RankCard({ teamId, fallback, ...card }: Props): ReactNode {
   return (
     <Card testID="rank-card" {...card}>
       <View style={layout.looseRow}>
-        <Logo team={team} size={52} />
+        <Logo team={team} size="card" />
         <View style={layout.grow}>
           <Text variant="cardTitle">{team.name}</Text>
           <Text variant="meta">{placeName(team.districtCode, language)}</Text>

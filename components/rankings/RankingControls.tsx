@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { koreaDay } from '@/domain/koreaTime';
@@ -8,8 +8,9 @@ import { useAccount } from '@/lib/hooks/useAccount';
 import { commonWords } from '@/lib/i18n/common';
 import { formatDay, formatRecent } from '@/lib/i18n/dates';
 import { rankingWords } from '@/lib/i18n/rankings';
-import { useLanguage } from '@/lib/i18n/words';
+import { useLanguage, useWords } from '@/lib/i18n/words';
 import { space } from '@/lib/theme/tokens';
+import { rankingScope } from '@/store/choices';
 import { isOnline } from '@/store/connection';
 import { useSignal } from '@/store/signal';
 
@@ -20,8 +21,9 @@ import { scopeName, ScopePicker } from '../ui/ScopePicker';
 import { SearchBox } from '../ui/SearchBox';
 import { Text } from '../ui/Text';
 
-/** Its own component, so that each heartbeat redraws this line and not the list. */
-function Summary({ teamCount }: { teamCount: number }): ReactNode {
+/* Each part watches only what it shows, so a key, a tap or a heartbeat redraws one of them and not all. */
+
+const Summary = memo(function Summary({ teamCount }: { teamCount: number }): ReactNode {
   const language = useLanguage();
   const { rankings } = useAccount();
   const checkedAt = useSignal(rankings.checkedAt);
@@ -38,46 +40,55 @@ function Summary({ teamCount }: { teamCount: number }): ReactNode {
       </Text>
     </View>
   );
+});
+
+function Picker(): ReactNode {
+  return <ScopePicker value={useSignal(rankingScope)} onChange={rankingScope.set} />;
 }
 
+function ShortcutChips({ codes }: { codes: string[] }): ReactNode {
+  const language = useLanguage();
+  const options = codes.map((code) => ({ value: code, label: scopeName(code, language) }));
+  return (
+    <Chips
+      label={rankingWords[language].shortcuts}
+      options={options}
+      value={useSignal(rankingScope)}
+      onChange={rankingScope.set}
+    />
+  );
+}
+
+const Shortcuts = memo(function Shortcuts({ homeDistrict }: Pick<Props, 'homeDistrict'>): ReactNode {
+  return (
+    <View style={styles.shortcuts}>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+        <ShortcutChips
+          codes={homeDistrict ? [NATIONWIDE, provinceOf(homeDistrict), homeDistrict] : [NATIONWIDE]}
+        />
+      </ScrollView>
+      <HowItWorks />
+    </View>
+  );
+});
+
+const PICKER = <Picker />;
+
 interface Props {
-  scopeCode: string;
-  onScopeChange: (scopeCode: string) => void;
   query: string;
   onQueryChange: (query: string) => void;
   homeDistrict?: string | null;
   teamCount?: number;
 }
 
-export function RankingControls({
-  scopeCode,
-  onScopeChange,
-  query,
-  onQueryChange,
-  homeDistrict,
-  teamCount,
-}: Props): ReactNode {
-  const language = useLanguage();
-  const words = rankingWords[language];
-  const shortcuts = homeDistrict ? [NATIONWIDE, provinceOf(homeDistrict), homeDistrict] : [NATIONWIDE];
+export function RankingControls({ query, onQueryChange, homeDistrict, teamCount }: Props): ReactNode {
   return (
     <View style={styles.controls}>
       <Columns>
-        <ScopePicker value={scopeCode} onChange={onScopeChange} />
-
-        <SearchBox label={words.search} value={query} onChange={onQueryChange} />
+        {PICKER}
+        <SearchBox label={useWords(rankingWords).search} value={query} onChange={onQueryChange} />
       </Columns>
-      <View style={styles.shortcuts}>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-          <Chips
-            label={words.shortcuts}
-            options={shortcuts.map((code) => ({ value: code, label: scopeName(code, language) }))}
-            value={scopeCode}
-            onChange={onScopeChange}
-          />
-        </ScrollView>
-        <HowItWorks />
-      </View>
+      <Shortcuts homeDistrict={homeDistrict} />
       {teamCount !== undefined && <Summary teamCount={teamCount} />}
     </View>
   );

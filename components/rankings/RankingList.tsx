@@ -13,7 +13,8 @@ import { colors, LARGEST_ROW_TEXT, space } from '@/lib/theme/tokens';
 import { RankingRow } from './RankingRow';
 import { factsOf } from './rowFacts';
 import { usePullToRefresh } from '../shell/Screen';
-import { LongList, type RowRange } from '../ui/LongList';
+import type { RowRange } from '../ui/listWindow';
+import { LongList } from '../ui/LongList';
 import { Heading } from '../ui/Section';
 import { Text } from '../ui/Text';
 

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { isProvisional } from '@/domain/elo';
 import { placeName } from '@/domain/regions';
@@ -7,29 +7,27 @@ import { logoPath } from '@/domain/team';
 import { commonWords } from '@/lib/i18n/common';
 import { rankingWords } from '@/lib/i18n/rankings';
 import { joined, useLanguage } from '@/lib/i18n/words';
-import { colors, LARGEST_ROW_TEXT, MEDALS, radius, space } from '@/lib/theme/tokens';
+import { colors, MEDALS, radius, space } from '@/lib/theme/tokens';
 
 import { rowSentence, tieBreakText, type RowFacts } from './rowFacts';
 import { Trend } from './Trend';
 import { highlight } from '../ui/Card';
 import { layout } from '../ui/layout';
+import { Box, Line } from '../ui/Lean';
 import { Logo } from '../ui/Logo';
-import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-
-const LINE = { numberOfLines: 1, maxFontSizeMultiplier: LARGEST_ROW_TEXT };
 
 function Rank({ rank, tieBreak }: RowFacts): ReactNode {
   const text = rank === null ? '–' : `${tieBreak === 'shared' ? '=' : ''}${rank}`;
   const medal = rank === null ? undefined : MEDALS[rank - 1];
   return (
-    <Text
+    <Line
       variant={text.length > 4 ? 'label' : text.length > 3 ? 'heading' : 'figure'}
-      maxFontSizeMultiplier={1.1}
+      mostScale={1.1}
       style={medal && [styles.medal, { backgroundColor: medal }]}
     >
       {text}
-    </Text>
+    </Line>
   );
 }
 
@@ -62,38 +60,34 @@ export const RankingRow = memo(function RankingRow({
       onPressIn={onPressIn && (() => onPressIn(team.id))}
       style={[styles.row, isMine && highlight]}
     >
-      <View style={styles.rank}>
+      <Box style={styles.rank}>
         <Rank {...facts} />
         <Trend {...facts} />
-      </View>
-      <Logo team={{ id: team.id, name: team.name, logoUrl: logoPath(team.id, team.logoId) }} size={34} />
-      <View style={layout.grow}>
-        <Text {...LINE} variant="row" tone={isMine ? 'accent' : 'text'}>
+      </Box>
+      <Logo team={{ id: team.id, name: team.name, logoUrl: logoPath(team.id, team.logoId) }} />
+      <Box style={layout.grow}>
+        <Line lines={1} variant="row" tone={isMine ? 'accent' : 'text'}>
           {team.name}
-        </Text>
+        </Line>
         {!pinNote && (
-          <Text {...LINE} variant="small">
+          <Line lines={1} variant="small">
             {joined(
               isMine && words.myTeam,
               isProvisional(team.matchesPlayed) && words.provisional,
               placeName(team.districtCode, language),
             )}
-          </Text>
+          </Line>
         )}
         {note && (
-          <Text {...LINE} numberOfLines={pinNote ? 2 : 1} variant="small" tone="text">
+          <Line lines={pinNote ? 2 : 1} variant="small" tone="text">
             {note}
-          </Text>
+          </Line>
         )}
-      </View>
-      <View style={layout.end}>
-        <Text {...LINE} variant="figure">
-          {team.score}
-        </Text>
-        <Text {...LINE} variant="small">
-          {commonWords[language].record(team.wins, team.matchesPlayed - team.wins)}
-        </Text>
-      </View>
+      </Box>
+      <Box style={layout.end}>
+        <Line variant="figure">{team.score}</Line>
+        <Line variant="small">{commonWords[language].record(team.wins, team.matchesPlayed - team.wins)}</Line>
+      </Box>
     </Touchable>
   );
 });

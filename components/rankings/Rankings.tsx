@@ -17,41 +17,39 @@ import { RankingControls } from './RankingControls';
 import { RankingList } from './RankingList';
 import { Frame } from '../shell/Screen';
 
-export function Rankings(): ReactNode {
+function Ranking(): ReactNode {
   const league = useTable()?.league;
   const scopeCode = useScope();
   const me = useMe();
   const { chosen } = useMyTeams();
   const [query, setQuery] = useState('');
-  /** The scope in which the pin was last tapped, until the reader turns to something else. */
+
+  // A tap on the pin holds until the reader turns to another scope or a search.
   const [jump, setJump] = useState<{ count: number; scopeCode?: string }>({ count: 0 });
+  if (jump.scopeCode !== undefined && (jump.scopeCode !== scopeCode || query)) setJump({ count: jump.count });
 
   const standings = league?.standings(scopeCode);
   const teams = useMemo(() => findTeams(standings?.order ?? [], query), [standings, query]);
   const myTeam = chosen && league?.team(chosen.teamId);
 
-  function show(nextScope: string, nextQuery: string, isJump = false): void {
-    rankingScope.set(nextScope);
-    setQuery(nextQuery);
-    setJump({ count: jump.count + Number(isJump), scopeCode: isJump ? nextScope : undefined });
+  function jumpToMyTeam(inScope: string): void {
+    rankingScope.set(inScope);
+    setQuery('');
+    setJump({ count: jump.count + 1, scopeCode: inScope });
   }
 
   const pin = league &&
     myTeam && {
       team: myTeam,
       startsAtTeam: jump.scopeCode === scopeCode,
-      row: (
-        <Pin league={league} scopeCode={scopeCode} team={myTeam} onPress={(code) => show(code, '', true)} />
-      ),
+      row: <Pin league={league} scopeCode={scopeCode} team={myTeam} onPress={jumpToMyTeam} />,
     };
 
   return (
-    <Frame isTab title={useWords(commonWords).tabs.rankings}>
+    <>
       <RankingControls
-        scopeCode={scopeCode}
-        onScopeChange={(code) => show(code, query)}
         query={query}
-        onQueryChange={(text) => show(scopeCode, text)}
+        onQueryChange={setQuery}
         homeDistrict={myTeam?.districtCode ?? me?.districtCode}
         teamCount={standings?.order.length}
       />
@@ -61,13 +59,23 @@ export function Rankings(): ReactNode {
           teams={teams}
           viewKey={`${scopeCode} ${jump.count} ${query}`}
           pin={pin}
-          whenEmpty={<NoRows scopeCode={scopeCode} query={query} onWiden={() => show(NATIONWIDE, query)} />}
+          whenEmpty={
+            <NoRows scopeCode={scopeCode} query={query} onWiden={() => rankingScope.set(NATIONWIDE)} />
+          }
         />
       ) : (
         <ScrollView contentContainerStyle={styles.page}>
           <NoTable />
         </ScrollView>
       )}
+    </>
+  );
+}
+
+export function Rankings(): ReactNode {
+  return (
+    <Frame isTab title={useWords(commonWords).tabs.rankings}>
+      <Ranking />
     </Frame>
   );
 }

@@ -35,7 +35,7 @@ export function LogoEditor({ team }: { team: Team }): ReactNode {
 
   return (
     <View style={layout.looseRow}>
-      <Logo team={team} size={72} />
+      <Logo team={team} size="large" />
       <View style={[layout.grow, layout.tight]}>
         <Button look="outline" label={words.changeLogo} isBusy={isBusy} onPress={() => run(change)} />
         <Text variant="meta">{words.logoHint}</Text>

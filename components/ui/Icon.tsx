@@ -1,12 +1,12 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { colors, type Tone } from '@/lib/theme/tokens';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 /** Decoration only: the control or the text beside it carries the meaning. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 20,
   tone = 'secondary',
@@ -16,4 +16,4 @@ export function Icon({
   tone?: Tone;
 }): ReactNode {
   return <Ionicons name={name} size={size} color={colors[tone]} aria-hidden />;
-}
+});

@@ -1,33 +1,49 @@
 import type { ReactNode } from 'react';
-import { Image, StyleSheet, Text, View } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 
 import { SERVER_ORIGIN } from '@/lib/platform/server';
-import { fonts } from '@/lib/theme/fonts';
-import { colors, LOGO_PASTELS } from '@/lib/theme/tokens';
+import { colors, LOGO_PASTELS, radius } from '@/lib/theme/tokens';
+
+import { Box, Line } from './Lean';
 
 interface Props {
   team: { id: string; name: string; logoUrl: string | null };
-  size?: number;
+  size?: 'row' | 'card' | 'large';
 }
 
-const pastelFor = (id: string): string | undefined =>
-  LOGO_PASTELS[[...id].reduce((sum, character) => sum + character.charCodeAt(0), 0) % LOGO_PASTELS.length];
+const pastelIndex = (id: string): number =>
+  [...id].reduce((sum, character) => sum + character.charCodeAt(0), 0) % LOGO_PASTELS.length;
 
 /** The initials lie under the image, so they also show while it loads or when it cannot. */
-export function Logo({ team: { id, name, logoUrl }, size = 36 }: Props): ReactNode {
+export function Logo({ team: { id, name, logoUrl }, size = 'row' }: Props): ReactNode {
   return (
-    <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor: pastelFor(id) }]}>
-      <Text allowFontScaling={false} style={[styles.initials, { fontSize: size / 3 }]}>
+    <Box aria-hidden style={[styles.disc, discSizes[size], pastels[pastelIndex(id)]]}>
+      <Line variant={size === 'row' ? 'label' : 'cardTitle'} mostScale={1} style={styles.initials}>
         {[...name.replace(/\s/g, '')].slice(0, 2).join('').toUpperCase()}
-      </Text>
+      </Line>
       {logoUrl && (
-        <Image key={logoUrl} source={{ uri: SERVER_ORIGIN + logoUrl }} style={StyleSheet.absoluteFill} />
+        <Image
+          key={logoUrl}
+          source={{ uri: SERVER_ORIGIN + logoUrl }}
+          style={[styles.image, discSizes[size]]}
+        />
       )}
-    </View>
+    </Box>
   );
 }
 
+const pastels = StyleSheet.create(
+  Object.fromEntries(LOGO_PASTELS.map((backgroundColor, index) => [index, { backgroundColor }])),
+);
+
+const discSizes = StyleSheet.create({
+  row: { width: 34, height: 34 },
+  card: { width: 52, height: 52 },
+  large: { width: 72, height: 72 },
+});
+
 const styles = StyleSheet.create({
-  disc: { borderRadius: 999, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  initials: { ...fonts.bold, color: colors.page },
+  disc: { borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
+  image: { position: 'absolute', borderRadius: radius.pill },
+  initials: { color: colors.page },
 });

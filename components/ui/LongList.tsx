@@ -1,4 +1,13 @@
-import { useEffect, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  memo,
+  startTransition,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   Platform,
   ScrollView,
@@ -10,15 +19,28 @@ import {
 
 import { space } from '@/lib/theme/tokens';
 
-/** Rows drawn beyond each edge, once those in view are up, so that a fling meets no blank. */
-const SPARE_ROWS = 12;
-const SPARE_ROWS_AFTER_MS = 250;
+import { Box } from './Lean';
+import { driftOf, rowsInView, type ListWindow, type RowRange } from './listWindow';
 
-/** The rows that are at least half in view. */
-export interface RowRange {
-  first: number;
-  last: number;
+/** Rows drawn beyond each edge, so that a fling meets no blank. */
+const SPARE_ROWS = 10;
+/** Long enough for the rows in view to be painted first. */
+const SETTLE_AFTER_MS = 80;
+
+interface SlotProps {
+  top: number;
+  height: number;
+  /** A slot that is asleep keeps whatever it last drew, which costs nothing. */
+  isAsleep: boolean;
+  children: ReactNode;
 }
+
+const Slot = memo(
+  function Slot({ top, height, isAsleep, children }: SlotProps): ReactNode {
+    return !isAsleep && children && <Box style={[styles.row, { top, height }]}>{children}</Box>;
+  },
+  (_before, after) => after.isAsleep,
+);
 
 interface Props<Item> {
   items: readonly Item[];
@@ -29,25 +51,9 @@ interface Props<Item> {
   start: { key: string; index?: number };
   whenEmpty: ReactNode;
   /** Drawn over the bottom of the list, which keeps `overlayHeight` free below its last row. */
-  overlay?: (inView: RowRange) => ReactNode;
-  overlayHeight?: number;
-  refreshControl?: ReactElement<RefreshControlProps>;
-}
-
-/** How far the rows in view have moved between two versions of a list: the median, which one mover cannot sway. */
-function driftOf<Item>(
-  before: readonly Item[],
-  after: readonly Item[],
-  { first, last }: RowRange,
-  idOf: (item: Item) => string,
-): number {
-  const wasAt = new Map(before.slice(first, last + 1).map((item, index) => [idOf(item), first + index]));
-  const moves: number[] = [];
-  for (let index = 0; index < after.length && moves.length < wasAt.size; index += 1) {
-    const earlier = wasAt.get(idOf(after[index] as Item));
-    if (earlier !== undefined) moves.push(index - earlier);
-  }
-  return moves.sort((a, b) => a - b)[moves.length >> 1] ?? 0;
+  overlay: (inView: RowRange) => ReactNode;
+  overlayHeight: number;
+  refreshControl: ReactElement<RefreshControlProps>;
 }
 
 /**
@@ -55,68 +61,85 @@ function driftOf<Item>(
  * frame, and it keeps the reader's place when rows above come and go.
  */
 export function LongList<Item>(props: Props<Item>): ReactNode {
-  const {
-    items,
-    idOf,
-    rowHeight,
-    renderRow,
-    start,
-    whenEmpty,
-    overlay,
-    overlayHeight = 0,
-    refreshControl,
-  } = props;
+  const { items, idOf, rowHeight, renderRow, start, whenEmpty, overlay, overlayHeight, refreshControl } =
+    props;
   const scroller = useRef<ScrollView>(null);
   const offset = useRef(0);
   const [height, setHeight] = useState(useWindowDimensions().height);
-  const rowsInView = height / rowHeight;
   const contentHeight = items.length * rowHeight + overlayHeight;
-
-  const rangeAt = (top: number): RowRange => ({
-    first: Math.round(top / rowHeight),
-    last: Math.round(top / rowHeight + rowsInView) - 1,
-  });
+  const rangeAt = (top: number): RowRange => rowsInView(top, height, rowHeight);
   const clamp = (top: number): number => Math.max(0, Math.min(top, contentHeight - height));
-  const startTop = clamp(start.index === undefined ? 0 : (start.index + 0.5) * rowHeight - height / 2);
 
-  // `move` is an order to the scroll view, carried out in the same frame as the rows that it shows.
-  const [view, setView] = useState({
-    key: start.key,
-    items,
-    top: startTop,
-    move: { to: startTop, by: 0 },
-    spare: 0,
-  });
-  if (view.key !== start.key) {
-    setView({ key: start.key, items, top: startTop, move: { to: startTop, by: 0 }, spare: 0 });
-  } else if (view.items !== items) {
-    const by = view.top < rowHeight / 2 ? 0 : driftOf(view.items, items, rangeAt(view.top), idOf) * rowHeight;
-    setView({ ...view, items, top: clamp(view.top + by), move: by === 0 ? view.move : { to: NaN, by } });
+  function startOver(firstKey: number): ListWindow<Item> {
+    const top = clamp(start.index === undefined ? 0 : (start.index + 0.5) * rowHeight - height / 2);
+    return {
+      key: start.key,
+      items,
+      top,
+      keyShift: firstKey - rangeAt(top).first,
+      move: { to: top },
+      isSettled: false,
+    };
   }
 
+  const [view, setView] = useState(() => startOver(0));
+  const inView = rangeAt(view.top);
+
   useLayoutEffect(() => {
-    const { to, by } = view.move;
-    const y = by === 0 ? to : offset.current + by;
+    const y = 'to' in view.move ? view.move.to : offset.current + view.move.by;
     if (y !== offset.current) scroller.current?.scrollTo({ y: (offset.current = y), animated: false });
   }, [view.move]);
 
   useEffect(() => {
-    const timer = setTimeout(
-      () => setView((current) => ({ ...current, spare: SPARE_ROWS })),
-      SPARE_ROWS_AFTER_MS,
-    );
+    const settle = (): void =>
+      startTransition(() =>
+        setView((current) => (current.key === view.key ? { ...current, isSettled: true } : current)),
+      );
+    const timer = setTimeout(settle, SETTLE_AFTER_MS);
     return () => clearTimeout(timer);
   }, [view.key]);
 
-  function follow(top: number): void {
-    offset.current = top;
-    const [was, is] = [rangeAt(view.top), rangeAt(top)];
-    if (was.first !== is.first || was.last !== is.last)
-      setView((current) => ({ ...current, top, spare: SPARE_ROWS }));
+  function keepPlace(): ListWindow<Item> {
+    const drift = inView.first === 0 ? 0 : driftOf(view.items, items, inView, idOf);
+    const by = drift * rowHeight;
+    return {
+      ...view,
+      items,
+      top: clamp(view.top + by),
+      keyShift: view.keyShift - drift,
+      move: by ? { by } : view.move,
+    };
   }
 
-  const inView = rangeAt(view.top);
-  const from = Math.max(0, inView.first - 1 - view.spare);
+  if (view.key !== start.key || view.items !== items) {
+    // React renders again at once with the new state, and never shows this pass.
+    setView(view.key === start.key ? keepPlace() : startOver(inView.first + view.keyShift));
+    return null;
+  }
+
+  function follow(top: number): void {
+    offset.current = top;
+    const { first, last } = rangeAt(top);
+    if (first !== inView.first || last !== inView.last)
+      setView((current) => ({ ...current, top, isSettled: true }));
+  }
+
+  const slots: ReactNode[] = [];
+  for (
+    let index = inView.first - SPARE_ROWS;
+    index <= inView.last + SPARE_ROWS && index < items.length;
+    index += 1
+  ) {
+    const top = index * rowHeight;
+    const item = items[index];
+    const isAsleep = !view.isSettled && (top + rowHeight <= view.top || top >= view.top + height);
+    slots.push(
+      <Slot key={index + view.keyShift} top={top} height={rowHeight} isAsleep={isAsleep}>
+        {!isAsleep && item !== undefined && renderRow(item)}
+      </Slot>,
+    );
+  }
+
   return (
     <View style={styles.frame}>
       <ScrollView
@@ -125,30 +148,26 @@ export function LongList<Item>(props: Props<Item>): ReactNode {
         onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && setHeight(nativeEvent.layout.height)}
         onScroll={({ nativeEvent }) => follow(nativeEvent.contentOffset.y)}
         scrollEventThrottle={16}
+        // The web takes any scroll for a drag, also the one that starts a search at the top.
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={
-          items.length > 0 ? { height: contentHeight } : [styles.empty, { paddingBottom: overlayHeight }]
+          items.length > 0
+            ? [styles.rows, { height: contentHeight }]
+            : [styles.empty, { paddingBottom: overlayHeight }]
         }
       >
-        {items.length === 0 && whenEmpty}
-        {items.slice(from, inView.last + 2 + view.spare).map((item, index) => (
-          <View
-            key={from + index}
-            style={[styles.row, { top: (from + index) * rowHeight, height: rowHeight }]}
-          >
-            {renderRow(item)}
-          </View>
-        ))}
+        {items.length > 0 ? slots : whenEmpty}
       </ScrollView>
-      {overlay?.(inView)}
+      {overlay(inView)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
+  rows: { overflow: 'hidden' },
   empty: { paddingHorizontal: space.gutter },
   row: { position: 'absolute', left: space.gutter, right: space.gutter, paddingBottom: space.gap },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { FieldState } from '@/lib/hooks/useForm';
@@ -10,7 +10,11 @@ import { IconButton } from './Button';
 import { Input } from './Field';
 import { Icon } from './Icon';
 
-export function SearchBox({ label, value, onChange }: FieldState<string> & { label: string }): ReactNode {
+export const SearchBox = memo(function SearchBox({
+  label,
+  value,
+  onChange,
+}: FieldState<string> & { label: string }): ReactNode {
   const words = useWords(commonWords);
   return (
     <View style={styles.box}>
@@ -36,7 +40,7 @@ export function SearchBox({ label, value, onChange }: FieldState<string> & { lab
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: { justifyContent: 'center' },

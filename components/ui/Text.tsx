@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import { Text as NativeText, StyleSheet, type StyleProp, type TextProps, type TextStyle } from 'react-native';
 
 import { fonts } from '@/lib/theme/fonts';
 import { colors, TONES, type Tone } from '@/lib/theme/tokens';
@@ -21,14 +21,18 @@ const variants = StyleSheet.create({
 
 const tones = StyleSheet.create(Object.fromEntries(TONES.map((tone) => [tone, { color: colors[tone] }])));
 
-interface Props extends TextProps {
+export interface TextLook {
   variant?: keyof typeof variants;
   tone?: Tone;
 }
 
-export function Text({ variant = 'body', tone, style, ...props }: Props): ReactNode {
+export function textStyle({ variant = 'body', tone }: TextLook): StyleProp<TextStyle> {
   const usualTone = variant === 'meta' || variant === 'small' ? 'secondary' : 'text';
-  return <NativeText {...props} style={[variants[variant], tones[tone ?? usualTone], style]} />;
+  return [variants[variant], tones[tone ?? usualTone]];
+}
+
+export function Text({ variant, tone, style, ...props }: TextLook & TextProps): ReactNode {
+  return <NativeText {...props} style={[textStyle({ variant, tone }), style]} />;
 }
 
 /** The tone of a gain, a loss or neither. */
