@@ -25,11 +25,18 @@ export interface Ranks {
  * A change replaces only the lists that it touches, so an unchanged list keeps its identity.
  */
 export class League {
-  private readonly teams: Map<string, Entrant>;
+  private readonly teams = new Map<string, Entrant>();
   private readonly lists = new Map<string, Standings>();
 
   constructor(teams: readonly Entrant[]) {
-    this.teams = new Map(teams.map((team) => [team.id, team]));
+    for (const team of teams) this.teams.set(team.id, team);
+  }
+
+  /** A league to change while this one is still being read. */
+  copy(): League {
+    const copy = new League([...this.teams.values()]);
+    for (const [scopeCode, list] of this.lists) copy.lists.set(scopeCode, list);
+    return copy;
   }
 
   team(id: string): Entrant | undefined {

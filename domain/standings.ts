@@ -110,14 +110,21 @@ export const narrowTo = (standings: Standings, scopeCode: string): Standings =>
   rankTeams(standings.order.filter((team) => isWithin(team.districtCode, scopeCode)));
 
 /** The list after some teams left it and others joined. A changed team does both. */
-export const replaceTeams = (
+export function replaceTeams(
   standings: Standings,
   leaving: readonly Entrant[],
   joining: readonly Entrant[],
-): Standings => ({
-  order: replaceSorted(standings.order, leaving, joining, compareEntrants),
-  earlier: replaceSorted(standings.earlier, earlierMerits(leaving), earlierMerits(joining), compareMerit),
-});
+): Standings {
+  const [gone, come] = [earlierMerits(leaving).sort(compareMerit), earlierMerits(joining).sort(compareMerit)];
+  // A result leaves the past as it was, which spares copying that list.
+  const isSamePast =
+    gone.length === come.length &&
+    gone.every((merit, index) => compareMerit(merit, come[index] as Merit) === 0);
+  return {
+    order: replaceSorted(standings.order, leaving, joining, compareEntrants),
+    earlier: isSamePast ? standings.earlier : replaceSorted(standings.earlier, gone, come, compareMerit),
+  };
+}
 
 /** One more than the number of better teams, which makes ties read 1, 1, 3. */
 export const rankAmong = (merits: readonly Merit[], merit: Merit): number =>

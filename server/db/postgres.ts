@@ -1,7 +1,6 @@
 import { Socket } from 'node:net';
 
-import { PostgresDialect, sql } from 'kysely';
-import pg from 'pg';
+import { PostgresDialect, sql, type PostgresPool } from 'kysely';
 
 import { errorCode, type Engine } from './engine';
 
@@ -27,7 +26,9 @@ function impatientSocket(): Socket {
   return socket.setTimeout(SILENCE_MS, () => socket.destroy());
 }
 
-export function postgresEngine(url: string): Engine {
+/** `pg` is loaded here, so that a server on SQLite does not carry it. */
+async function openPool(url: string): Promise<PostgresPool> {
+  const { default: pg } = await import('pg');
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: 5000,
@@ -38,10 +39,13 @@ export function postgresEngine(url: string): Engine {
   // A dropped connection fails its query and leaves the pool; unheard, its event would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
+  return pool;
+}
 
+export function postgresEngine(url: string): Engine {
   return {
     name: 'postgres',
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: () => openPool(url) }),
     binaryType: 'bytea',
     beginWrite: async (connection) =>
       void (await sql

@@ -2,7 +2,7 @@ import { mkdirSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
 import Database from 'better-sqlite3';
-import { sql, SqliteDialect } from 'kysely';
+import { sql, SqliteDialect, type SqliteDatabase } from 'kysely';
 
 import { errorCode, type Engine } from './engine';
 
@@ -11,6 +11,8 @@ export const IN_MEMORY = ':memory:';
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'volleyrank.sqlite');
 
 const SWITCH_PATIENCE_MS = 5000;
+const MOST_STATEMENTS = 500;
+const LONGEST_KEPT_STATEMENT = 2500;
 
 const isLockTaken = (error: unknown): boolean => errorCode(error).startsWith('SQLITE_BUSY');
 
@@ -24,6 +26,22 @@ function switchToWal(database: Database.Database): void {
       if (!isLockTaken(error) || performance.now() > giveUpAt) throw error;
     }
   }
+}
+
+/** Kysely prepares each query afresh, which costs more than running most of them. */
+function reusingStatements(database: Database.Database): SqliteDatabase {
+  const statements = new Map<string, Database.Statement>();
+  return {
+    close: () => database.close(),
+    prepare(text) {
+      const kept = statements.get(text);
+      if (kept && !kept.busy) return kept;
+      if (statements.size >= MOST_STATEMENTS) statements.clear();
+      const statement = database.prepare(text);
+      if (text.length <= LONGEST_KEPT_STATEMENT) statements.set(text, statement);
+      return statement;
+    },
+  };
 }
 
 export function sqliteEngine(file: string): Engine {
@@ -41,7 +59,7 @@ export function sqliteEngine(file: string): Engine {
 
   return {
     name: 'sqlite',
-    dialect: new SqliteDialect({ database }),
+    dialect: new SqliteDialect({ database: reusingStatements(database) }),
     binaryType: 'blob',
     beginWrite: async (connection) => void (await sql`begin immediate`.execute(connection)),
     isLockTaken,

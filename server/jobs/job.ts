@@ -9,7 +9,7 @@ export interface Job {
   step(tx: Tx): Promise<void>;
 }
 
-const ITEMS_A_STEP = 10;
+const ITEMS_A_STEP = 5;
 
 export function eachDue<Item>(
   name: string,

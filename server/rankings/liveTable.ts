@@ -7,9 +7,22 @@ import type { TableStamp } from '@/types/rankings';
 import { loadAllEntrants, loadTeamChanges, teamsConfirmedBetween } from './entrants';
 import { lastChange, type ChangeMark } from '../db/changes';
 import type { Reader } from '../db/store';
+import { chunksOf, yieldToRequests } from '../util/chunks';
 
 /** Each day's versions lie above the day before's. The log's numbers stay below this. */
 const VERSIONS_A_DAY = 10 ** 10;
+const TEAMS_A_STEP = 2000;
+
+/** For midnight or a big import: requests are served meanwhile from the old league, which stays whole. */
+async function changedInSteps(league: League, { changed, removedIds }: TeamChanges): Promise<League> {
+  const next = league.copy();
+  next.apply({ changed: [], removedIds });
+  for (const step of chunksOf(changed, TEAMS_A_STEP)) {
+    await yieldToRequests();
+    next.apply({ changed: step, removedIds: [] });
+  }
+  return next;
+}
 
 /**
  * The standings that this process answers from. Their version follows from the day and the last
@@ -19,7 +32,7 @@ export class LiveTable {
   stamp: TableStamp;
 
   private constructor(
-    readonly league: League,
+    public league: League,
     private today: Day,
     private mark: ChangeMark,
   ) {
@@ -47,7 +60,9 @@ export class LiveTable {
     const teamIds = new Set(changes.flatMap((change) => change.teamIds).concat(rolledOver));
     const teamChanges = await loadTeamChanges(db, trendDay(today), [...teamIds]);
 
-    this.league.apply(teamChanges);
+    if (teamChanges.changed.length > TEAMS_A_STEP)
+      this.league = await changedInSteps(this.league, teamChanges);
+    else this.league.apply(teamChanges);
     this.today = today;
     this.mark = changes.at(-1) ?? this.mark;
     this.stamp = this.currentStamp();

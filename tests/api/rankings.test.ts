@@ -168,6 +168,23 @@ describe('trend', () => {
   });
 });
 
+it('takes in a change to thousands of teams as it would load them afresh', async () => {
+  const world = await openWorld();
+  const reader = await world.person();
+  const teams = await world.bareTeams(Array.from({ length: 4400 }, (_, index) => `팀 ${index}`));
+  await world.record(
+    ...teams
+      .slice(1)
+      .map((team, index) => [team, teams[index], SWEEP, world.now() - (index < 3000 ? 6 : 1) * DAY]),
+  );
+  await world.pass(DAY);
+  const followed = await reader.get('/rankings');
+  await world.stop();
+  await world.start();
+  expect(followed.rows.filter((row) => row.trend !== null)).toHaveLength(3001);
+  expect(await reader.get('/rankings')).toEqual(followed);
+});
+
 describe('cached pages', () => {
   it('answers 304 until the table changes, across a restart too', async () => {
     const {
