@@ -52,6 +52,7 @@
         min-width: 0;
       }
       :where(.line) {
+        text-align: start;
         font-kerning: none;
         font-variant-ligatures: none;
       }

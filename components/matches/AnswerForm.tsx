@@ -11,7 +11,7 @@ import { useWords } from '@/lib/i18n/words';
 import type { MatchResult, Offer } from '@/types/matches';
 
 import { matchTitle, sideName } from './offerText';
-import { PlayerChecks, useRoster } from './PlayerChecks';
+import { PlayerChecks } from './PlayerChecks';
 import { Scoreboard } from './Scoreboard';
 import { Submit } from '../shell/FormBody';
 import { Button } from '../ui/Button';
@@ -32,7 +32,6 @@ export function AnswerForm({
   const words = useWords(matchWords);
   const common = useWords(commonWords);
   const sendOrQueue = useSendOrQueue();
-  const roster = useRoster(teamId);
   const [isDisputing, setIsDisputing] = useState(false);
   const form = useForm({ playerIds: [] as string[], reason: '' }, ({ reason }) => ({
     reason: isDisputing ? checkText(reason, DISPUTE_REASON) : null,
@@ -66,7 +65,7 @@ export function AnswerForm({
           autoFocus
         />
       ) : (
-        <PlayerChecks {...form.field('playerIds')} roster={roster} />
+        <PlayerChecks {...form.field('playerIds')} teamId={teamId} />
       )}
       <View style={layout.stack}>
         <Submit form={form} label={isDisputing ? words.sendDispute : words.confirm} onPress={answer} />

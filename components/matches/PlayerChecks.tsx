@@ -6,20 +6,24 @@ import { useRead } from '@/lib/hooks/useRead';
 import { commonWords } from '@/lib/i18n/common';
 import { matchWords } from '@/lib/i18n/matches';
 import { joined, useWords } from '@/lib/i18n/words';
-import type { Player } from '@/types/teams';
 
 import { Check } from '../ui/Field';
 import { Section } from '../ui/Section';
 
-/** Empty while the device has no copy of the team, so that a result can be sent without one. */
-export const useRoster = (teamId: string): Player[] => useRead(resources.team(teamId)).data?.roster ?? [];
-
+/** Nothing while the device has no copy of the roster, so that a result can be sent without one. */
 export function PlayerChecks({
-  roster,
+  teamId,
   value,
   onChange,
-}: FieldState<string[]> & { roster: Player[] }): ReactNode {
+}: FieldState<string[]> & { teamId: string }): ReactNode {
   const common = useWords(commonWords);
+  const roster = useRead(resources.team(teamId)).data?.roster ?? [];
+  // From the roster, which drops anyone listed earlier who has left since.
+  const toggle = (toggled: string): void =>
+    onChange(
+      roster.map(({ userId }) => userId).filter((userId) => value.includes(userId) !== (userId === toggled)),
+    );
+
   return (
     <Section title={useWords(matchWords).whoPlayed}>
       {roster.map(({ userId, nickname, position }) => (
@@ -27,7 +31,7 @@ export function PlayerChecks({
           key={userId}
           label={joined(nickname ?? common.noName, common.positions[position])}
           value={value.includes(userId)}
-          onChange={(didPlay) => onChange(didPlay ? [...value, userId] : value.filter((id) => id !== userId))}
+          onChange={() => toggle(userId)}
         />
       ))}
     </Section>

@@ -11,7 +11,7 @@ import { useWords } from '@/lib/i18n/words';
 import type { NewResult, OfferDetail } from '@/types/matches';
 
 import { matchTitle } from './offerText';
-import { PlayerChecks, useRoster } from './PlayerChecks';
+import { PlayerChecks } from './PlayerChecks';
 import { Submit } from '../shell/FormBody';
 import { ErrorText, Input } from '../ui/Field';
 import { layout } from '../ui/layout';
@@ -32,11 +32,13 @@ function playedSets(typed: readonly TypedSet[]): SetScore[] {
 export function SetsForm({ offer, teamId }: { offer: OfferDetail; teamId: string }): ReactNode {
   const words = useWords(matchWords);
   const sendOrQueue = useSendOrQueue();
-  const roster = useRoster(teamId);
   const unsent = useWaitingWrites()
     .filter((write) => write.offerId === offer.id && write.kind === 'result')
     .at(-1)?.body as NewResult | undefined;
   const earlier = unsent?.sets ?? offer.result?.sets ?? [];
+  const listed = offer.appearances
+    .filter((player) => player.teamId === teamId)
+    .map((player) => player.userId);
   const names = { host: offer.host.name, guest: offer.opponent?.name };
 
   const form = useForm(
@@ -45,9 +47,8 @@ export function SetsForm({ offer, teamId }: { offer: OfferDetail; teamId: string
         host: String(earlier[index]?.host ?? ''),
         guest: String(earlier[index]?.guest ?? ''),
       })),
-      playerIds:
-        unsent?.playerIds ??
-        offer.appearances.filter((player) => player.teamId === teamId).map((player) => player.userId),
+      // Left unset until a box is touched, so that correcting the sets never wipes the players.
+      playerIds: unsent?.playerIds,
     },
     (values) => ({ sets: checkSets(playedSets(values.sets), offer.format) }),
   );
@@ -56,15 +57,7 @@ export function SetsForm({ offer, teamId }: { offer: OfferDetail; teamId: string
 
   const send = (): void =>
     form.submit(({ playerIds }) => {
-      // Someone listed earlier may have left since, and has no box here to untick.
-      const body: NewResult = {
-        teamId,
-        sets: playedSets(sets),
-        playerIds:
-          roster.length > 0
-            ? playerIds.filter((id) => roster.some(({ userId }) => userId === id))
-            : undefined,
-      };
+      const body: NewResult = { teamId, sets: playedSets(sets), playerIds };
       return sendOrQueue(
         {
           kind: 'result',
@@ -114,7 +107,11 @@ export function SetsForm({ offer, teamId }: { offer: OfferDetail; teamId: string
         ))}
         <Text variant="meta">{words.setsHint}</Text>
       </View>
-      <PlayerChecks {...form.field('playerIds')} roster={roster} />
+      <PlayerChecks
+        teamId={teamId}
+        value={form.values.playerIds ?? listed}
+        onChange={(playerIds) => form.set({ playerIds })}
+      />
       <Submit form={form} label={words.saveResult} onPress={send} />
     </>
   );

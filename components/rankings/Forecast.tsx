@@ -37,7 +37,7 @@ export function Forecast({ opponentId }: { opponentId: string }): ReactNode {
   if (!league || !mine || !opponent || mine === opponent) return null;
 
   return (
-    <Section title={words.forecast(mine.name)}>
+    <Section title={words.forecast}>
       <Card testID="forecast">
         <View role="table" style={layout.stack}>
           <View role="row" style={layout.row}>
@@ -65,7 +65,9 @@ export function Forecast({ opponentId }: { opponentId: string }): ReactNode {
             ),
           )}
         </View>
-        <Text variant="meta">{words.forecastHint(percent(expectedChance(mine.score, opponent.score)))}</Text>
+        <Text variant="meta">
+          {words.forecastHint(mine.name, percent(expectedChance(mine.score, opponent.score)))}
+        </Text>
       </Card>
     </Section>
   );

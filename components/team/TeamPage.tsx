@@ -30,6 +30,7 @@ function About({ team }: { team: Team }): ReactNode {
     <>
       <Card>
         <Stats
+          isDense
           stats={[
             { label: words.opponentsMet, value: String(team.opponentsMet) },
             {

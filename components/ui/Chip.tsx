@@ -29,7 +29,7 @@ export function Chip({ label, onPress, isSelected, icon, accessibleName }: ChipP
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.chip, isSelected && highlight]}>
+      <View style={[styles.chip, isSelected && highlight, isSelected === undefined && styles.action]}>
         {shownIcon && <Icon name={shownIcon} size={14} tone={isSelected ? 'accent' : 'secondary'} />}
         <Text variant="row" tone={isSelected ? 'accent' : 'text'} numberOfLines={1} style={layout.shrink}>
           {label}
@@ -103,5 +103,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  action: { borderColor: colors.outline },
   pill: { paddingHorizontal: space.gap, paddingVertical: 2, borderRadius: radius.pill, borderWidth: 1 },
 });

@@ -8,7 +8,7 @@ export const matchWords = defineWords(
     from: 'From',
     to: 'To',
     fromAny: 'From today',
-    toAny: 'Any end date',
+    toAny: 'No end',
     gap: 'Score gap',
     gapOf: (points: number) => `±${points} points`,
     anyGap: 'Any score',

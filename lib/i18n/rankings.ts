@@ -23,7 +23,7 @@ export const rankingWords = defineWords(
     provisional: 'Provisional',
     myTeam: 'My team',
     shared: 'Shared rank',
-    setDifference: (difference: number) => `Set difference ${signed(difference)}`,
+    setDifference: (difference: number) => `Tie: set difference ${signed(difference)}`,
     fewerMatches: (matches: number) => `Fewer matches first: ${matches}`,
     rank: (rank: number) => `#${rank}`,
     spokenRank: (rank: number) => `Rank ${rank}`,
@@ -80,9 +80,9 @@ export const rankingWords = defineWords(
     expected: 'Expected',
     resultPoints: 'Result',
     setBonus: 'Set bonus',
-    forecast: (team: string) => `What a match means for ${team}`,
-    forecastHint: (chance: string) =>
-      `Expected chance of winning: ${chance}. Each cell gives the change, then the score and national rank.`,
+    forecast: 'If we played them',
+    forecastHint: (team: string, chance: string) =>
+      `${team} has a ${chance} chance. Each cell gives its change, then its score and national rank.`,
     sets: 'Sets',
     ifWin: 'If we win',
     ifLose: 'If we lose',
@@ -153,8 +153,9 @@ export const rankingWords = defineWords(
     expected: '기대 승률',
     resultPoints: '승패',
     setBonus: '세트 보너스',
-    forecast: (team) => `맞붙으면 ${team} 팀은`,
-    forecastHint: (chance) => `기대 승률 ${chance}. 점수 변동과 경기 후의 점수, 전국 순위입니다.`,
+    forecast: '우리 팀과 맞붙으면',
+    forecastHint: (team, chance) =>
+      `${team} 팀의 기대 승률 ${chance}. 점수 변동과 경기 후의 점수, 전국 순위입니다.`,
     sets: '세트',
     ifWin: '이기면',
     ifLose: '지면',

@@ -78,8 +78,8 @@ test('rows on the same score say what separated them', async ({ world, phone }) 
   await world.record([a, c], [b, d, '25-1 25-1 25-1']);
   const page = await phone(await world.person(), { path: '/rankings' });
   await expectListed(page, ['Rank 1, 나래', 'Rank 2, 가람', 'Rank 3, 다온', 'Rank 4, 라온']);
-  await expect(rowOf(page, '나래')).toContainText('Set difference +3');
-  await expect(rowOf(page, '가람')).toContainText('Set difference +2');
+  await expect(rowOf(page, '나래')).toContainText('Tie: set difference +3');
+  await expect(rowOf(page, '가람')).toContainText('Tie: set difference +2');
 
   await world.write(async (tx) => {
     await tx.db.updateTable('teams').set({ setsWon: 2, matchesPlayed: 3 }).where('id', '=', b.id).execute();
