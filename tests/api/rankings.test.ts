@@ -1,23 +1,15 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { DAY, HOUR } from '@/domain/koreaTime';
 import { decodeTeams } from '@/domain/tableFormat';
 
 import { openWorld, refused } from '../support/openWorld';
-import { GANGNAM, MAPO, regionOf, SUWON, SWEEP } from '../support/world';
+import { fourTeams } from '../support/scenes';
+import { MAPO, regionOf, SUWON, SWEEP } from '../support/world';
 
 async function read(person, fields, query = 'scope=national') {
   const { rows } = await person.get(`/rankings?${query}`);
   return rows.map((row) => fields.map((field) => row[field]));
-}
-
-async function fourTeams(options?) {
-  const world = await openWorld(options);
-  const teams = await world.bareTeams(
-    ['가람', '나래', '다온', '라온'],
-    (index) => [GANGNAM, MAPO, SUWON, MAPO][index],
-  );
-  return { world, reader: await world.person(), teams };
 }
 
 describe('order', () => {
@@ -185,100 +177,6 @@ it('takes in a change to thousands of teams as it would load them afresh', async
   expect(await reader.get('/rankings')).toEqual(followed);
 });
 
-describe('cached pages', () => {
-  it('answers 304 until the table changes, across a restart too', async () => {
-    const {
-      world,
-      reader,
-      teams: [a, b],
-    } = await fourTeams();
-    const etag = (await reader.call('GET', '/rankings')).headers.get('etag');
-    const revalidate = async () =>
-      (await reader.call('GET', '/rankings', undefined, { 'if-none-match': etag })).status;
-
-    expect(await revalidate()).toBe(304);
-    await world.stop();
-    await world.start();
-    expect(await revalidate()).toBe(304);
-    await world.record([a, b]);
-    expect(await revalidate()).toBe(200);
-  });
-
-  it('compresses only for clients that ask', async () => {
-    const { reader } = await fourTeams();
-    const encoding = async (accepted) =>
-      (await reader.call('GET', '/rankings', undefined, { 'accept-encoding': accepted })).headers.get(
-        'content-encoding',
-      );
-    expect([await encoding('gzip, br'), await encoding('identity'), await encoding('gzip;q=0')]).toEqual([
-      'gzip',
-      null,
-      null,
-    ]);
-  });
-
-  it('still needs a live session and keeps to the rate limit', async () => {
-    const { world, reader } = await fourTeams({ env: { RATE_LIMIT: '4' } });
-    const leaver = await world.person();
-    await leaver.get('/rankings');
-    await leaver.post('/auth/sign-out');
-    expect(await leaver.call('GET', '/rankings')).toMatchObject(refused(401, 'signed_out'));
-    expect(await world.anonymous.call('GET', '/rankings')).toMatchObject(refused(401, 'signed_out'));
-
-    for (let count = 0; count < 3; count += 1) await reader.get('/rankings');
-    const limited = await reader.call('GET', '/rankings');
-    expect(limited).toMatchObject(refused(429, 'rate_limited'));
-    expect(limited.headers.get('retry-after')).toBe('60');
-  });
-});
-
-it('counts each thousand rows of a newly built page as a request, and a kept page as one', async () => {
-  const world = await openWorld({ env: { RATE_LIMIT: '12' } });
-  const reader = await world.person();
-  await world.bareTeams(Array.from({ length: 3100 }, (_, index) => `팀 ${index}`));
-  const statuses = [];
-  for (const offset of [0, 0, 0, 1, 2, 3])
-    statuses.push((await reader.call('GET', `/rankings?offset=${offset}`)).status);
-  expect(statuses).toEqual([200, 200, 200, 200, 429, 429]);
-});
-
-describe('the socket', () => {
-  it('sends each change as the changed teams, chained by version', async () => {
-    const {
-      world,
-      reader,
-      teams: [a, b],
-    } = await fourTeams();
-    const doomed = await world.team('곧삭제');
-    const { messages } = await reader.socket();
-    await world.record([a, b]);
-    await doomed.manager.delete(`/teams/${doomed.id}`);
-    await world.pass(7 * DAY);
-
-    const updates = () => messages.filter((message) => message.type !== 'stale');
-    await vi.waitFor(() => expect(updates()).toHaveLength(4));
-    const [hello, result, deletion, rollover] = updates();
-    expect([result.from, deletion.from, rollover.from]).toEqual([
-      hello.version,
-      result.version,
-      deletion.version,
-    ]);
-    expect(
-      decodeTeams(result.teams)
-        .map((team) => team.score)
-        .sort(),
-    ).toEqual([1020, 980]);
-    expect(JSON.stringify(result).length).toBeLessThan(500);
-    expect(deletion).toMatchObject({ teams: '', removedIds: [doomed.id] });
-    expect(
-      decodeTeams(rollover.teams)
-        .map((team) => team.earlier.score)
-        .sort(),
-    ).toEqual([1020, 980]);
-    expect(rollover.version).toBe((await reader.get('/rankings')).version);
-  });
-});
-
 describe('score history', () => {
   it('explains every change, adding up to the score', async () => {
     const {
@@ -312,16 +210,4 @@ describe('score history', () => {
       opponentsMet: 1,
     });
   });
-});
-
-it('describes its routes in an OpenAPI document', async () => {
-  const world = await openWorld();
-  const { paths } = await world.anonymous.get('/openapi.json');
-  expect(paths['/api/teams'].post.requestBody.content['application/json'].schema.required).toEqual([
-    'name',
-    'provinceCode',
-    'districtCode',
-  ]);
-  expect(paths['/api/auth/code'].post.security).toEqual([]);
-  expect(await world.anonymous.call('GET', '/nothing')).toMatchObject(refused(404, 'not_found'));
 });

@@ -6,7 +6,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { APP_TIMEOUT_MS, exec, openLeague, report, timed, untilServed } from './support/product';
 import { startTraffic, TEAMS_FOR_TRAFFIC } from './support/traffic';
-import { EMAIL, openSenders, PHONE } from '../resilience/support/senders';
+import { EMAIL, openSenders, PHONE } from '../support/senders';
 import { refused } from '../support/openWorld';
 
 async function expectUnavailable(server, { id, manager }) {

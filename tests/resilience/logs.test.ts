@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 
-import { EMAIL, openSenders, PHONE } from './support/senders';
+import { EMAIL, openSenders, PHONE } from '../support/senders';
 import { FROM_SOURCE, spawnServer } from './support/serverProcess';
 import { openWorld, refused } from '../support/openWorld';
 

@@ -1,9 +1,20 @@
 import { openWorld } from './openWorld';
+import { GANGNAM, MAPO, SUWON } from './world';
 
 /** A world with two new teams, `host` and `guest`. */
 export async function twoTeams(options?) {
   const world = await openWorld(options);
   return { world, host: await world.team('강남배구'), guest: await world.team('마포배구') };
+}
+
+/** A world with four teams that have no members, in three districts, and a `reader` who is in none. */
+export async function fourTeams(options?) {
+  const world = await openWorld(options);
+  const teams = await world.bareTeams(
+    ['가람', '나래', '다온', '라온'],
+    (index) => [GANGNAM, MAPO, SUWON, MAPO][index],
+  );
+  return { world, reader: await world.person(), teams };
 }
 
 /** Books or cancels as a team's manager, and gives the whole reply. */

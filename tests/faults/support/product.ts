@@ -7,7 +7,7 @@ import { openCluster } from './cluster';
 import { spawnServer } from '../../resilience/support/serverProcess';
 import { openWorld } from '../../support/openWorld';
 
-export const BUNDLE = 'dist/volleyrank.mjs';
+const BUNDLE = 'dist/volleyrank.mjs';
 export const DATABASES = ['SQLite', 'PostgreSQL'];
 /** How long the app waits for a reply. */
 export const APP_TIMEOUT_MS = 15_000;

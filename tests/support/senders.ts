@@ -13,8 +13,11 @@ export const EMAIL = 'captain@example.com';
  * `accept`; `refuse`, quoting the address as real ones do; `hang`; or `dawdle` over every step.
  */
 export async function openSenders() {
-  const senders = { mood: 'accept', codes: [], env: {} };
-  const keepCode = (message) => senders.codes.push(/code is (\d{6})/.exec(message)[1]);
+  const senders = { mood: 'accept', codes: [], delivered: [], env: {} };
+  function receive(message) {
+    senders.codes.push(/\d{6}/.exec(message.text)[0]);
+    if (senders.mood === 'accept') senders.delivered.push(message);
+  }
   function inMood(proceed) {
     if (senders.mood === 'dawdle') setTimeout(proceed, 8000).unref();
     else if (senders.mood !== 'hang') proceed();
@@ -22,7 +25,7 @@ export async function openSenders() {
 
   const sms = createServer(async (request, response) => {
     const message = await text(request);
-    keepCode(message);
+    receive(JSON.parse(message));
     inMood(() => response.writeHead(senders.mood === 'refuse' ? 400 : 200).end(message));
   });
   const mail = new SMTPServer({
@@ -32,9 +35,9 @@ export async function openSenders() {
     onConnect: (_session, done) => inMood(done),
     onRcptTo: ({ address }, _session, done) =>
       inMood(() => done(senders.mood === 'refuse' ? new Error(`No mailbox ${address}`) : undefined)),
-    onData: (stream, _session, done) =>
+    onData: (stream, { envelope }, done) =>
       void text(stream)
-        .then(keepCode)
+        .then((mail) => receive({ to: envelope.rcptTo[0].address, text: mail.split('\r\n\r\n')[1] }))
         .then(() => done()),
   });
   // The server under test hangs up when it has waited long enough.
