@@ -17,7 +17,6 @@ const config: ExpoConfig = {
   scheme: 'volleyrank',
   version,
   orientation: 'portrait',
-  backgroundColor: PAGE,
   icon: './assets/images/icon.png',
   locales: {
     en: { ios: { NSPhotoLibraryUsageDescription: PHOTOS_EN } },
@@ -32,6 +31,7 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: IDENTIFIER, userInterfaceStyle: 'dark' },
   android: {
     package: IDENTIFIER,
+    backgroundColor: PAGE,
     // The store holds the session token, which should not travel in a cloud backup.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/images/icon.png', backgroundColor: PAGE },

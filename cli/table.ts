@@ -9,7 +9,7 @@ const WIDE =
   /[\u1100-\u115f\u2e80-\ua4cf\uac00-\ud7a3\uf900-\ufaff\ufe30-\ufe4f\uff01-\uff60\uffe0-\uffe6\u{20000}-\u{3fffd}\p{Emoji_Presentation}]/gu;
 const NO_WIDTH = /[\p{Mn}\p{Me}\p{Cf}]/gu;
 
-export const widthOf = (text: string): number =>
+const widthOf = (text: string): number =>
   /^[ -~]*$/.test(text) ? text.length : [...text.replace(NO_WIDTH, '').replace(WIDE, '..')].length;
 
 /** Aligned text, with two spaces between columns. */

@@ -25,7 +25,7 @@ export type OfferStatus = (typeof OFFER_STATUSES)[number];
 export const UNDER_WAY: readonly OfferStatus[] = ['open', 'booked', 'resultPending', 'disputed'];
 
 export const OVERLAP = 120 * MINUTE;
-export const LATE_CANCEL = 24 * HOUR;
+const LATE_CANCEL = 24 * HOUR;
 export const ANSWER_WITHIN = 72 * HOUR;
 export const RESULT_WITHIN = 14 * DAY;
 const FURTHEST_START = 730 * DAY;

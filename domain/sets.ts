@@ -24,7 +24,7 @@ export interface SetProblem extends Problem {
 const SET_TARGET = 25;
 const DECIDING_SET_TARGET = 15;
 const WINNING_MARGIN = 2;
-export const MAX_SET_POINTS = 99;
+const MAX_SET_POINTS = 99;
 
 export const SETS_TO_WIN: Record<Format, number> = { bo3: 2, bo5: 3 };
 

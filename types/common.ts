@@ -27,7 +27,7 @@ export const Day = z.string().refine(isDay, 'expected a day as YYYY-MM-DD').meta
 export const RegionCode = z.string().refine((code) => findRegion(code) !== undefined, 'unknown region code');
 export const Nothing = z.undefined().describe('No content');
 
-export const MAX_LIST_LENGTH = 1000;
+const MAX_LIST_LENGTH = 1000;
 export const ListLimit = z.coerce.number().int().min(1).max(MAX_LIST_LENGTH).default(50);
 
 export const LimitQuery = z.object({ limit: ListLimit });

@@ -32,7 +32,7 @@ export const malformed = (detail: string, status = 400): Refusal =>
     ko: `잘못된 요청입니다: ${detail}`,
   });
 
-export function sendRefusal(
+function sendRefusal(
   request: FastifyRequest,
   reply: FastifyReply,
   { status, problem, extras }: Refusal,

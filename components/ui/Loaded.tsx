@@ -57,7 +57,7 @@ export function NotLoaded({
 }
 
 /** Says how old the data is, when it could not be refreshed. */
-export function Staleness({ read: { error, fetchedAt } }: { read: PagedRead<unknown> }): ReactNode {
+function Staleness({ read: { error, fetchedAt } }: { read: PagedRead<unknown> }): ReactNode {
   const language = useLanguage();
   const isReachable = useSignal(isOnline);
   if (!fetchedAt || (isReachable && !error)) return null;

@@ -9,7 +9,7 @@ import { readSets } from './setScores';
 import { readSheet, type Layout } from './sheet';
 import type { TextFile } from './textFile';
 
-export const MATCHES_LAYOUT: Layout<'date' | 'host' | 'guest' | 'sets'> = {
+const MATCHES_LAYOUT: Layout<'date' | 'host' | 'guest' | 'sets'> = {
   columns: {
     date: {
       titles: [

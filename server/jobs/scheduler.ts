@@ -6,7 +6,7 @@ import type { Job } from './job';
 import { PRUNING_JOBS } from './pruning';
 import { yieldToRequests } from '../util/chunks';
 
-export const ALL_JOBS: readonly Job[] = [...DEADLINE_JOBS, ...PRUNING_JOBS];
+const ALL_JOBS: readonly Job[] = [...DEADLINE_JOBS, ...PRUNING_JOBS];
 
 /** Does all that is due, a short write at a time. A job that fails is logged, and is still due next time. */
 export async function runJobs(
