@@ -57,7 +57,7 @@ export function LedgerRow({ entry, isExplained }: { entry: LedgerEntry; isExplai
         </View>
       </View>
       {isExplained && (
-        <View style={[layout.wrap, { justifyContent: 'space-between' }]}>
+        <View style={[layout.wrap, layout.spread]}>
           {terms.map(([label, value]) => (
             <View key={label}>
               <Text variant="small">{label}</Text>

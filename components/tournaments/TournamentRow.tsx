@@ -49,7 +49,7 @@ export function TournamentRow({ tournament }: { tournament: TournamentBrief }): 
           {joined(formatDayRange(eventStart, eventEnd, language), regionName(provinceCode, language), venue)}
         </Text>
       </View>
-      <View style={[layout.wrap, { justifyContent: 'space-between' }]}>
+      <View style={[layout.wrap, layout.spread]}>
         <TournamentPills tournament={tournament} />
         <Text variant="meta">{tournamentWords[language].entryUntil(formatDay(entryEnd, language))}</Text>
       </View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/lib/theme/tokens';
 
@@ -17,7 +17,7 @@ export function Stats({ stats, isDense }: { stats: readonly Stat[]; isDense?: bo
   return (
     <View style={layout.columns}>
       {stats.map(({ label, value, tone }, index) => (
-        <View key={index} accessible style={layout.grow}>
+        <View key={index} accessible style={isDense ? styles.byContent : layout.grow}>
           <Text variant={isDense ? 'row' : 'figure'} tone={tone} style={layout.centredText}>
             {value}
           </Text>
@@ -39,7 +39,7 @@ export function Facts({
   return facts.map(([label, value]) =>
     value ? (
       <View key={label} accessible style={layout.columns}>
-        <Text tone="secondary" style={{ width: '32%' }}>
+        <Text tone="secondary" style={styles.factLabel}>
           {label}
         </Text>
         <Text selectable style={layout.grow}>
@@ -49,3 +49,8 @@ export function Facts({
     ) : null,
   );
 }
+
+const styles = StyleSheet.create({
+  byContent: { flexGrow: 1, flexShrink: 1 },
+  factLabel: { width: '32%' },
+});

@@ -12,6 +12,7 @@ export const layout = StyleSheet.create({
   looseRow: { flexDirection: 'row', alignItems: 'center', gap: space.loose },
   columns: { flexDirection: 'row', gap: space.gap },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.gap },
+  spread: { justifyContent: 'space-between' },
   tight: { gap: space.tight },
   stack: { gap: space.gap },
   centred: { alignItems: 'center' },

@@ -13,11 +13,13 @@ export function useScope(): string {
   const { code: linked } = useLocalSearchParams<{ code?: string }>();
   const navigation = useNavigation<{ setParams: (params: { code?: string }) => void }>();
   const scopeCode = useSignal(rankingScope);
+  /** The code on its way to the address, which is no new link when it arrives. */
   const written = useRef<string>(undefined);
 
   useLayoutEffect(() => {
     if (linked !== undefined && linked !== written.current)
       rankingScope.set(findRegion(linked)?.code ?? NATIONWIDE);
+    written.current = undefined;
   }, [linked]);
 
   useFocusEffect(
