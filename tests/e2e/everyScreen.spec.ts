@@ -106,6 +106,7 @@ for (const [language, locale] of Object.entries(LOCALES)) {
     }
 
     let answer;
+    await page.goto('about:blank');
     await page.routeWebSocket(/live/, () => undefined);
     await page.route('**/api/**', async (route) =>
       route.fulfill(await answer.promise).catch(() => undefined),

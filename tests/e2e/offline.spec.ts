@@ -54,11 +54,12 @@ test('the saved table shows before the server answers, and a 304 moves "last upd
   const before = await byId(page, 'last-updated').textContent();
 
   const held = [];
+  await page.goto('about:blank');
   await page.routeWebSocket(/live/, () => undefined);
   await page.route('**/api/**', (route) => held.push(route));
   await page.context().setOffline(false);
   await page.clock.setSystemTime(Date.now() + HOUR);
-  await page.reload();
+  await page.goto('/rankings');
   await expect(rows(page)).toHaveCount(5);
   await expect(byId(page, 'last-updated')).toContainText(before.slice(-5));
 

@@ -44,6 +44,8 @@ export const test = base.extend({
         contexts.push(context);
         const page = await context.newPage();
         page.on('pageerror', (error) => crashes.push(error.stack));
+        // Once a service worker has the page, interception that starts later can miss its calls.
+        await page.route('**/api/**', (route) => route.fallback());
         await prepare?.(page);
         await page.goto('/');
         if (person) await signIn(page, world, person.contact);
