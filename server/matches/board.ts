@@ -17,7 +17,6 @@ const REMATCH_AFTER = 14 * DAY;
 const FEWEST_RECOMMENDED = 3;
 const MOST_RECOMMENDED = 10;
 const MOST_OPPONENTS = 3;
-const ANY_GAP = 1_000_000;
 /** Past this, a time is written with a sign and no longer compares as text. */
 const LAST_DAY = '9999-12-30';
 
@@ -45,23 +44,18 @@ const forAnyone = (query: OfferQuery): OfferQuery =>
  */
 async function closest(query: OfferQuery, score: number, gap: number, limit: number): Promise<OfferRow[]> {
   const [above, below] = await Promise.all([
-    query
-      .where('hostScore', '>=', score)
-      .where('hostScore', '<=', score + gap)
-      .orderBy('hostScore')
-      .orderBy('startAt')
-      .limit(limit)
-      .execute(),
+    query.where('hostScore', '>=', score).orderBy('hostScore').orderBy('startAt').limit(limit).execute(),
     query
       .where('hostScore', '<', score)
-      .where('hostScore', '>=', score - gap)
       .orderBy('hostScore', 'desc')
       .orderBy('startAt')
       .limit(limit)
       .execute(),
   ]);
   const distance = (offer: OfferRow): number => Math.abs(offer.hostScore - score);
+  // The gap is applied here: a second bound on the score would turn SQLite from the regions' indexes.
   return [...above, ...below]
+    .filter((offer) => distance(offer) <= gap)
     .sort((a, b) => distance(a) - distance(b) || compareCodePoints(a.startAt, b.startAt))
     .slice(0, limit);
 }
@@ -82,7 +76,7 @@ export async function listBoard(reader: Reader, userId: string, query: BoardQuer
       .execute();
     rows = [
       ...proposals,
-      ...(await closest(forAnyone(open), team.score, query.gap === 'any' ? ANY_GAP : query.gap, wanted)),
+      ...(await closest(forAnyone(open), team.score, query.gap === 'any' ? Infinity : query.gap, wanted)),
     ];
   } else {
     rows = await forAnyone(open).orderBy('startAt').limit(wanted).execute();
