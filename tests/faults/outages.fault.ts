@@ -6,8 +6,8 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { APP_TIMEOUT_MS, exec, openLeague, report, timed, untilServed } from './support/product';
 import { startTraffic, TEAMS_FOR_TRAFFIC } from './support/traffic';
-import { EMAIL, openSenders, PHONE } from '../support/senders';
 import { refused } from '../support/openWorld';
+import { EMAIL, openSenders, PHONE } from '../support/senders';
 
 async function expectUnavailable(server, { id, manager }) {
   const reply = await server.as(manager).call('PATCH', `/teams/${id}`, { intro: '저장되지 않음' });
