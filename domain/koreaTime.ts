@@ -63,3 +63,7 @@ export function lastOfMonth(day: Day): Day {
   // Day 0 of a month is the last of the one before.
   return toIso(end.setUTCMonth(end.getUTCMonth() + 1, 0)).slice(0, 10);
 }
+
+/** Every day of the month that `day` is in. */
+export const daysOfMonth = (day: Day): Day[] =>
+  Array.from({ length: Number(lastOfMonth(day).slice(8)) }, (_, index) => addDays(firstOfMonth(day), index));

@@ -34,6 +34,12 @@ export const findRegion = (code: string): Region | undefined => byCode.get(code)
 export const districtsOf = (provinceCode: string): Region[] =>
   REGIONS.filter((region) => region.parentCode === provinceCode);
 
+/** The district of a province that has just one, as Sejong does, and so needs no choosing. */
+export function soleDistrictOf(provinceCode: string): string | undefined {
+  const [first, second] = districtsOf(provinceCode);
+  return second ? undefined : first?.code;
+}
+
 export const provinceOf = (code: string): string => code.slice(0, 2);
 
 /** Whether a district lies in a scope: the country, a province or that district. */

@@ -1,15 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  addDays,
-  addMonths,
-  koreaDay,
-  lastOfMonth,
-  startOfDay,
-  wallClock,
-  type Day,
-} from '@/domain/koreaTime';
+import { addMonths, daysOfMonth, koreaDay, startOfDay, wallClock, type Day } from '@/domain/koreaTime';
 import { useNow } from '@/lib/hooks/useNow';
 import { commonWords } from '@/lib/i18n/common';
 import { formatMonth, formatWeekday, WEEKDAYS } from '@/lib/i18n/dates';
@@ -44,9 +36,7 @@ export function Calendar({
   const language = useLanguage();
   const words = commonWords[language];
   const today = koreaDay(useNow());
-  const days = Array.from({ length: Number(lastOfMonth(month).slice(8)) }, (_, index) =>
-    addDays(month, index),
-  );
+  const days = daysOfMonth(month);
 
   return (
     <View>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Language } from '@/domain/problem';
-import { districtsOf, PROVINCES, regionName, type Region } from '@/domain/regions';
+import { districtsOf, PROVINCES, regionName, soleDistrictOf, type Region } from '@/domain/regions';
 import { compareCodePoints } from '@/domain/text';
 import type { Form } from '@/lib/hooks/useForm';
 import { commonWords } from '@/lib/i18n/common';
@@ -36,8 +36,7 @@ export function RegionFields<Values extends RegionValues>({ form }: { form: Form
   const set = (region: Partial<RegionValues>): void => form.set(region as Partial<Values>);
 
   function chooseProvince(code: string): void {
-    const [first, second] = districtsOf(code);
-    set({ provinceCode: code, districtCode: first && !second ? first.code : '' });
+    set({ provinceCode: code, districtCode: soleDistrictOf(code) ?? '' });
   }
 
   return (

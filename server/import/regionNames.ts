@@ -1,5 +1,13 @@
 import former from '@/assets/former-regions.json';
-import { districtsOf, placeName, PROVINCES, provinceOf, REGIONS, type Region } from '@/domain/regions';
+import {
+  districtsOf,
+  placeName,
+  PROVINCES,
+  provinceOf,
+  REGIONS,
+  soleDistrictOf,
+  type Region,
+} from '@/domain/regions';
 import { nameKey } from '@/domain/text';
 
 import { Fault, quote } from './faults';
@@ -91,6 +99,5 @@ export function readDistrict(province: string, district: string): string | Fault
   const code = onlyRegion(name, named.length > 0 ? named : inProvince());
   if (code instanceof Fault || code !== provinceOf(code)) return code;
 
-  const [only, another] = districtsOf(code);
-  return only && !another ? only.code : new Fault(`The region ${quote(name)} needs its district.`);
+  return soleDistrictOf(code) ?? new Fault(`The region ${quote(name)} needs its district.`);
 }

@@ -1,6 +1,6 @@
 import type { SelectQueryBuilder } from 'kysely';
 
-import { addDays, firstOfMonth, koreaDay, lastOfMonth, type Day } from '@/domain/koreaTime';
+import { addDays, daysOfMonth, firstOfMonth, koreaDay, lastOfMonth, type Day } from '@/domain/koreaTime';
 import { entryStatus } from '@/domain/tournament';
 import type { Page } from '@/types/common';
 import type { MonthQuery, Tournament, TournamentBrief, TournamentQuery } from '@/types/tournaments';
@@ -90,7 +90,7 @@ export async function eventDays(
     .select(['eventStart', 'eventEnd'])
     .distinct()
     .execute();
-  return Array.from({ length: Number(to.slice(8)) }, (_, index) => addDays(from, index)).filter((day) =>
+  return daysOfMonth(month).filter((day) =>
     events.some((event) => event.eventStart <= day && day <= event.eventEnd),
   );
 }
