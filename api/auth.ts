@@ -13,8 +13,8 @@ import { Nothing } from '@/types/common';
 import { languageOf, type Api } from './plumbing/context';
 
 /** A whole gym shares one address. */
-const CODES_AN_ADDRESS = 100;
-const GUESSES_AN_ADDRESS = 600;
+const CODES_PER_ADDRESS = 100;
+const GUESSES_PER_ADDRESS = 600;
 
 /** One subscriber has a single IPv4 address, or a whole /64 of IPv6. */
 function subscriberOf(ip: string): string {
@@ -34,7 +34,7 @@ export function authRoutes(api: Api, core: Core): void {
     '/auth/code',
     {
       config: { public: true },
-      onRequest: perAddress(CODES_AN_ADDRESS),
+      onRequest: perAddress(CODES_PER_ADDRESS),
       schema: { summary: 'Send a one-time code', body: CodeRequest, response: { 200: CodeSent } },
     },
     (request) => requestCode(core, request.body.contact, languageOf(request)),
@@ -44,7 +44,7 @@ export function authRoutes(api: Api, core: Core): void {
     '/auth/verify',
     {
       config: { public: true },
-      onRequest: perAddress(GUESSES_AN_ADDRESS),
+      onRequest: perAddress(GUESSES_PER_ADDRESS),
       schema: { summary: 'Trade a code for a session token', body: CodeAnswer, response: { 200: SignedIn } },
     },
     async ({ body }) => {

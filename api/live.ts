@@ -11,7 +11,7 @@ import type { SocketHub } from './plumbing/socketHub';
 
 const SIGN_IN_WITHIN_MS = 5000;
 const CHECK_ALIVE_MS = 30_000;
-const MOST_MESSAGES_A_CHECK = 60;
+const MAX_MESSAGES_PER_CHECK = 60;
 
 const Hello = z.object({ token: z.string() });
 
@@ -26,7 +26,7 @@ function police(socket: WebSocket): void {
     socket.ping();
   }, CHECK_ALIVE_MS);
   const count = (): void => {
-    if (++messages > MOST_MESSAGES_A_CHECK) socket.terminate();
+    if (++messages > MAX_MESSAGES_PER_CHECK) socket.terminate();
   };
   socket.on('pong', () => (hasAnswered = true));
   socket.on('message', count).on('ping', count).on('pong', count);

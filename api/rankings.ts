@@ -10,7 +10,7 @@ import type { Gate } from './plumbing/gate';
 import { sendPage, type PageCache } from './plumbing/pageCache';
 
 /** Building a page counts as a request for each so many rows, which bounds the work and memory one account can take. */
-const ROWS_A_REQUEST = 1000;
+const ROWS_PER_REQUEST = 1000;
 
 /** These routes build a page once for each version. After that, `createApp` answers from the cache. */
 export function rankingRoutes(api: Api, core: Core, gate: Gate, pages: PageCache): void {
@@ -21,7 +21,7 @@ export function rankingRoutes(api: Api, core: Core, gate: Gate, pages: PageCache
     serialise: (stamp: TableStamp) => Promise<Buffer>,
   ): Promise<void> {
     const page = await pages.build(raw, (stamp) => {
-      gate.charge(caller, Math.floor(rows / ROWS_A_REQUEST));
+      gate.charge(caller, Math.floor(rows / ROWS_PER_REQUEST));
       return serialise(stamp);
     });
     sendPage(raw, reply.hijack().raw, page);

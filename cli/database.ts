@@ -13,7 +13,7 @@ import type { Settings } from '@/server/settings';
 export type Location = Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'>;
 
 /** How long a command waits for the write lock, which another import may be holding. */
-export const OPERATOR_PATIENCE = 10 * MINUTE;
+export const OPERATOR_LOCK_WAIT_MS = 10 * MINUTE;
 
 /** Never the URL, which may hold a password. */
 export const describe = ({ DATABASE_URL, DATA_DIR }: Location): string =>

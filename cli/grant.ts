@@ -2,7 +2,7 @@ import { parseContact } from '@/server/accounts/contact';
 import { findTeam, grantCurator, grantManager } from '@/server/operator/grants';
 import { readSettings } from '@/server/settings';
 
-import { describe, OPERATOR_PATIENCE, requireDatabase, withStore } from './database';
+import { describe, OPERATOR_LOCK_WAIT_MS, requireDatabase, withStore } from './database';
 import { print, type Shell } from './shell';
 
 const tense = (isNew: boolean): string => (isNew ? 'is now' : 'is already');
@@ -12,7 +12,7 @@ export async function curator({ env, stdout }: Shell, typedContact: string): Pro
   const settings = readSettings(env);
   const contact = parseContact(typedContact);
   const isNew = await withStore(settings, (store) =>
-    store.write((tx) => grantCurator(tx, contact), OPERATOR_PATIENCE),
+    store.write((tx) => grantCurator(tx, contact), OPERATOR_LOCK_WAIT_MS),
   );
   print(stdout, `${contact.address} ${tense(isNew)} a curator in ${describe(settings)}.`);
 }
@@ -29,7 +29,7 @@ export async function manager(
     store.write(async (tx) => {
       const team = await findTeam(tx, typedTeam);
       return { name: team.name, isNew: await grantManager(tx, contact, team.id) };
-    }, OPERATOR_PATIENCE),
+    }, OPERATOR_LOCK_WAIT_MS),
   );
   print(stdout, `${contact.address} ${tense(isNew)} a manager of ${name}.`);
 }

@@ -7,7 +7,7 @@ import { prepareForBulk } from '@/server/operator/bulk';
 import { SetupError } from '@/server/refusal';
 import { readSettings } from '@/server/settings';
 
-import { OPERATOR_PATIENCE, withStore } from './database';
+import { OPERATOR_LOCK_WAIT_MS, withStore } from './database';
 import { counted, figure, print, progress, type Shell } from './shell';
 
 const open = (name?: string): TextFile | undefined => (name === undefined ? undefined : readTextFile(name));
@@ -29,7 +29,7 @@ export async function importFiles(shell: Shell, names: { teams?: string; matches
     await prepareForBulk(store);
     return store.write(
       (tx) => importLeague(tx, teamsFile, matchesFile, progress(shell, 'Scoring matches')),
-      OPERATOR_PATIENCE,
+      OPERATOR_LOCK_WAIT_MS,
     );
   });
 

@@ -19,7 +19,7 @@ export const CUE_KINDS = [
 export type CueKind = (typeof CUE_KINDS)[number];
 
 /** Neither a report nor a cue rests on fewer matches than this. */
-export const FEWEST_MATCHES = 3;
+export const MIN_MATCHES = 3;
 export const SIMILAR_WITHIN = 50;
 /** A fifth set is close when it is decided by at most this many points. */
 const CLOSE_MARGIN = 3;
@@ -105,14 +105,14 @@ function cuesOf(matches: readonly PlayedMatch[]): Cue[] {
     const covered = matches.filter(covers);
     const record = recordOf(covered, won);
     const rate = record.wins / covered.length;
-    const isTelling = covered.length >= FEWEST_MATCHES && (rate >= strong || rate <= weak);
+    const isTelling = covered.length >= MIN_MATCHES && (rate >= strong || rate <= weak);
     return isTelling ? [{ kind, isStrength: rate >= strong, ...record }] : [];
   });
 }
 
 /** The Insight Report's figures, or null when there are too few matches to say anything. */
 export function analyse(matches: readonly PlayedMatch[]): Figures | null {
-  if (matches.length < FEWEST_MATCHES) return null;
+  if (matches.length < MIN_MATCHES) return null;
   const record = recordOf(matches);
   const { setsWon, setsLost, pointsFor, pointsAgainst } = countSets(matches.flatMap((match) => match.sets));
   const against = (tier: Tier): WinRecord => recordOf(matches.filter((match) => tierOf(match) === tier));

@@ -1,6 +1,6 @@
 import { isWithin, NATIONWIDE, provinceOf } from './regions';
 import {
-  MOST_MOVES,
+  MAX_MOVES,
   narrowTo,
   placeOf,
   rankTeams,
@@ -72,7 +72,7 @@ export class League {
     for (const id of removedIds) this.teams.delete(id);
     for (const team of changed) this.teams.set(team.id, team);
 
-    const isSweeping = leaving.length + changed.length > MOST_MOVES;
+    const isSweeping = leaving.length + changed.length > MAX_MOVES;
     for (const [scopeCode, list] of this.lists) {
       const isHere = (team: Entrant): boolean => isWithin(team.districtCode, scopeCode);
       if (isSweeping && scopeCode !== NATIONWIDE) {

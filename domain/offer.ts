@@ -28,7 +28,7 @@ export const OVERLAP = 120 * MINUTE;
 const LATE_CANCEL = 24 * HOUR;
 export const ANSWER_WITHIN = 72 * HOUR;
 export const RESULT_WITHIN = 14 * DAY;
-const FURTHEST_START = 730 * DAY;
+const MAX_START_AHEAD = 730 * DAY;
 
 export const USUAL_GAP = 150;
 export const WIDE_GAP = 300;
@@ -137,7 +137,7 @@ export const isLateCancel = (offer: OfferState, now: number): boolean =>
 
 export function checkStart(start: number, now: number): Problem | null {
   if (start <= now) return OFFER_PROBLEMS.startPassed;
-  return start > now + FURTHEST_START ? OFFER_PROBLEMS.startTooFar : null;
+  return start > now + MAX_START_AHEAD ? OFFER_PROBLEMS.startTooFar : null;
 }
 
 /** `managedIds` are all the teams that the person manages: nobody acts for both sides. */

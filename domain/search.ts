@@ -5,8 +5,8 @@ import { cleanText } from './text';
  * So all the syllables with one initial, or with one initial and vowel, lie in a single range.
  */
 const FIRST_SYLLABLE = 0xac00;
-const FINALS_A_VOWEL = 28;
-const SYLLABLES_AN_INITIAL = 21 * FINALS_A_VOWEL;
+const FINALS_PER_VOWEL = 28;
+const SYLLABLES_PER_INITIAL = 21 * FINALS_PER_VOWEL;
 const INITIALS = 'ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎ';
 const FINALS = ' ㄱㄲㄳㄴㄵㄶㄷㄹㄺㄻㄼㄽㄾㄿㅀㅁㅂㅄㅅㅆㅇㅈㅊㅋㅌㅍㅎ';
 
@@ -33,16 +33,17 @@ const syllables = (first: number, count: number): string =>
 
 function patternFor(character: string): string {
   const initial = INITIALS.indexOf(character);
-  if (initial >= 0) return `[${character}${syllables(initial * SYLLABLES_AN_INITIAL, SYLLABLES_AN_INITIAL)}]`;
+  if (initial >= 0)
+    return `[${character}${syllables(initial * SYLLABLES_PER_INITIAL, SYLLABLES_PER_INITIAL)}]`;
   return character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&');
 }
 
 /** The last syllable may be half typed: `배` is on its way to `백`, and `백` to `배구`. */
 function patternForLast(character: string): string {
   const index = character.charCodeAt(0) - FIRST_SYLLABLE;
-  if (index < 0 || index >= INITIALS.length * SYLLABLES_AN_INITIAL) return patternFor(character);
-  const final = index % FINALS_A_VOWEL;
-  if (final === 0) return `[${syllables(index, FINALS_A_VOWEL)}]`;
+  if (index < 0 || index >= INITIALS.length * SYLLABLES_PER_INITIAL) return patternFor(character);
+  const final = index % FINALS_PER_VOWEL;
+  if (final === 0) return `[${syllables(index, FINALS_PER_VOWEL)}]`;
 
   const typed = FINALS.charAt(final);
   const consonants = JOINED[typed] ?? ` ${typed}`;

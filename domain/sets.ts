@@ -28,10 +28,10 @@ const MAX_SET_POINTS = 99;
 
 export const SETS_TO_WIN: Record<Format, number> = { bo3: 2, bo5: 3 };
 
-export const mostSets = (format: Format): number => 2 * SETS_TO_WIN[format] - 1;
+export const maxSets = (format: Format): number => 2 * SETS_TO_WIN[format] - 1;
 
 export const setTarget = (format: Format, setIndex: number): number =>
-  setIndex === mostSets(format) - 1 ? DECIDING_SET_TARGET : SET_TARGET;
+  setIndex === maxSets(format) - 1 ? DECIDING_SET_TARGET : SET_TARGET;
 
 /** The match as the host counts it. */
 export function countSets(sets: readonly SetScore[]): SetCount {

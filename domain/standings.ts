@@ -41,7 +41,7 @@ export type TieBreak = 'shared' | 'setDifference' | 'fewerMatches';
 export const TREND_DAYS = 7;
 
 /** Past this many arrivals and departures, sorting a list again is quicker than moving each team. */
-export const MOST_MOVES = 200;
+export const MAX_MOVES = 200;
 
 /** The day whose closing snapshot today's trends compare with. */
 export const trendDay = (today: Day): Day => addDays(today, -TREND_DAYS);
@@ -88,7 +88,7 @@ function replaceSorted<T>(
   joining: readonly T[],
   compare: (a: T, b: T) => number,
 ): readonly T[] {
-  if (leaving.length + joining.length > MOST_MOVES) {
+  if (leaving.length + joining.length > MAX_MOVES) {
     return withoutEach(sorted, leaving, compare).concat(joining).sort(compare);
   }
   const next = sorted.slice();

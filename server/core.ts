@@ -12,7 +12,7 @@ import { LiveTable } from './rankings/liveTable';
 
 /** How soon this process hears of another's writes, and of midnight. */
 const POLL_MS = 40;
-const CHANGES_A_READ = 500;
+const CHANGES_PER_READ = 500;
 
 interface CoreEvents {
   /** The table has moved on from version `from`. */
@@ -85,7 +85,7 @@ export class Core extends EventEmitter<CoreEvents> {
   /** Applies the next stretch of the log, and says whether more may be waiting. */
   private async follow(): Promise<boolean> {
     const reader = this.store.reader();
-    const changes = await changesAfter(reader.db, this.seq, CHANGES_A_READ);
+    const changes = await changesAfter(reader.db, this.seq, CHANGES_PER_READ);
     if (changes.some((change, index) => change.seq !== this.seq + index + 1)) {
       await this.reload();
       return true;
@@ -105,7 +105,7 @@ export class Core extends EventEmitter<CoreEvents> {
         this.emit('sessions', change.userId);
       }
     }
-    return changes.length === CHANGES_A_READ;
+    return changes.length === CHANGES_PER_READ;
   }
 
   /** For a process that was cut off for so long that the changes it missed have been pruned. */

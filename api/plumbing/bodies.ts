@@ -6,15 +6,15 @@ import { Refusal, tooManyRequests } from '@/server/refusal';
 import type { Api } from './context';
 import { malformed } from './refusals';
 
-const MOST_LEVELS = 16;
-const MOST_VALUES = 1000;
+const MAX_LEVELS = 16;
+const MAX_VALUES = 1000;
 /** Normalising a run of marks takes time by the square of its length. Unicode's stream-safe limit is 30. */
 const ENDLESS_MARKS = /\p{M}{31}/u;
 
 /** Up to here a photo that is too large is read to its end first, since some clients miss an early refusal. */
-const MOST_FORM_BYTES = 4 * MAX_LOGO_BYTES;
+const MAX_FORM_BYTES = 4 * MAX_LOGO_BYTES;
 /** Each is held in memory until its image has been made small. */
-const UPLOADS_AN_ACCOUNT = 4;
+const UPLOADS_PER_ACCOUNT = 4;
 
 /** Why a body of allowed size would still be too costly to check, if it would. */
 function excessIn(body: unknown): Refusal | null {
@@ -23,10 +23,10 @@ function excessIn(body: unknown): Refusal | null {
     if (typeof value === 'string' && ENDLESS_MARKS.test(value))
       return malformed('text has over 30 combining marks in a row');
     if (typeof value !== 'object' || value === null) continue;
-    if (level > MOST_LEVELS) return malformed(`JSON is nested over ${MOST_LEVELS} levels deep`);
+    if (level > MAX_LEVELS) return malformed(`JSON is nested over ${MAX_LEVELS} levels deep`);
     for (const inner of Object.values(value)) {
-      if (values.push({ value: inner, level: level + 1 }) > MOST_VALUES)
-        return malformed(`JSON has over ${MOST_VALUES} values`);
+      if (values.push({ value: inner, level: level + 1 }) > MAX_VALUES)
+        return malformed(`JSON has over ${MAX_VALUES} values`);
     }
   }
   return null;
@@ -59,10 +59,10 @@ export async function acceptUploads(api: Api): Promise<void> {
 
   api.addHook('preHandler', async (request, { raw: response }) => {
     if (!request.isMultipart() || request.routeOptions.config.public || response.closed) return;
-    if (Number(request.headers['content-length']) > MOST_FORM_BYTES) throw new Refusal(413, LOGO_TOO_LARGE);
+    if (Number(request.headers['content-length']) > MAX_FORM_BYTES) throw new Refusal(413, LOGO_TOO_LARGE);
 
     const { userId } = request.caller;
     response.once('close', () => count(userId, -1));
-    if (count(userId, 1) > UPLOADS_AN_ACCOUNT) throw tooManyRequests(1000);
+    if (count(userId, 1) > UPLOADS_PER_ACCOUNT) throw tooManyRequests(1000);
   });
 }

@@ -25,9 +25,9 @@ export class Gate {
 
   constructor(
     private readonly core: Core,
-    requestsAMinute: number,
+    requestsPerMinute: number,
   ) {
-    this.limit = new RateLimit(requestsAMinute, MINUTE);
+    this.limit = new RateLimit(requestsPerMinute, MINUTE);
   }
 
   /** The quick check, from memory alone. False decides nothing: `admit` then gives the answer. */

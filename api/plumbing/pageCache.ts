@@ -6,7 +6,7 @@ import { tableTag } from '@/domain/tableFormat';
 import type { Core } from '@/server/core';
 import type { TableStamp } from '@/types/rankings';
 
-const MOST_BYTES = 32 * 1024 * 1024;
+const MAX_BYTES = 32 * 1024 * 1024;
 /** Counted against the budget for each page, so that tiny pages cannot pile up without end. */
 const PAGE_OVERHEAD = 1024;
 
@@ -78,7 +78,7 @@ export class PageCache {
   }
 
   private slotsFor(request: IncomingMessage): Map<string, Slot> {
-    if (this.stamp !== this.core.table.stamp || this.bytes > MOST_BYTES) {
+    if (this.stamp !== this.core.table.stamp || this.bytes > MAX_BYTES) {
       this.stamp = this.core.table.stamp;
       this.plain = new Map();
       this.zipped = new Map();

@@ -7,11 +7,11 @@ import { storedSession, type Session } from '@/server/accounts/sessions';
 import type { Core } from '@/server/core';
 import type { LiveMessage } from '@/types/live';
 
-const SOCKETS_AN_ACCOUNT = 20;
+const SOCKETS_PER_ACCOUNT = 20;
 /** A reader this far behind is dropped. It reconnects and refetches. */
-const MOST_UNSENT_BYTES = 512 * 1024;
+const MAX_UNSENT_BYTES = 512 * 1024;
 /** A bigger change is announced by its version alone, and phones fetch the compressed table. */
-const MOST_TEAMS_A_MESSAGE = 1000;
+const MAX_TEAMS_PER_MESSAGE = 1000;
 
 /** The signed-in sockets of this process, and what each is told. */
 export class SocketHub {
@@ -28,7 +28,7 @@ export class SocketHub {
 
   join(socket: WebSocket, session: Session): void {
     const own = this.byUser.get(session.userId) ?? new Map<WebSocket, Session>();
-    if (own.size >= SOCKETS_AN_ACCOUNT) return socket.close(CLOSE.tooMany);
+    if (own.size >= SOCKETS_PER_ACCOUNT) return socket.close(CLOSE.tooMany);
     this.byUser.set(session.userId, own.set(socket, session));
     socket.once('close', () => {
       own.delete(socket);
@@ -45,7 +45,7 @@ export class SocketHub {
 
   private tableMessage(from: number, { changed, removedIds }: TeamChanges): LiveMessage {
     const { stamp } = this.core.table;
-    if (changed.length + removedIds.length > MOST_TEAMS_A_MESSAGE) return { type: 'version', ...stamp };
+    if (changed.length + removedIds.length > MAX_TEAMS_PER_MESSAGE) return { type: 'version', ...stamp };
     return { type: 'table', from, ...stamp, teams: encodeTeams(changed), removedIds: [...removedIds] };
   }
 
@@ -56,7 +56,7 @@ export class SocketHub {
   private send(message: LiveMessage, sockets: Iterable<WebSocket>): void {
     const bytes = Buffer.from(JSON.stringify(message));
     for (const socket of sockets) {
-      if (socket.bufferedAmount > MOST_UNSENT_BYTES) socket.terminate();
+      if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
       else socket.send(bytes, { binary: false });
     }
   }

@@ -12,12 +12,12 @@ import type { FullInsights } from '@/types/insights';
 const HEIGHT = 190;
 const EDGE = { left: 38, right: 8, top: 10, bottom: 24 };
 const TICK_STEPS = [10, 20, 50, 100, 200, 500];
-const MOST_STEPS = 4;
+const MAX_STEPS = 4;
 const AXIS_TEXT = { fill: colors.secondary, fontSize: 11, fontFamily: fonts.regular.fontFamily };
 
 /** Round scores that enclose `low` and `high`. */
 function ticksFor(low: number, high: number): number[] {
-  const step = TICK_STEPS.find((size) => (high - low) / size <= MOST_STEPS) ?? 1000;
+  const step = TICK_STEPS.find((size) => (high - low) / size <= MAX_STEPS) ?? 1000;
   const first = Math.floor(low / step);
   const count = Math.max(1, Math.ceil(high / step) - first) + 1;
   return Array.from({ length: count }, (_, index) => (first + index) * step);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { checkSets, mostSets, type SetScore } from '@/domain/sets';
+import { checkSets, maxSets, type SetScore } from '@/domain/sets';
 import { offerPath } from '@/lib/api/resources';
 import { useForm } from '@/lib/hooks/useForm';
 import { useSendOrQueue, useWaitingWrites } from '@/lib/hooks/useOutbox';
@@ -43,7 +43,7 @@ export function SetsForm({ offer, teamId }: { offer: OfferDetail; teamId: string
 
   const form = useForm(
     {
-      sets: Array.from({ length: mostSets(offer.format) }, (_, index): TypedSet => ({
+      sets: Array.from({ length: maxSets(offer.format) }, (_, index): TypedSet => ({
         host: String(earlier[index]?.host ?? ''),
         guest: String(earlier[index]?.guest ?? ''),
       })),

@@ -8,7 +8,7 @@ import { useAccount } from '@/lib/hooks/useAccount';
 import { useMyTeams } from '@/lib/hooks/useMe';
 import { rankingWords } from '@/lib/i18n/rankings';
 import { useWords } from '@/lib/i18n/words';
-import { colors, LARGEST_ROW_TEXT, space } from '@/lib/theme/tokens';
+import { colors, MAX_ROW_TEXT_SCALE, space } from '@/lib/theme/tokens';
 
 import { RankingRow } from './RankingRow';
 import { factsOf } from './rowFacts';
@@ -51,7 +51,7 @@ export function RankingList({ standings, teams, viewKey, pin, whenEmpty }: Props
   const { reads } = useAccount();
   const { active } = useMyTeams();
   const rowHeight = Math.round(
-    ROW_HEIGHT * Math.min(Math.max(1, useWindowDimensions().fontScale), LARGEST_ROW_TEXT),
+    ROW_HEIGHT * Math.min(Math.max(1, useWindowDimensions().fontScale), MAX_ROW_TEXT_SCALE),
   );
   const items = useMemo(() => withHeading(teams), [teams]);
   const pinnedIndex = pin ? items.indexOf(pin.team) : -1;

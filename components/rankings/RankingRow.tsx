@@ -23,7 +23,7 @@ function Rank({ rank, tieBreak }: RowFacts): ReactNode {
   return (
     <Line
       variant={text.length > 4 ? 'label' : text.length > 3 ? 'heading' : 'figure'}
-      mostScale={1.1}
+      maxScale={1.1}
       style={medal && [styles.medal, { backgroundColor: medal }]}
     >
       {text}

@@ -19,7 +19,7 @@ export function Trend({ rank, trend }: Place): ReactNode {
   return (
     <Box style={styles.trend}>
       {trend === null ? null : trend > 0 ? UP : trend < 0 ? DOWN : LEVEL}
-      <Line variant="label" tone={trend === null ? 'accent' : toneOfChange(trend)} mostScale={1.2}>
+      <Line variant="label" tone={trend === null ? 'accent' : toneOfChange(trend)} maxScale={1.2}>
         {trend === null ? words.isNew : Math.abs(trend) || ''}
       </Line>
     </Box>

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonWords } from '@/lib/i18n/common';
 import { useWords } from '@/lib/i18n/words';
 import { paperTheme, routerTheme } from '@/lib/theme/themes';
-import { colors, space, WIDEST_PAGE } from '@/lib/theme/tokens';
+import { colors, space, MAX_PAGE_WIDTH } from '@/lib/theme/tokens';
 import { isOnline } from '@/store/connection';
 import { useSignal } from '@/store/signal';
 
@@ -48,6 +48,6 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
-  column: { flex: 1, width: '100%', maxWidth: WIDEST_PAGE, alignSelf: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: MAX_PAGE_WIDTH, alignSelf: 'center' },
   strip: { padding: space.tight, backgroundColor: colors.offline },
 });

@@ -6,7 +6,7 @@ import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { commonWords } from '@/lib/i18n/common';
 import { useWords } from '@/lib/i18n/words';
 import { openQuestion } from '@/lib/question';
-import { colors, radius, space, TOUCH_TARGET, WIDEST_PAGE } from '@/lib/theme/tokens';
+import { colors, radius, space, TOUCH_TARGET, MAX_PAGE_WIDTH } from '@/lib/theme/tokens';
 import { useSignal } from '@/store/signal';
 
 import { Button } from '../ui/Button';
@@ -59,7 +59,7 @@ export function Overlays(): ReactNode {
 const styles = StyleSheet.create({
   toast: {
     width: '68%',
-    maxWidth: WIDEST_PAGE * 0.75,
+    maxWidth: MAX_PAGE_WIDTH * 0.75,
     minHeight: TOUCH_TARGET,
     padding: space.gap,
     borderRadius: radius.card,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { LARGEST_ROW_TEXT } from '@/lib/theme/tokens';
+import { MAX_ROW_TEXT_SCALE } from '@/lib/theme/tokens';
 
 import type { BoxProps, LineProps, ShapeProps } from './leanProps';
 import { Text } from './Text';
@@ -11,8 +11,8 @@ import { Text } from './Text';
 
 export const Box = (props: BoxProps): ReactNode => <View {...props} />;
 
-export const Line = ({ lines, mostScale = LARGEST_ROW_TEXT, ...props }: LineProps): ReactNode => (
-  <Text {...props} numberOfLines={lines} maxFontSizeMultiplier={mostScale} />
+export const Line = ({ lines, maxScale = MAX_ROW_TEXT_SCALE, ...props }: LineProps): ReactNode => (
+  <Text {...props} numberOfLines={lines} maxFontSizeMultiplier={maxScale} />
 );
 
 export const Shape = ({ size, path, fill }: ShapeProps): ReactNode => (

@@ -18,7 +18,7 @@ const pastelIndex = (id: string): number =>
 export function Logo({ team: { id, name, logoUrl }, size = 'row' }: Props): ReactNode {
   return (
     <Box aria-hidden style={[styles.disc, discSizes[size], pastels[pastelIndex(id)]]}>
-      <Line variant={size === 'row' ? 'label' : 'cardTitle'} mostScale={1} style={styles.initials}>
+      <Line variant={size === 'row' ? 'label' : 'cardTitle'} maxScale={1} style={styles.initials}>
         {[...name.replace(/\s/g, '')].slice(0, 2).join('').toUpperCase()}
       </Line>
       {logoUrl && (

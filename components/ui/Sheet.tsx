@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { commonWords } from '@/lib/i18n/common';
 import { useWords } from '@/lib/i18n/words';
-import { colors, space, WIDEST_PAGE } from '@/lib/theme/tokens';
+import { colors, space, MAX_PAGE_WIDTH } from '@/lib/theme/tokens';
 
 import { IconButton } from './Button';
 import { layout } from './layout';
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
   backdrop: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.backdrop },
   sheet: {
     width: '100%',
-    maxWidth: WIDEST_PAGE,
+    maxWidth: MAX_PAGE_WIDTH,
     maxHeight: '88%',
     backgroundColor: colors.page,
     borderTopLeftRadius: space.form,

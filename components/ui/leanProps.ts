@@ -21,6 +21,6 @@ export interface LineProps extends TextLook {
   /** Cut short after so many. Clipping slows a browser's painting, so figures go without. */
   lines?: 1 | 2;
   /** How far it grows with a phone's text size. */
-  mostScale?: number;
+  maxScale?: number;
   children: ReactNode;
 }

@@ -7,7 +7,7 @@ import { SERVER_ORIGIN } from '../platform/server';
 const PING_AFTER_MS = 15_000;
 const ANSWER_WITHIN_MS = 8000;
 const FIRST_RETRY_MS = 500;
-const LONGEST_RETRY_MS = 20_000;
+const MAX_RETRY_MS = 20_000;
 
 export interface LiveListener {
   /** Connected, for the first time or again: anything may have been missed. */
@@ -71,7 +71,7 @@ export class LiveSocket {
   /** Backs off with jitter, so that a restarted server is not met by every phone at once. */
   private retry(): void {
     this.close();
-    const ceiling = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** this.failures);
+    const ceiling = Math.min(MAX_RETRY_MS, FIRST_RETRY_MS * 2 ** this.failures);
     this.failures += 1;
     this.after(ceiling * (0.5 + Math.random() / 2), () => this.connect());
     this.listener.onDisconnect();

@@ -8,7 +8,7 @@ import type { Resource } from '../api/resources';
 import type { ReadState } from '../offline/reads';
 
 const PAGE_LENGTH = 30;
-const LONGEST_LIST = 1000;
+const MAX_LIST_LENGTH = 1000;
 
 export interface Read<Data> extends ReadState<Data> {
   refresh: () => Promise<void>;
@@ -39,11 +39,11 @@ export function usePagedRead<Data extends { more: boolean }>(
   const read = useRead(resourceFor(limit));
 
   function showMore(): void {
-    const longer = Math.min(LONGEST_LIST, limit * 2);
+    const longer = Math.min(MAX_LIST_LENGTH, limit * 2);
     if (!reads.signal(resourceFor(longer)).get().data) reads.seed(resourceFor(longer), read.data);
     setGrown({ first, limit: longer });
   }
-  return { ...read, showMore: read.data?.more && limit < LONGEST_LIST ? showMore : undefined };
+  return { ...read, showMore: read.data?.more && limit < MAX_LIST_LENGTH ? showMore : undefined };
 }
 
 export const firstPage = <Data>(resourceFor: (limit: number) => Resource<Data>): Resource<Data> =>

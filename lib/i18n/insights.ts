@@ -1,4 +1,4 @@
-import { FEWEST_MATCHES, SIMILAR_WITHIN, type CueKind } from '@/domain/insights';
+import { MIN_MATCHES, SIMILAR_WITHIN, type CueKind } from '@/domain/insights';
 
 import { defineWords } from './words';
 
@@ -9,7 +9,7 @@ export const insightWords = defineWords(
     periods: { '3m': '3 months', '12m': '12 months', all: 'All time' },
     notEnough: 'Not enough matches yet',
     notEnoughHint: (matches: number) =>
-      `A report needs ${FEWEST_MATCHES} confirmed matches in the period. This one has ${matches}.`,
+      `A report needs ${MIN_MATCHES} confirmed matches in the period. This one has ${matches}.`,
     winRate: 'Win rate',
     setDifference: 'Set difference',
     marginPerSet: 'Point margin per set',
@@ -41,7 +41,7 @@ export const insightWords = defineWords(
     periods: { '3m': '3개월', '12m': '12개월', all: '전체' },
     notEnough: '아직 경기가 부족합니다',
     notEnoughHint: (matches) =>
-      `기간 안에 확정된 경기가 ${FEWEST_MATCHES}경기 필요합니다. 지금은 ${matches}경기입니다.`,
+      `기간 안에 확정된 경기가 ${MIN_MATCHES}경기 필요합니다. 지금은 ${matches}경기입니다.`,
     winRate: '승률',
     setDifference: '세트 득실차',
     marginPerSet: '세트당 점수 차',

@@ -11,7 +11,7 @@ import type { Shelf } from '../offline/storage';
 
 const LAST_TOLD_KEY = 'lastAlertTold';
 /** After a long absence the inbox has the rest. */
-const MOST_TOLD_AT_ONCE = 3;
+const MAX_TOLD_AT_ONCE = 3;
 
 function reminderFor({ id, name, entryEnd }: TournamentBrief): Reminder {
   const message: AlertMessage = { kind: 'entryClosing', subject: name, targetId: id, deadline: entryEnd };
@@ -68,7 +68,7 @@ export class AlertFeed {
     this.lastTold = Math.max(this.lastTold, (await this.shelf.read<number>(LAST_TOLD_KEY)) ?? 0);
     const untold = alerts.filter((alert) => alert.id > this.lastTold && !alert.read);
     if (untold[0]) await this.shelf.write(LAST_TOLD_KEY, (this.lastTold = untold[0].id));
-    for (const alert of untold.slice(0, MOST_TOLD_AT_ONCE).reverse()) await this.notifier.notify(alert);
+    for (const alert of untold.slice(0, MAX_TOLD_AT_ONCE).reverse()) await this.notifier.notify(alert);
 
     const told = new Set(alerts.map(reminderId));
     if (followed) await this.notifier.keepOnly(followed.map(reminderFor).filter(({ id }) => !told.has(id)));

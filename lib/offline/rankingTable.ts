@@ -9,8 +9,8 @@ import type { SavedTable } from './savedTable';
 import type { CallError, Send } from '../api/client';
 
 /** Live changes are saved together, after a pause that grows with the cost of saving. */
-const SHORTEST_SAVE_PAUSE_MS = 300;
-const SAVE_PAUSE_MS_A_TEAM = 0.2;
+const MIN_SAVE_PAUSE_MS = 300;
+const SAVE_PAUSE_MS_PER_TEAM = 0.2;
 
 /** A new object for each version, so that React sees the change; the league inside is reused. */
 export interface Table {
@@ -109,7 +109,7 @@ export class RankingTable {
     clearTimeout(this.saveTimer);
     this.saveTimer = setTimeout(
       () => this.save(),
-      savePauseMs ?? SHORTEST_SAVE_PAUSE_MS + teams * SAVE_PAUSE_MS_A_TEAM,
+      savePauseMs ?? MIN_SAVE_PAUSE_MS + teams * SAVE_PAUSE_MS_PER_TEAM,
     );
   }
 

@@ -5,7 +5,7 @@ import { READ_KEYS, type Shelf } from './storage';
 import type { CallError, Send } from '../api/client';
 import type { Resource } from '../api/resources';
 
-const MOST_KEPT = 80;
+const MAX_KEPT = 80;
 /** A read this young is not fetched again on focus: a press has just prefetched it. */
 const FRESH_MS = 1500;
 /** Kept apart from the other reads, and never dropped: it says whose app this is. */
@@ -142,7 +142,7 @@ export class Reads {
 
     this.kept.delete(path);
     this.kept.add(path);
-    const oldest = [...this.kept].slice(0, -MOST_KEPT);
+    const oldest = [...this.kept].slice(0, -MAX_KEPT);
     for (const old of oldest) this.kept.delete(old);
     void this.shelf.remove(oldest.map(keyOf));
   }

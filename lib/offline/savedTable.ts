@@ -6,7 +6,7 @@ import type { TableStamp } from '@/types/rankings';
 import { READ_KEYS, TABLE_KEYS, type Shelf } from './storage';
 
 /** About 250 KB, and under 600 KB with the longest names: well within Android's 2 MB an entry. */
-const TEAMS_A_CHUNK = 5000;
+const TEAMS_PER_CHUNK = 5000;
 const HEAD_KEY = `${TABLE_KEYS}head`;
 const CHUNK_KEYS = `${TABLE_KEYS}chunk:`;
 
@@ -58,9 +58,9 @@ export class SavedTable {
   private async writeChunks(teams: readonly Entrant[]): Promise<string[] | undefined> {
     const copyId = Math.random().toString(36).slice(2, 8);
     const keys: string[] = [];
-    for (let start = 0; start < teams.length; start += TEAMS_A_CHUNK) {
+    for (let start = 0; start < teams.length; start += TEAMS_PER_CHUNK) {
       const key = `${CHUNK_KEYS}${copyId}:${keys.length}`;
-      const chunk = encodeTeams(teams.slice(start, start + TEAMS_A_CHUNK));
+      const chunk = encodeTeams(teams.slice(start, start + TEAMS_PER_CHUNK));
       if (!(await this.shelf.writeText(key, chunk, [READ_KEYS]))) return undefined;
       keys.push(key);
     }

@@ -42,6 +42,6 @@ export const space = { tight: 4, gap: 8, loose: 12, gutter: 16, form: 20 } as co
 
 export const TOUCH_TARGET = 44;
 export const CONTROL_HEIGHT = 48;
-export const WIDEST_PAGE = 640;
+export const MAX_PAGE_WIDTH = 640;
 /** Rows of a fixed height grow with the reader's text size up to this much. */
-export const LARGEST_ROW_TEXT = 1.5;
+export const MAX_ROW_TEXT_SCALE = 1.5;

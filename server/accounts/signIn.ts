@@ -15,9 +15,9 @@ import { Refusal } from '../refusal';
 import { digest, newId } from '../util/ids';
 
 const CODE_LIFE = 10 * MINUTE;
-const MOST_WRONG_TRIES = 5;
+const MAX_WRONG_TRIES = 5;
 const LOCK = 10 * MINUTE;
-const MOST_CODES = 5;
+const MAX_CODES = 5;
 export const CODE_WINDOW = 10 * MINUTE;
 
 const hashCode = (contact: string, code: string): string => digest(`${contact} ${code}`);
@@ -62,7 +62,7 @@ async function countRequest(tx: Tx, contact: string): Promise<string> {
     .where('requestedAt', '>', toIso(tx.now - CODE_WINDOW))
     .orderBy('requestedAt')
     .execute();
-  if (recent[0] && recent.length >= MOST_CODES) {
+  if (recent[0] && recent.length >= MAX_CODES) {
     throw new Refusal(
       429,
       {
@@ -109,7 +109,7 @@ export async function requestCode(
 /** Gives the refusal back instead of throwing it, which would undo the count. */
 async function countWrongTry(tx: Tx, state: SignInCodeRow): Promise<Refusal> {
   const wrongTries = state.wrongTries + 1;
-  const lockedUntil = wrongTries >= MOST_WRONG_TRIES ? toIso(tx.now + LOCK) : null;
+  const lockedUntil = wrongTries >= MAX_WRONG_TRIES ? toIso(tx.now + LOCK) : null;
   await saveState(tx, { ...state, wrongTries, lockedUntil, codeHash: lockedUntil ? null : state.codeHash });
   return lockedUntil
     ? locked(lockedUntil, tx.now)

@@ -10,15 +10,15 @@ export const IN_MEMORY = ':memory:';
 
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'volleyrank.sqlite');
 
-const SWITCH_PATIENCE_MS = 5000;
-const MOST_STATEMENTS = 500;
-const LONGEST_KEPT_STATEMENT = 2500;
+const SWITCH_TIMEOUT_MS = 5000;
+const MAX_STATEMENTS = 500;
+const MAX_KEPT_STATEMENT_LENGTH = 2500;
 
 const isLockTaken = (error: unknown): boolean => errorCode(error).startsWith('SQLITE_BUSY');
 
 /** Of processes that switch a new file together, all but one fail at once, whatever the busy timeout. */
 function switchToWal(database: Database.Database): void {
-  const giveUpAt = performance.now() + SWITCH_PATIENCE_MS;
+  const giveUpAt = performance.now() + SWITCH_TIMEOUT_MS;
   for (;;) {
     try {
       return void database.pragma('journal_mode = WAL');
@@ -36,9 +36,9 @@ function reusingStatements(database: Database.Database): SqliteDatabase {
     prepare(text) {
       const kept = statements.get(text);
       if (kept && !kept.busy) return kept;
-      if (statements.size >= MOST_STATEMENTS) statements.clear();
+      if (statements.size >= MAX_STATEMENTS) statements.clear();
       const statement = database.prepare(text);
-      if (text.length <= LONGEST_KEPT_STATEMENT) statements.set(text, statement);
+      if (text.length <= MAX_KEPT_STATEMENT_LENGTH) statements.set(text, statement);
       return statement;
     },
   };

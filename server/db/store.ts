@@ -29,7 +29,7 @@ export interface Tx extends Reader {
 
 export type Work<T> = (tx: Tx) => Promise<T>;
 
-const USUAL_PATIENCE_MS = 3000;
+const LOCK_WAIT_MS = 3000;
 const RETRY_PAUSE_MS = 10;
 
 const busy = (): Refusal =>
@@ -74,8 +74,8 @@ export class Store {
    * The only way to write: one transaction at a time across all processes, so an operation can
    * check and then write with nothing in between. Refuses with 503 if its turn is too long in coming.
    */
-  write<T>(work: Work<T>, patienceMs = USUAL_PATIENCE_MS): Promise<T> {
-    const giveUpAt = performance.now() + patienceMs;
+  write<T>(work: Work<T>, lockWaitMs = LOCK_WAIT_MS): Promise<T> {
+    const giveUpAt = performance.now() + lockWaitMs;
     return this.inTurn(async () => {
       while (performance.now() < giveUpAt) {
         try {

@@ -4,7 +4,7 @@ import { Fault, quote } from './faults';
 
 /** Anything earlier is a mistyped year. */
 const EARLIEST_DAY = '1980-01-01';
-const LONGEST_DATE = 60;
+const MAX_DATE_LENGTH = 60;
 /** Day 0 of the numbers that a spreadsheet shows for dates in a column with no format. */
 const SPREADSHEET_EPOCH = '1899-12-30';
 
@@ -17,7 +17,7 @@ const PUNCTUATION = /[\s\p{Pd}.,/()'년월일]+/u;
 
 export type DayOrder = 'dayFirst' | 'monthFirst';
 
-const plain = (text: string): string => text.slice(0, LONGEST_DATE).normalize('NFKC').toLowerCase();
+const plain = (text: string): string => text.slice(0, MAX_DATE_LENGTH).normalize('NFKC').toLowerCase();
 
 /** The numbers and month names of a date, without its time and weekday. */
 const partsOf = (text: string): string[] =>

@@ -1,10 +1,10 @@
 import { SetupError } from '../refusal';
 
-const LONGEST_QUOTE = 60;
+const MAX_QUOTE_LENGTH = 60;
 
 /** A cell's text for a message: on one line, and cut short if it is long. */
 export const quote = (text: string): string =>
-  JSON.stringify(text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text);
+  JSON.stringify(text.length > MAX_QUOTE_LENGTH ? `${text.slice(0, MAX_QUOTE_LENGTH)}…` : text);
 
 /** Why a cell cannot be used. Returned and not thrown: a file can hold a million of them. */
 export class Fault {

@@ -45,7 +45,7 @@ const MATCHES_LAYOUT: Layout<'date' | 'host' | 'guest' | 'sets'> = {
       parts: /^(set[1-5]|[1-5](set|세트)|세트[1-5])$/,
     },
   },
-  mostRows: 2_000_000,
+  maxRows: 2_000_000,
 };
 
 export interface TeamName {

@@ -7,7 +7,7 @@ import type { TextFile } from './textFile';
 
 export interface Layout<Name extends string> {
   columns: Record<Name, Column>;
-  mostRows: number;
+  maxRows: number;
 }
 
 const BAD_QUOTES = new Fault('A quotation mark is not closed, or has text after it.');
@@ -30,7 +30,7 @@ function countLineEnds(text: string, from: number, to: number): number {
 /** Hands over each row below the header with its line, skipping blank rows and repeats of the header. */
 export function readSheet<Name extends string>(
   file: TextFile,
-  { columns, mostRows }: Layout<Name>,
+  { columns, maxRows }: Layout<Name>,
   faults: Faults,
   onRow: (row: Record<Name, string>, line: number) => void,
 ): void {
@@ -71,10 +71,8 @@ export function readSheet<Name extends string>(
       const cells = data.map(cleanCell);
       if (cells.every((cell) => cell === '') || cells.every((cell, index) => cell === titles[index])) return;
       rowCount += 1;
-      if (rowCount > mostRows)
-        throw new SetupError(
-          `${file.name}: This file can have at most ${mostRows} rows. Import it in parts.`,
-        );
+      if (rowCount > maxRows)
+        throw new SetupError(`${file.name}: This file can have at most ${maxRows} rows. Import it in parts.`);
       if (errors.length > 0) faults.add(line, BAD_QUOTES);
       else readRow(cells, line);
     },

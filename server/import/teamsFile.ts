@@ -21,7 +21,7 @@ export const TEAMS_LAYOUT: Layout<'name' | 'province' | 'district'> = {
     province: { titles: ['province', '시도', '시도명', '광역시도', 'province/city', '도', '광역', '지역'] },
     district: { titles: ['district', '시군구', '시군구명', 'district/county', '구군', '시군', '구'] },
   },
-  mostRows: 200_000,
+  maxRows: 200_000,
 };
 
 export interface ListedTeam {

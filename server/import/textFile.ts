@@ -5,7 +5,7 @@ import iconv from 'iconv-lite';
 
 import { SetupError } from '../refusal';
 
-export const MOST_MEGABYTES = 250;
+export const MAX_MEGABYTES = 250;
 
 /** What Korean Excel writes. iconv-lite's EUC-KR is CP949, with the rare syllables. */
 const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'EUC-KR'];
@@ -23,8 +23,8 @@ export interface TextFile {
 export function readTextFile(name: string): TextFile {
   const stats = statSync(name, { throwIfNoEntry: false });
   if (!stats || stats.isDirectory()) throw new SetupError(`${name}: There is no such file.`);
-  if (stats.size > MOST_MEGABYTES * 1e6)
-    throw new SetupError(`${name}: A file can be at most ${MOST_MEGABYTES} MB. Import it in parts.`);
+  if (stats.size > MAX_MEGABYTES * 1e6)
+    throw new SetupError(`${name}: A file can be at most ${MAX_MEGABYTES} MB. Import it in parts.`);
 
   const bytes = readFileSync(name);
   if (WORKBOOK_MARKS.includes(bytes.toString('hex', 0, 4)))

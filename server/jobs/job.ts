@@ -9,7 +9,7 @@ export interface Job {
   step(tx: Tx): Promise<void>;
 }
 
-const ITEMS_A_STEP = 5;
+const ITEMS_PER_STEP = 5;
 
 export function eachDue<Item>(
   name: string,
@@ -20,7 +20,7 @@ export function eachDue<Item>(
     name,
     isDue: async (reader) => (await findDue(reader, 1)).length > 0,
     async step(tx) {
-      for (const item of await findDue(tx, ITEMS_A_STEP)) await handle(tx, item);
+      for (const item of await findDue(tx, ITEMS_PER_STEP)) await handle(tx, item);
     },
   };
 }

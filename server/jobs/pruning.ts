@@ -7,7 +7,7 @@ import { SESSION_LIFE } from '../accounts/sessions';
 import { CODE_WINDOW } from '../accounts/signIn';
 import type { Schema } from '../db/schema';
 
-const ROWS_A_STEP = 500;
+const ROWS_PER_STEP = 500;
 
 interface Retention<Table extends keyof Schema> {
   key: (keyof Schema[Table] & string)[];
@@ -31,7 +31,7 @@ function pruning<Table extends keyof Schema>(
     name: `Pruning ${table}`,
     isDue: async ({ db, now }) => (await old(now, 1).execute(db)).rows.length > 0,
     step: async ({ db, now }) =>
-      void (await sql`delete from ${sql.table(table)} where (${columns}) in (${old(now, ROWS_A_STEP)})`.execute(
+      void (await sql`delete from ${sql.table(table)} where (${columns}) in (${old(now, ROWS_PER_STEP)})`.execute(
         db,
       )),
   };

@@ -14,9 +14,9 @@ import { loadTeam } from '../teams/teams';
 import { toPage } from '../util/paging';
 
 const REMATCH_AFTER = 14 * DAY;
-const FEWEST_RECOMMENDED = 3;
-const MOST_RECOMMENDED = 10;
-const MOST_OPPONENTS = 3;
+const MIN_RECOMMENDED = 3;
+const MAX_RECOMMENDED = 10;
+const MAX_OPPONENTS = 3;
 /** Past this, a time is written with a sign and no longer compares as text. */
 const LAST_DAY = '9999-12-30';
 
@@ -115,13 +115,13 @@ async function recommendable(
     ...(await recentOpponentIds(reader, teamId)),
   ];
   const offers = forAnyone(openOffers(reader)).where('hostTeamId', 'not in', leftOut);
-  const usual = await closest(offers, score, USUAL_GAP, FEWEST_RECOMMENDED);
-  return { offers, score, gap: usual.length >= FEWEST_RECOMMENDED ? USUAL_GAP : WIDE_GAP };
+  const usual = await closest(offers, score, USUAL_GAP, MIN_RECOMMENDED);
+  return { offers, score, gap: usual.length >= MIN_RECOMMENDED ? USUAL_GAP : WIDE_GAP };
 }
 
 export async function recommendOffers(reader: Reader, userId: string, teamId: string): Promise<Offer[]> {
   const { offers, score, gap } = await recommendable(reader, userId, teamId);
-  return completeOffers(reader, await closest(offers, score, gap, MOST_RECOMMENDED));
+  return completeOffers(reader, await closest(offers, score, gap, MAX_RECOMMENDED));
 }
 
 /** The soonest offer of each of the closest teams, so that one team's many offers crowd nobody out. */
@@ -129,7 +129,7 @@ export async function recommendOpponents(reader: Reader, userId: string, teamId:
   const { offers, score, gap } = await recommendable(reader, userId, teamId);
   const picks: OfferRow[] = [];
   let rest = offers;
-  while (picks.length < MOST_OPPONENTS) {
+  while (picks.length < MAX_OPPONENTS) {
     const [next] = await closest(rest, score, gap, 1);
     if (!next) break;
     picks.push(next);

@@ -20,7 +20,7 @@ import { announceTeam, requireManager } from '../teams/members';
 import { loadManagedTeam, loadTeam } from '../teams/teams';
 import { newId } from '../util/ids';
 
-const MOST_OPEN_OFFERS = 200;
+const MAX_OPEN_OFFERS = 200;
 
 async function requireRoomForOffer({ db }: Reader, teamId: string): Promise<void> {
   const open = await db
@@ -29,11 +29,11 @@ async function requireRoomForOffer({ db }: Reader, teamId: string): Promise<void
     .where('hostTeamId', '=', teamId)
     .where('status', '=', 'open')
     .execute();
-  if (open.length < MOST_OPEN_OFFERS) return;
+  if (open.length < MAX_OPEN_OFFERS) return;
   throw new Refusal(409, {
     code: 'too_many_offers',
-    en: `A team can have at most ${MOST_OPEN_OFFERS} open offers.`,
-    ko: `한 팀은 경기를 ${MOST_OPEN_OFFERS}개까지 모집할 수 있습니다.`,
+    en: `A team can have at most ${MAX_OPEN_OFFERS} open offers.`,
+    ko: `한 팀은 경기를 ${MAX_OPEN_OFFERS}개까지 모집할 수 있습니다.`,
   });
 }
 

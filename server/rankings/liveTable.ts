@@ -10,14 +10,14 @@ import type { Reader } from '../db/store';
 import { chunksOf, yieldToRequests } from '../util/chunks';
 
 /** Each day's versions lie above the day before's. The log's numbers stay below this. */
-const VERSIONS_A_DAY = 10 ** 10;
-const TEAMS_A_STEP = 2000;
+const VERSIONS_PER_DAY = 10 ** 10;
+const TEAMS_PER_STEP = 2000;
 
 /** For midnight or a big import: requests are served meanwhile from the old league, which stays whole. */
 async function changedInSteps(league: League, { changed, removedIds }: TeamChanges): Promise<League> {
   const next = league.copy();
   next.apply({ changed: [], removedIds });
-  for (const step of chunksOf(changed, TEAMS_A_STEP)) {
+  for (const step of chunksOf(changed, TEAMS_PER_STEP)) {
     await yieldToRequests();
     next.apply({ changed: step, removedIds: [] });
   }
@@ -60,7 +60,7 @@ export class LiveTable {
     const teamIds = new Set(changes.flatMap((change) => change.teamIds).concat(rolledOver));
     const teamChanges = await loadTeamChanges(db, trendDay(today), [...teamIds]);
 
-    if (teamChanges.changed.length > TEAMS_A_STEP)
+    if (teamChanges.changed.length > TEAMS_PER_STEP)
       this.league = await changedInSteps(this.league, teamChanges);
     else this.league.apply(teamChanges);
     this.today = today;
@@ -71,7 +71,7 @@ export class LiveTable {
 
   private currentStamp(): TableStamp {
     return {
-      version: daysBetween('1970-01-01', this.today) * VERSIONS_A_DAY + this.mark.seq,
+      version: daysBetween('1970-01-01', this.today) * VERSIONS_PER_DAY + this.mark.seq,
       updatedAt: this.mark.at,
     };
   }

@@ -7,7 +7,7 @@ import { Refusal } from '../refusal';
 import { rankingRow } from './rows';
 import { chunksOf, yieldToRequests } from '../util/chunks';
 
-const TEAMS_A_CHUNK = 2000;
+const TEAMS_PER_CHUNK = 2000;
 
 export function scopeCodeOf({ scope, code }: RankingQuery): string {
   if (scope === 'national') return NATIONWIDE;
@@ -32,7 +32,7 @@ async function fillJson(
 ): Promise<Buffer> {
   const shell = JSON.stringify(head);
   const parts = [Buffer.from(shell.slice(0, -2))];
-  for (const chunk of chunksOf(teams, TEAMS_A_CHUNK)) {
+  for (const chunk of chunksOf(teams, TEAMS_PER_CHUNK)) {
     const isFirst = parts.length === 1;
     if (!isFirst) await yieldToRequests();
     parts.push(Buffer.from((isFirst ? '' : separator) + JSON.stringify(toValue(chunk)).slice(1, -1)));

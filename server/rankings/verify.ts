@@ -4,9 +4,9 @@ import { checkSets, formatOf, setsFromText } from '@/domain/sets';
 import { ledgerRows, TOTALS } from './ledger';
 import type { Db, LedgerRow } from '../db/schema';
 
-const ROWS_A_READ = 5000;
+const ROWS_PER_READ = 5000;
 /** One lost match throws out every later one of both teams, and then their opponents'. */
-const MOST_LISTED = 100;
+const MAX_LISTED = 100;
 
 export interface Verdict {
   matches: number;
@@ -20,14 +20,14 @@ type Report = (difference: string) => void;
 
 /** The stored rows of each match in order of confirmation, a few thousand at a time. */
 async function* storedMatches(db: Db): AsyncGenerator<Map<number, LedgerRow[]>> {
-  const ledger = db.selectFrom('ledger').selectAll().orderBy('matchNumber').limit(ROWS_A_READ);
+  const ledger = db.selectFrom('ledger').selectAll().orderBy('matchNumber').limit(ROWS_PER_READ);
   for (let from: number | undefined; ;) {
     const rows = await (from === undefined ? ledger : ledger.where('matchNumber', '>=', from)).execute();
     const matches = new Map<number, LedgerRow[]>();
     for (const row of rows) matches.set(row.matchNumber, [...(matches.get(row.matchNumber) ?? []), row]);
 
     // A full read may end between the two rows of a match, so the next one starts with that match.
-    from = rows[ROWS_A_READ - 1]?.matchNumber;
+    from = rows[ROWS_PER_READ - 1]?.matchNumber;
     if (from !== undefined) matches.delete(from);
     yield matches;
     if (from === undefined) return;
@@ -131,7 +131,7 @@ export async function verifyLedger(db: Db, onProgress?: (matches: number) => voi
   const verdict: Verdict = { matches: 0, teams: 0, differences: [], differenceCount: 0 };
   const report: Report = (difference) => {
     verdict.differenceCount += 1;
-    if (verdict.differences.length < MOST_LISTED) verdict.differences.push(difference);
+    if (verdict.differences.length < MAX_LISTED) verdict.differences.push(difference);
   };
 
   const totals = new Map<string, Totals>();

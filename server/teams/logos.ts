@@ -7,7 +7,7 @@ import { loadManagedTeam, updateTeam } from './teams';
 import { digest } from '../util/ids';
 
 const LOGO_SIDE = 256;
-const MOST_MEGAPIXELS = 30;
+const MAX_MEGAPIXELS = 30;
 const LOGO_ID_LENGTH = 6;
 
 export const LOGO_TYPE = 'image/webp';
@@ -33,11 +33,11 @@ export async function prepareLogo(upload: Buffer): Promise<Buffer> {
 
   const image = sharp(upload, { autoOrient: true, failOn: 'error', limitInputPixels: false });
   const { width, height } = await image.metadata().catch(unreadable);
-  if (width * height > MOST_MEGAPIXELS * 1e6) {
+  if (width * height > MAX_MEGAPIXELS * 1e6) {
     throw new Refusal(400, {
       code: 'logo_too_many_pixels',
-      en: `A logo can have at most ${MOST_MEGAPIXELS} megapixels.`,
-      ko: `로고는 ${MOST_MEGAPIXELS * 100}만 화소까지 올릴 수 있습니다.`,
+      en: `A logo can have at most ${MAX_MEGAPIXELS} megapixels.`,
+      ko: `로고는 ${MAX_MEGAPIXELS * 100}만 화소까지 올릴 수 있습니다.`,
     });
   }
   return inTurn(() =>

@@ -9,7 +9,7 @@ import { newId } from '../util/ids';
 /** A person has at most one membership of a team in these statuses. */
 export const CURRENT = ['pending', 'active'] as const;
 
-const MOST_TEAMS_A_PERSON = 100;
+const MAX_TEAMS_PER_PERSON = 100;
 
 /** A person's memberships, oldest first. */
 export function membershipsOf(
@@ -81,11 +81,11 @@ export async function addMembership(
   tx: Tx,
   member: Pick<Membership, 'teamId' | 'userId' | 'role' | 'status'>,
 ): Promise<MembershipRow> {
-  if ((await membershipsOf(tx, member.userId, CURRENT)).length >= MOST_TEAMS_A_PERSON) {
+  if ((await membershipsOf(tx, member.userId, CURRENT)).length >= MAX_TEAMS_PER_PERSON) {
     throw new Refusal(409, {
       code: 'too_many_teams',
-      en: `One person can be in at most ${MOST_TEAMS_A_PERSON} teams.`,
-      ko: `한 사람은 최대 ${MOST_TEAMS_A_PERSON}개 팀에 속할 수 있습니다.`,
+      en: `One person can be in at most ${MAX_TEAMS_PER_PERSON} teams.`,
+      ko: `한 사람은 최대 ${MAX_TEAMS_PER_PERSON}개 팀에 속할 수 있습니다.`,
     });
   }
   const now = toIso(tx.now);

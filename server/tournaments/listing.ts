@@ -12,7 +12,7 @@ import { found } from '../refusal';
 import { toPage } from '../util/paging';
 
 const CLOSING_SOON_DAYS = 7;
-const MOST_CLOSING_SOON = 3;
+const MAX_CLOSING_SOON = 3;
 
 const BRIEF = [
   'id',
@@ -100,7 +100,7 @@ export async function closingSoon(reader: Reader, userId: string): Promise<Tourn
     .where('entryEnd', '<=', addDays(koreaDay(reader.now), CLOSING_SOON_DAYS))
     .orderBy('entryEnd')
     .orderBy('id')
-    .limit(MOST_CLOSING_SOON)
+    .limit(MAX_CLOSING_SOON)
     .execute();
   return toBriefs(reader, userId, rows);
 }

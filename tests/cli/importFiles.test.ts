@@ -5,7 +5,7 @@ import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
 
 import { TEAMS_LAYOUT } from '@/server/import/teamsFile';
-import { MOST_MEGABYTES } from '@/server/import/textFile';
+import { MAX_MEGABYTES } from '@/server/import/textFile';
 
 import { csv, FIRST_MATCH, MATCHES, matchesOf, TABLE, TEAMS, teamsOf } from './samples';
 import { failsWith, openTerminal } from '../support/command';
@@ -80,7 +80,7 @@ test.each([
   ['a column twice', { teams: csv('name,province,district,Name') }, 'Two columns are titled "Name"'],
   ['nothing in it', { teams: '' }, 'must name these columns'],
   ['a workbook in it', { teams: Buffer.from('504b030414000600', 'hex') }, 'Save its sheet as CSV'],
-  ['too many rows', { teams: TEAMS + 'a,,,x\n'.repeat(TEAMS_LAYOUT.mostRows) }, 'at most 200000 rows'],
+  ['too many rows', { teams: TEAMS + 'a,,,x\n'.repeat(TEAMS_LAYOUT.maxRows) }, 'at most 200000 rows'],
 ])('a file with %s is refused with its cause', async (_, files, cause) => {
   const terminal = await openTerminal();
   expect(await terminal.import(files)).toMatchObject({ code: 1, err: expect.stringContaining(cause) });
@@ -91,7 +91,7 @@ test('a file that is missing or too large is refused before it is read', async (
   const file = join(terminal.folder, 'large.csv');
   expect(await terminal.run('import', '--matches', file)).toEqual(failsWith('no such file'));
   writeFileSync(file, '');
-  truncateSync(file, MOST_MEGABYTES * 1e6 + 1);
+  truncateSync(file, MAX_MEGABYTES * 1e6 + 1);
   expect(await terminal.run('import', '--matches', file)).toEqual(failsWith('at most 250 MB'));
   expect(await terminal.run('import')).toEqual(failsWith('Give --teams'));
 });

@@ -5,7 +5,7 @@ import { League } from '@/domain/league';
 import { NATIONWIDE } from '@/domain/regions';
 import {
   indexOfTeam,
-  MOST_MOVES,
+  MAX_MOVES,
   nextAbove,
   placeOf,
   rankTeams,
@@ -154,7 +154,7 @@ describe('a league', () => {
   });
 
   it('ends a mix of sweeping and small changes as if built afresh', () => {
-    const many = anyEntrants({ minLength: 2 * MOST_MOVES, maxLength: 3 * MOST_MOVES });
+    const many = anyEntrants({ minLength: 2 * MAX_MOVES, maxLength: 3 * MAX_MOVES });
     // Shrinking a failure of this size would take many minutes.
     const options = { numRuns: 5, endOnFailure: true };
     fc.assert(fc.property(many, fc.tuple(many, anyEntrants(), many), expectSameAsAfresh), options);

@@ -2,10 +2,10 @@
 export const fakeStore = {
   entries: new Map(),
   writesLeft: Infinity,
-  mostBytes: 6 * 1024 * 1024,
+  maxBytes: 6 * 1024 * 1024,
 
   reset() {
-    Object.assign(fakeStore, { entries: new Map(), writesLeft: Infinity, mostBytes: 6 * 1024 * 1024 });
+    Object.assign(fakeStore, { entries: new Map(), writesLeft: Infinity, maxBytes: 6 * 1024 * 1024 });
   },
   bytes: (entries = fakeStore.entries) =>
     [...entries].reduce((sum, [key, value]) => sum + Buffer.byteLength(key + value), 0),
@@ -15,7 +15,7 @@ export const fakeStore = {
   async setItem(key, value) {
     if (fakeStore.writesLeft-- <= 0) throw new Error('crashed');
     const next = new Map(fakeStore.entries).set(key, value);
-    if (Buffer.byteLength(value) > 2 * 1024 * 1024 || fakeStore.bytes(next) > fakeStore.mostBytes)
+    if (Buffer.byteLength(value) > 2 * 1024 * 1024 || fakeStore.bytes(next) > fakeStore.maxBytes)
       throw new Error('database or disk is full');
     fakeStore.entries = next;
   },

@@ -56,7 +56,7 @@ it('drops saved reads to make room, and never the outbox or the last good table'
   await shelf.write('outbox:1', 'unsent');
   await shelf.write('read:/offers', 'x'.repeat(tableBytes));
 
-  fakeStore.mostBytes = 2.5 * tableBytes;
+  fakeStore.maxBytes = 2.5 * tableBytes;
   await open().save(copyOf(1000, 2));
   await open().save(copyOf(2000, 3));
 
