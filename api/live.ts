@@ -16,7 +16,7 @@ const MAX_MESSAGES_PER_CHECK = 60;
 const Hello = z.object({ token: z.string() });
 
 /** Drops a socket whose link has died without a word, or which talks too much. */
-function police(socket: WebSocket): void {
+function dropIfDeadOrFlooding(socket: WebSocket): void {
   let hasAnswered = true;
   let messages = 0;
   const timer = setInterval(() => {
@@ -58,11 +58,11 @@ export function liveRoutes(api: Api, gate: Gate, hub: SocketHub): void {
       throw malformed('open this route as a WebSocket');
     },
     wsHandler(socket) {
-      police(socket);
-      const impatience = setTimeout(() => socket.close(CLOSE.tooSlowToSignIn), SIGN_IN_WITHIN_MS);
-      socket.once('close', () => clearTimeout(impatience));
+      dropIfDeadOrFlooding(socket);
+      const signInTimer = setTimeout(() => socket.close(CLOSE.tooSlowToSignIn), SIGN_IN_WITHIN_MS);
+      socket.once('close', () => clearTimeout(signInTimer));
       socket.once('message', (data) => {
-        clearTimeout(impatience);
+        clearTimeout(signInTimer);
         signIn(socket, String(data)).catch((error: unknown) => socket.close(closeCodeFor(error)));
       });
     },

@@ -2,7 +2,7 @@ import { listBoard, recommendOffers } from '@/server/matches/board';
 import { bookOffer, cancelOffer, postOffer } from '@/server/matches/booking';
 import { viewOffer } from '@/server/matches/offerPage';
 import { listTeamOffers } from '@/server/matches/teamOffers';
-import { chosenMembership } from '@/server/teams/members';
+import { chosenMembership } from '@/server/teams/roster';
 import { IdParams, LimitQuery, listOf, pageOf } from '@/types/common';
 import { AsTeam, BoardQuery, ForTeam, NewOffer, Offer, OfferDetail, TeamOffer } from '@/types/matches';
 

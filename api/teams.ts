@@ -1,7 +1,7 @@
 import type { Core } from '@/server/core';
 import { teamHistory, teamInsights } from '@/server/rankings/history';
 import { deleteTeam } from '@/server/teams/deletion';
-import { editMembership, requestToJoin } from '@/server/teams/membership';
+import { editMembership, requestToJoin } from '@/server/teams/joining';
 import { viewTeam } from '@/server/teams/teamPage';
 import { createTeam, editTeam, loadManagedTeam, loadTeam } from '@/server/teams/teams';
 import { IdParams, listOf, Nothing } from '@/types/common';

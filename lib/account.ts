@@ -19,7 +19,7 @@ import { RankingTable } from './offline/rankingTable';
 import { Reads } from './offline/reads';
 import { remember } from './offline/remember';
 import { SavedTable } from './offline/savedTable';
-import { accountShelf, type Shelf } from './offline/storage';
+import { accountStorage, type DeviceStorage } from './offline/storage';
 import { onWake } from './platform/host';
 import { showFailure } from './toast';
 
@@ -32,7 +32,7 @@ export class Account {
   readonly rankings: RankingTable;
   readonly outbox: Outbox;
   readonly alerts: AlertFeed;
-  private readonly shelf: Shelf;
+  private readonly storage: DeviceStorage;
   private readonly live: LiveSocket;
   private stops: (() => void)[] = [];
 
@@ -40,11 +40,11 @@ export class Account {
     readonly session: Session,
     private readonly onSignedOut: () => void,
   ) {
-    this.shelf = accountShelf(session.userId);
-    this.reads = new Reads(this.shelf, this.send);
-    this.rankings = new RankingTable(new SavedTable(this.shelf), this.send);
-    this.alerts = new AlertFeed(this.shelf, this.reads);
-    this.outbox = new Outbox(this.shelf, this.send, {
+    this.storage = accountStorage(session.userId);
+    this.reads = new Reads(this.storage, this.send);
+    this.rankings = new RankingTable(new SavedTable(this.storage), this.send);
+    this.alerts = new AlertFeed(this.storage, this.reads);
+    this.outbox = new Outbox(this.storage, this.send, {
       onAnswered: () => this.refreshAfterWrite(),
       onRefused: ({ kind }, { message }) =>
         showFailure(wordsNow(commonWords).notSent(wordsNow(matchWords).writes[kind], message)),
@@ -71,8 +71,8 @@ export class Account {
   async open(): Promise<void> {
     const [remembering] = await Promise.all([
       Promise.all([
-        remember(this.shelf, 'team', chosenTeamId, null),
-        remember(this.shelf, 'scope', rankingScope, NATIONWIDE),
+        remember(this.storage, 'team', chosenTeamId, null),
+        remember(this.storage, 'scope', rankingScope, NATIONWIDE),
       ]),
       this.reads.restore(),
       this.outbox.restore(),
@@ -95,7 +95,7 @@ export class Account {
     for (const stop of this.stops) stop();
     for (const part of [this.live, this.outbox, this.rankings]) part.close();
     await this.alerts.stop();
-    this.shelf.close();
+    this.storage.close();
   }
 
   /** A write that needs the server's answer now. Those that can wait go through the outbox. */
@@ -128,7 +128,7 @@ export class Account {
   }
 
   private receive(message: LiveMessage): void {
-    if (message.type === 'version') return this.rankings.hear(message);
+    if (message.type === 'version') return this.rankings.receiveVersion(message);
     if (message.type === 'stale') return void this.reads.invalidate(message.topics);
     this.rankings.receive(message);
     void this.reads.invalidate(decodeTeams(message.teams).map(({ id }) => `team:${id}` as const));

@@ -8,7 +8,7 @@ import { call } from './api/client';
 import { resources } from './api/resources';
 import { OUTBOX_KEYS } from './offline/outbox';
 import { remember } from './offline/remember';
-import { accountKeys, deviceShelf } from './offline/storage';
+import { accountKeys, deviceStorage } from './offline/storage';
 import { prepareHost } from './platform/host';
 
 const SESSION_KEY = 'session';
@@ -26,10 +26,10 @@ async function enter(session: Session, me?: Me): Promise<void> {
 /** Wipes the account from the device, but for the keys that start with `spared`. */
 async function leave(account: Account, spared?: string): Promise<void> {
   currentAccount.set(null);
-  await Promise.all([deviceShelf.remove([SESSION_KEY]), account.close()]);
+  await Promise.all([deviceStorage.remove([SESSION_KEY]), account.close()]);
   const prefix = accountKeys(account.session.userId);
-  const keys = await deviceShelf.keys(prefix);
-  await deviceShelf.remove(keys.filter((key) => !spared || !key.startsWith(prefix + spared)));
+  const keys = await deviceStorage.keys(prefix);
+  await deviceStorage.remove(keys.filter((key) => !spared || !key.startsWith(prefix + spared)));
 }
 
 /** After a 401, unsent writes wait for the same account to sign in again. */
@@ -42,8 +42,8 @@ async function expire(account: Account): Promise<void> {
 export async function startApp(): Promise<void> {
   prepareHost();
   const [session] = await Promise.all([
-    deviceShelf.read<Session>(SESSION_KEY),
-    remember(deviceShelf, 'language', language, language.get()),
+    deviceStorage.read<Session>(SESSION_KEY),
+    remember(deviceStorage, 'language', language, language.get()),
   ]);
   if (session) await enter(session);
   else currentAccount.set(null);
@@ -55,7 +55,7 @@ export const requestCode = (contact: string): Promise<CodeSent> =>
 export async function signIn(answer: CodeAnswer): Promise<void> {
   const { token, user } = await call<SignedIn>({ method: 'POST', url: '/auth/verify', data: answer });
   const session = { token, userId: user.id };
-  await deviceShelf.write(SESSION_KEY, session);
+  await deviceStorage.write(SESSION_KEY, session);
   wasSignedOut.set(false);
   await enter(session, user);
 }

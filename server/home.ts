@@ -4,7 +4,7 @@ import type { Home } from '@/types/home';
 import type { Reader } from './db/store';
 import { recommendOpponents } from './matches/board';
 import { offersUnderWay } from './matches/teamOffers';
-import { chosenMembership } from './teams/members';
+import { chosenMembership } from './teams/roster';
 import { closingSoon } from './tournaments/listing';
 
 export async function viewHome(reader: Reader, userId: string, chosenTeamId?: string): Promise<Home> {

@@ -7,7 +7,7 @@ import { device } from './device';
 import { LocalNotifier } from './localNotifier';
 import { resources } from '../api/resources';
 import type { Reads } from '../offline/reads';
-import type { Shelf } from '../offline/storage';
+import type { DeviceStorage } from '../offline/storage';
 
 const LAST_TOLD_KEY = 'lastAlertTold';
 /** After a long absence the inbox has the rest. */
@@ -26,10 +26,10 @@ export class AlertFeed {
   private lastTold = 0;
 
   constructor(
-    private readonly shelf: Shelf,
+    private readonly storage: DeviceStorage,
     private readonly reads: Reads,
   ) {
-    this.notifier = new LocalNotifier(shelf);
+    this.notifier = new LocalNotifier(storage);
   }
 
   start(): void {
@@ -65,9 +65,9 @@ export class AlertFeed {
     const alerts = this.reads.signal(resources.alerts()).get().data?.items ?? [];
     const followed = this.reads.signal(resources.followed()).get().data?.items;
 
-    this.lastTold = Math.max(this.lastTold, (await this.shelf.read<number>(LAST_TOLD_KEY)) ?? 0);
+    this.lastTold = Math.max(this.lastTold, (await this.storage.read<number>(LAST_TOLD_KEY)) ?? 0);
     const untold = alerts.filter((alert) => alert.id > this.lastTold && !alert.read);
-    if (untold[0]) await this.shelf.write(LAST_TOLD_KEY, (this.lastTold = untold[0].id));
+    if (untold[0]) await this.storage.write(LAST_TOLD_KEY, (this.lastTold = untold[0].id));
     for (const alert of untold.slice(0, MAX_TOLD_AT_ONCE).reverse()) await this.notifier.notify(alert);
 
     const told = new Set(alerts.map(reminderId));

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { alertText, reminderId, type AlertMessage, type Notifier, type Reminder } from '@/domain/alerts';
 import { language } from '@/store/language';
 
-import { READ_KEYS, type Shelf } from '../offline/storage';
+import { READ_KEYS, type DeviceStorage } from '../offline/storage';
 import { showToast } from '../toast';
 import { device } from './device';
 
@@ -27,23 +27,23 @@ const present = (message: AlertMessage): { text: string; link: string } => ({
 
 /** The phone's `Notifier`: system notifications where they are permitted, and otherwise in the app alone. */
 export class LocalNotifier implements Notifier {
-  constructor(private readonly shelf: Shelf) {}
+  constructor(private readonly storage: DeviceStorage) {}
 
   async schedule(reminder: Reminder): Promise<void> {
     const { id, at, message } = reminder;
     if (at <= Date.now()) return;
     // Scheduling an id again replaces it, which keeps up with a renamed tournament or a new language.
     const isOnDevice = await device.show({ id, at, ...present(message) });
-    await this.shelf.write(REMINDER_KEYS + id, { ...reminder, isOnDevice }, [READ_KEYS]);
+    await this.storage.write(REMINDER_KEYS + id, { ...reminder, isOnDevice }, [READ_KEYS]);
   }
 
   async cancel(id: string): Promise<void> {
     await device.cancel(id);
-    await this.shelf.remove([REMINDER_KEYS + id]);
+    await this.storage.remove([REMINDER_KEYS + id]);
   }
 
   async notify(message: AlertMessage): Promise<void> {
-    const reminder = await this.shelf.read<StoredReminder>(REMINDER_KEYS + reminderId(message));
+    const reminder = await this.storage.read<StoredReminder>(REMINDER_KEYS + reminderId(message));
     if (reminder) await this.cancel(reminder.id);
     const hasRung = reminder?.isOnDevice && reminder.at <= Date.now();
     if (hasRung) return;
@@ -54,7 +54,7 @@ export class LocalNotifier implements Notifier {
 
   /** Makes the stored reminders match these: the rest are cancelled. */
   async keepOnly(wanted: readonly Reminder[]): Promise<void> {
-    for (const { id } of await this.shelf.readAll<StoredReminder>(REMINDER_KEYS)) {
+    for (const { id } of await this.storage.readAll<StoredReminder>(REMINDER_KEYS)) {
       if (!wanted.some((reminder) => reminder.id === id)) await this.cancel(id);
     }
     for (const reminder of wanted) await this.schedule(reminder);

@@ -1,7 +1,7 @@
 import { isOnline } from '@/store/connection';
 import { createSignal } from '@/store/signal';
 
-import { READ_KEYS, TABLE_KEYS, type Shelf } from './storage';
+import { READ_KEYS, TABLE_KEYS, type DeviceStorage } from './storage';
 import type { CallError, Send } from '../api/client';
 import { commonWords } from '../i18n/common';
 import { wordsNow } from '../i18n/words';
@@ -46,19 +46,19 @@ export class Outbox {
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
-    private readonly shelf: Shelf,
+    private readonly storage: DeviceStorage,
     private readonly send: Send,
     private readonly listener: OutboxListener,
   ) {}
 
   async restore(): Promise<void> {
-    this.waiting.set(await this.shelf.readAll<WaitingWrite>(OUTBOX_KEYS));
+    this.waiting.set(await this.storage.readAll<WaitingWrite>(OUTBOX_KEYS));
   }
 
   /** Rejects if the server refuses at once, so that the form can keep what was typed. */
   async submit(write: Write): Promise<'sent' | 'waiting'> {
     const key = this.nextKey();
-    if (!(await this.shelf.write(OUTBOX_KEYS + key, { ...write, key }, [READ_KEYS, TABLE_KEYS]))) {
+    if (!(await this.storage.write(OUTBOX_KEYS + key, { ...write, key }, [READ_KEYS, TABLE_KEYS]))) {
       throw new Error(wordsNow(commonWords).storageFull);
     }
     this.waiting.set([...this.waiting.get(), { ...write, key }]);
@@ -109,7 +109,7 @@ export class Outbox {
     );
     if (error && !error.isRefusal) return false;
 
-    await this.shelf.remove([OUTBOX_KEYS + key]);
+    await this.storage.remove([OUTBOX_KEYS + key]);
     this.waiting.set(this.waiting.get().slice(1));
     this.listener.onAnswered();
     const submitter = this.submitters.get(key);

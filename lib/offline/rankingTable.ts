@@ -57,9 +57,9 @@ export class RankingTable {
   }
 
   /** The server has said which version is the present one. */
-  hear(stamp: TableStamp): void {
+  receiveVersion(stamp: TableStamp): void {
     const table = this.table.get();
-    if (table && tableTag(table.stamp) === tableTag(stamp)) return this.vouch();
+    if (table && tableTag(table.stamp) === tableTag(stamp)) return this.markUpToDate();
     if (this.fetching) this.newestHeard = stamp.version;
     else void this.refresh();
   }
@@ -73,7 +73,7 @@ export class RankingTable {
     } else if (update.version > table.stamp.version) {
       table.league.apply({ changed: decodeTeams(update.teams), removedIds: update.removedIds });
       this.show(table.league, update);
-      this.vouch();
+      this.markUpToDate();
     }
   }
 
@@ -88,7 +88,7 @@ export class RankingTable {
       const headers = known && { 'If-None-Match': tableTag(known) };
       const fresh = await this.send<CompactTable | null>({ url: '/rankings/table', headers });
       if (fresh) this.show(new League(decodeTeams(fresh.teams)), fresh);
-      this.vouch(0);
+      this.markUpToDate(0);
       return true;
     } catch (error) {
       this.error.set(error as CallError);
@@ -100,7 +100,7 @@ export class RankingTable {
     this.table.set({ league, stamp: { version, updatedAt } });
   }
 
-  private vouch(savePauseMs?: number): void {
+  private markUpToDate(savePauseMs?: number): void {
     this.checkedAt.set(Date.now());
     this.error.set(undefined);
     if (savePauseMs === undefined && this.saveTimer !== undefined) return;

@@ -1,7 +1,7 @@
 import { createSignal, type Signal } from '@/store/signal';
 import type { Topic } from '@/types/live';
 
-import { READ_KEYS, type Shelf } from './storage';
+import { READ_KEYS, type DeviceStorage } from './storage';
 import type { CallError, Send } from '../api/client';
 import type { Resource } from '../api/resources';
 
@@ -43,14 +43,14 @@ export class Reads {
   private readonly kept = new Set<string>();
 
   constructor(
-    private readonly shelf: Shelf,
+    private readonly storage: DeviceStorage,
     private readonly send: Send,
   ) {}
 
   async restore(): Promise<void> {
     const stored = [
-      ...(await this.shelf.readAll<StoredRead>(READ_KEYS)),
-      ...(await this.shelf.readAll<StoredRead>(ME.key)),
+      ...(await this.storage.readAll<StoredRead>(READ_KEYS)),
+      ...(await this.storage.readAll<StoredRead>(ME.key)),
     ];
     for (const { path, ...state } of stored.sort((a, b) => a.fetchedAt - b.fetchedAt)) {
       this.entry(path).state.set(state);
@@ -130,20 +130,20 @@ export class Reads {
     } catch (failure) {
       const error = failure as CallError;
       entry.state.set(error.isRefusal ? { error } : { ...entry.state.get(), error });
-      if (error.isRefusal) await this.shelf.remove([keyOf(path)]);
+      if (error.isRefusal) await this.storage.remove([keyOf(path)]);
     }
   }
 
   private store(path: string, data: unknown): void {
     const state = { data, fetchedAt: Date.now() };
     this.entry(path).state.set(state);
-    void this.shelf.write(keyOf(path), { path, ...state }, [READ_KEYS]);
+    void this.storage.write(keyOf(path), { path, ...state }, [READ_KEYS]);
     if (path === ME.path) return;
 
     this.kept.delete(path);
     this.kept.add(path);
     const oldest = [...this.kept].slice(0, -MAX_KEPT);
     for (const old of oldest) this.kept.delete(old);
-    void this.shelf.remove(oldest.map(keyOf));
+    void this.storage.remove(oldest.map(keyOf));
   }
 }

@@ -3,7 +3,7 @@ import type { Entrant } from '@/domain/standings';
 import { decodeTeams, encodeTeams } from '@/domain/tableFormat';
 import type { TableStamp } from '@/types/rankings';
 
-import { READ_KEYS, TABLE_KEYS, type Shelf } from './storage';
+import { READ_KEYS, TABLE_KEYS, type DeviceStorage } from './storage';
 
 /** About 250 KB, and under 600 KB with the longest names: well within Android's 2 MB an entry. */
 const TEAMS_PER_CHUNK = 5000;
@@ -28,29 +28,29 @@ interface Head extends Omit<TableCopy, 'teams'> {
 export class SavedTable {
   private readonly inTurn = serial();
 
-  constructor(private readonly shelf: Shelf) {}
+  constructor(private readonly storage: DeviceStorage) {}
 
   async load(): Promise<TableCopy | undefined> {
-    const head = await this.shelf.read<Head>(HEAD_KEY);
+    const head = await this.storage.read<Head>(HEAD_KEY);
     if (!head) return undefined;
-    const chunks = await Promise.all(head.chunkKeys.map((key) => this.shelf.readText(key)));
+    const chunks = await Promise.all(head.chunkKeys.map((key) => this.storage.readText(key)));
     if (chunks.every((chunk) => chunk !== undefined)) return { ...head, teams: chunks.flatMap(decodeTeams) };
-    await this.shelf.remove([HEAD_KEY]);
+    await this.storage.remove([HEAD_KEY]);
     return undefined;
   }
 
   save({ stamp, checkedAt, teams }: TableCopy): Promise<void> {
     return this.inTurn(async () => {
-      const old = await this.shelf.read<Head>(HEAD_KEY);
+      const old = await this.storage.read<Head>(HEAD_KEY);
       if (old?.stamp.version === stamp.version && old.stamp.updatedAt === stamp.updatedAt) {
-        await this.shelf.write(HEAD_KEY, { ...old, checkedAt });
+        await this.storage.write(HEAD_KEY, { ...old, checkedAt });
         return;
       }
       // First the remains of any earlier attempt, which take the room that this one needs.
       await this.keepOnly(old);
       const chunkKeys = await this.writeChunks(teams);
       const head = chunkKeys && { stamp, checkedAt, chunkKeys };
-      const isSwitched = head && (await this.shelf.write(HEAD_KEY, head, [READ_KEYS]));
+      const isSwitched = head && (await this.storage.write(HEAD_KEY, head, [READ_KEYS]));
       await this.keepOnly(isSwitched ? head : old);
     });
   }
@@ -61,15 +61,15 @@ export class SavedTable {
     for (let start = 0; start < teams.length; start += TEAMS_PER_CHUNK) {
       const key = `${CHUNK_KEYS}${copyId}:${keys.length}`;
       const chunk = encodeTeams(teams.slice(start, start + TEAMS_PER_CHUNK));
-      if (!(await this.shelf.writeText(key, chunk, [READ_KEYS]))) return undefined;
+      if (!(await this.storage.writeText(key, chunk, [READ_KEYS]))) return undefined;
       keys.push(key);
     }
     return keys;
   }
 
   private async keepOnly(head: Head | undefined): Promise<void> {
-    await this.shelf.remove(
-      (await this.shelf.keys(CHUNK_KEYS)).filter((key) => !head?.chunkKeys.includes(key)),
+    await this.storage.remove(
+      (await this.storage.keys(CHUNK_KEYS)).filter((key) => !head?.chunkKeys.includes(key)),
     );
   }
 }

@@ -16,7 +16,7 @@ function checksum(text: string): string {
 }
 
 /** The keys under one prefix of the device's store. No method throws: a failed read is a missing value. */
-export class Shelf {
+export class DeviceStorage {
   private isClosed = false;
 
   constructor(private readonly prefix: string) {}
@@ -32,22 +32,22 @@ export class Shelf {
     return text === undefined ? undefined : (JSON.parse(text) as Value);
   }
 
-  /** Says whether it fitted, after dropping the keys that start with each of `sacrifices` in turn. */
-  async writeText(key: string, text: string, sacrifices: readonly string[] = []): Promise<boolean> {
+  /** Says whether it fitted, after dropping the keys that start with each of `evictable` in turn. */
+  async writeText(key: string, text: string, evictable: readonly string[] = []): Promise<boolean> {
     if (this.isClosed) return false;
     try {
       await AsyncStorage.setItem(this.prefix + key, checksum(text) + text);
       return true;
     } catch {
-      const [next, ...rest] = sacrifices;
+      const [next, ...rest] = evictable;
       if (next === undefined) return false;
       await this.remove(await this.keys(next));
       return this.writeText(key, text, rest);
     }
   }
 
-  write(key: string, value: unknown, sacrifices?: readonly string[]): Promise<boolean> {
-    return this.writeText(key, JSON.stringify(value), sacrifices);
+  write(key: string, value: unknown, evictable?: readonly string[]): Promise<boolean> {
+    return this.writeText(key, JSON.stringify(value), evictable);
   }
 
   /** The keys that begin with `start`, in order. */
@@ -75,8 +75,9 @@ export class Shelf {
   }
 }
 
-export const deviceShelf = new Shelf(FORMAT);
+export const deviceStorage = new DeviceStorage(FORMAT);
 
 export const accountKeys = (userId: string): string => `account:${userId}:`;
 
-export const accountShelf = (userId: string): Shelf => new Shelf(FORMAT + accountKeys(userId));
+export const accountStorage = (userId: string): DeviceStorage =>
+  new DeviceStorage(FORMAT + accountKeys(userId));

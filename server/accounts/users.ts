@@ -6,7 +6,7 @@ import type { Me, ProfileEdit } from '@/types/accounts';
 import type { UserRow } from '../db/schema';
 import type { Reader, Tx } from '../db/store';
 import { Refusal, refuseIf } from '../refusal';
-import { announceTeam, membershipsOf } from '../teams/members';
+import { announceTeam, membershipsOf } from '../teams/roster';
 import { newId } from '../util/ids';
 
 export const BLANK_PROFILE = {

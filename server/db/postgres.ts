@@ -21,7 +21,7 @@ const OUTAGE_CODE =
 /** `pg` gives its own connection errors no code. */
 const OUTAGE_MESSAGE = /Connection terminated|connection error|timeout exceeded when trying to connect/;
 
-function impatientSocket(): Socket {
+function socketWithTimeout(): Socket {
   const socket = new Socket();
   return socket.setTimeout(SILENCE_MS, () => socket.destroy());
 }
@@ -32,7 +32,7 @@ async function openPool(url: string): Promise<PostgresPool> {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: 5000,
-    stream: impatientSocket,
+    stream: socketWithTimeout,
     idle_in_transaction_session_timeout: SILENCE_MS,
     lock_timeout: 1000,
   });

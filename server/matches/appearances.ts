@@ -4,12 +4,12 @@ import type { MyMatch } from '@/types/matches';
 import type { Reader, Tx } from '../db/store';
 import { Refusal } from '../refusal';
 import { completeOffers } from './offerRecords';
-import { memberIds } from '../teams/members';
+import { memberIds } from '../teams/roster';
 import { newId } from '../util/ids';
 import { toPage } from '../util/paging';
 
 /** Replaces one team's list of who played. */
-export async function listAppearances(
+export async function saveAppearances(
   tx: Tx,
   offerId: string,
   teamId: string,

@@ -9,7 +9,7 @@ import { completeOffers } from './offerRecords';
 import { selectOffersOfTeam, type OfferQuery } from './teamOffers';
 import type { OfferRow } from '../db/schema';
 import type { Reader } from '../db/store';
-import { chosenMembership, managedTeamIds } from '../teams/members';
+import { chosenMembership, managedTeamIds } from '../teams/roster';
 import { loadTeam } from '../teams/teams';
 import { toPage } from '../util/paging';
 

@@ -16,7 +16,7 @@ import { toFlag } from '../db/schema';
 import type { Reader, Tx } from '../db/store';
 import { Refusal, refuseIf } from '../refusal';
 import { selectOffersOfTeam } from './teamOffers';
-import { announceTeam, requireManager } from '../teams/members';
+import { announceTeam, requireManager } from '../teams/roster';
 import { loadManagedTeam, loadTeam } from '../teams/teams';
 import { newId } from '../util/ids';
 

@@ -6,7 +6,7 @@ import { isCurator, requireCurator } from '../accounts/users';
 import type { Reader } from '../db/store';
 import { found } from '../refusal';
 import { completeOffers, loadOffer, MATCH } from './offerRecords';
-import { teamIdsOf } from '../teams/members';
+import { teamIdsOf } from '../teams/roster';
 import { toPage } from '../util/paging';
 
 /** A proposal is private to its two teams until it is booked, and so is a dispute's reason. */

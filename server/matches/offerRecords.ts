@@ -9,7 +9,7 @@ import { inboxOf } from '../alerts/inbox';
 import type { OfferRow, ResultRow } from '../db/schema';
 import type { Reader, Tx } from '../db/store';
 import { found, refuseIf } from '../refusal';
-import { memberIds } from '../teams/members';
+import { memberIds } from '../teams/roster';
 
 export const MATCH = { en: 'match', ko: '경기' };
 

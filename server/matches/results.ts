@@ -12,13 +12,13 @@ import type { Confirmation, Dispute, MatchResult, NewResult, Offer, Review } fro
 
 import { requireCurator } from '../accounts/users';
 import { audit } from '../audit';
-import { listAppearances } from './appearances';
+import { saveAppearances } from './appearances';
 import { alertSides, loadOffer, moveOffer, refuseStep, toResult } from './offerRecords';
 import type { ResultRow } from '../db/schema';
 import type { Reader, Tx } from '../db/store';
 import { confirmMatches } from '../rankings/ledger';
 import { Refusal } from '../refusal';
-import { requireManager } from '../teams/members';
+import { requireManager } from '../teams/roster';
 import { newId } from '../util/ids';
 
 async function loadResult({ db }: Reader, id: string): Promise<ResultRow> {
@@ -61,7 +61,7 @@ export async function enterResult(
       enteredAt: toIso(tx.now),
     })
     .execute();
-  if (playerIds) await listAppearances(tx, offerId, teamId, playerIds);
+  if (playerIds) await saveAppearances(tx, offerId, teamId, playerIds);
   await moveOffer(tx, offer, { status: 'resultPending' });
   await alertSides(tx, offer, 'resultEntered', { managersOf: otherSide(offer, teamId), except: userId });
   return viewResult(tx, id);
@@ -116,7 +116,7 @@ export async function confirmResult(
   { playerIds }: Confirmation,
 ): Promise<void> {
   const { offer, teamId } = await loadToAnswer(tx, userId, id);
-  if (playerIds) await listAppearances(tx, offer.id, teamId, playerIds);
+  if (playerIds) await saveAppearances(tx, offer.id, teamId, playerIds);
   await settle(tx, offer, userId);
 }
 

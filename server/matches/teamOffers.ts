@@ -7,7 +7,7 @@ import type { Offer, TeamOffer } from '@/types/matches';
 import { completeOffers } from './offerRecords';
 import type { OfferRow, Schema } from '../db/schema';
 import type { Reader } from '../db/store';
-import { managedTeamIds } from '../teams/members';
+import { managedTeamIds } from '../teams/roster';
 import { toPage } from '../util/paging';
 
 const OVER: readonly OfferStatus[] = ['confirmed', 'cancelled', 'void'];

@@ -7,7 +7,7 @@ import { audit, OPERATOR } from '../audit';
 import type { Reader, Tx } from '../db/store';
 import { quote } from '../import/faults';
 import { SetupError } from '../refusal';
-import { addMembership, announceTeam, CURRENT, membershipsOf } from '../teams/members';
+import { addMembership, announceTeam, CURRENT, membershipsOf } from '../teams/roster';
 
 /** False if they already were one. Someone who has never signed in finds the role waiting. */
 export async function grantCurator(tx: Tx, contact: Contact): Promise<boolean> {

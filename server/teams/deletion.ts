@@ -5,7 +5,7 @@ import type { Tx } from '../db/store';
 import { callOff } from '../matches/booking';
 import { offersOfTeam } from '../matches/teamOffers';
 import { Refusal } from '../refusal';
-import { announceTeam, CURRENT } from './members';
+import { announceTeam, CURRENT } from './roster';
 import { loadManagedTeam, updateTeam } from './teams';
 
 /** The team leaves every list. Its ledger stays, so its opponents keep their points and history. */

@@ -2,7 +2,7 @@ import { serial } from '@/domain/serial';
 
 import type { Reader, Tx } from '../db/store';
 import { found, Refusal } from '../refusal';
-import { announceTeam } from './members';
+import { announceTeam } from './roster';
 import { loadManagedTeam, updateTeam } from './teams';
 import { digest } from '../util/ids';
 

@@ -2,7 +2,7 @@ import type { League } from '@/domain/league';
 import { logoPath } from '@/domain/team';
 import type { Team } from '@/types/teams';
 
-import { CURRENT } from './members';
+import { CURRENT } from './roster';
 import { loadTeam } from './teams';
 import type { Reader } from '../db/store';
 import { teamHistory } from '../rankings/history';

@@ -7,7 +7,7 @@ import type { NewTeam, TeamEdit } from '@/types/teams';
 import type { TeamRow } from '../db/schema';
 import type { Reader, Tx } from '../db/store';
 import { found, Refusal, refuseIf } from '../refusal';
-import { addMembership, announceTeam, memberIds, requireManager } from './members';
+import { addMembership, announceTeam, memberIds, requireManager } from './roster';
 import { chunksOf, STATEMENT_ROWS } from '../util/chunks';
 import { newId } from '../util/ids';
 

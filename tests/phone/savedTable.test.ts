@@ -1,7 +1,7 @@
 import { beforeEach, expect, it, vi } from 'vitest';
 
 import { SavedTable } from '@/lib/offline/savedTable';
-import { accountShelf } from '@/lib/offline/storage';
+import { accountStorage } from '@/lib/offline/storage';
 import { generateLeague } from '@/server/demo/league';
 
 import { fakeStore } from './fakeStore';
@@ -24,7 +24,7 @@ function copyOf(count, version) {
   return { stamp: { version, updatedAt: '2026-03-01T00:00:00.000Z' }, checkedAt: version, teams };
 }
 
-const open = () => new SavedTable(accountShelf('me'));
+const open = () => new SavedTable(accountStorage('me'));
 
 it("replaces a table of 50,000 teams within Android's limits", async () => {
   await open().save(copyOf(50_000, 1));
@@ -50,18 +50,18 @@ it('leaves one whole table wherever a save is cut short', async () => {
 });
 
 it('drops saved reads to make room, and never the outbox or the last good table', async () => {
-  const shelf = accountShelf('me');
+  const storage = accountStorage('me');
   await open().save(copyOf(1000, 1));
   const tableBytes = fakeStore.bytes();
-  await shelf.write('outbox:1', 'unsent');
-  await shelf.write('read:/offers', 'x'.repeat(tableBytes));
+  await storage.write('outbox:1', 'unsent');
+  await storage.write('read:/offers', 'x'.repeat(tableBytes));
 
   fakeStore.maxBytes = 2.5 * tableBytes;
   await open().save(copyOf(1000, 2));
   await open().save(copyOf(2000, 3));
 
   expect((await open().load()).stamp.version).toBe(2);
-  expect([await shelf.keys('read:'), await shelf.read('outbox:1')]).toEqual([[], 'unsent']);
+  expect([await storage.keys('read:'), await storage.read('outbox:1')]).toEqual([[], 'unsent']);
 });
 
 it('takes a table with one changed character for none, and can then save that version again', async () => {

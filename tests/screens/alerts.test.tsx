@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 import { addDays, koreaDay } from '@/domain/koreaTime';
 import { LocalNotifier } from '@/lib/notifier/localNotifier';
-import { accountShelf } from '@/lib/offline/storage';
+import { accountStorage } from '@/lib/offline/storage';
 
 import { as, openApp } from './support/app';
 import { tournamentFields } from '../support/tournament';
@@ -67,7 +67,7 @@ it('alerts only in the app when permission is refused', async () => {
 });
 
 it("does not repeat the server's alert of a deadline that the device has rung for", async () => {
-  const notifier = new LocalNotifier(accountShelf('someone'));
+  const notifier = new LocalNotifier(accountStorage('someone'));
   const message = { kind: 'entryClosing', subject: '겨울 대회', targetId: 'a', deadline: '2030-01-04' };
   await notifier.schedule({ id: 'entry:a:2030-01-04', at: Date.now() + 60_000, message });
   const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 61_000);

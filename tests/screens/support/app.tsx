@@ -5,7 +5,7 @@ import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 
 import { call } from '@/lib/api/client';
-import { deviceShelf } from '@/lib/offline/storage';
+import { deviceStorage } from '@/lib/offline/storage';
 import { currentAccount } from '@/lib/session';
 
 const { sessions } = JSON.parse(process.env.STAND_IN);
@@ -27,8 +27,8 @@ export const as = (name) => (method, url, data?) => call({ method, url, data }, 
 
 /** Starts the whole app at a path, signed in as one of the stand-in's people, or as nobody. */
 export async function openApp(name, initialUrl = '/', language = 'en') {
-  if (name) await deviceShelf.write('session', sessions[name]);
-  await deviceShelf.write('language', language);
+  if (name) await deviceStorage.write('session', sessions[name]);
+  await deviceStorage.write('language', language);
   currentAccount.set(undefined);
   // Not `renderRouter`, which fakes the clock that the server's replies need.
   render(<ExpoRoot context={getMockContext('./app')} location={initialUrl} />);

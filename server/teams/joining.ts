@@ -5,7 +5,7 @@ import { inboxOf } from '../alerts/inbox';
 import type { MembershipRow, TeamRow } from '../db/schema';
 import type { Tx } from '../db/store';
 import { found, Refusal } from '../refusal';
-import { addMembership, announceTeam, CURRENT, memberIds, membershipsOf, requireManager } from './members';
+import { addMembership, announceTeam, CURRENT, memberIds, membershipsOf, requireManager } from './roster';
 import { loadTeam } from './teams';
 
 const alertAbout = (
