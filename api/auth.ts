@@ -25,7 +25,7 @@ export function authRoutes(api: Api, core: Core): void {
   function perAddress(most: number): (request: FastifyRequest) => Promise<void> {
     const limit = new RateLimit(most, CODE_WINDOW);
     return async ({ ip }) => {
-      const wait = limit.take(subscriberOf(ip), core.store.clock());
+      const wait = limit.take(subscriberOf(ip), core.database.clock());
       if (wait > 0) throw tooManyRequests(wait);
     };
   }
@@ -49,7 +49,7 @@ export function authRoutes(api: Api, core: Core): void {
     },
     async ({ body }) => {
       const { token, userId } = await verifyCode(core, body);
-      return { token, user: await viewMe(core.store.reader(), userId) };
+      return { token, user: await viewMe(core.database.reader(), userId) };
     },
   );
 

@@ -16,7 +16,7 @@ export function healthRoutes(api: Api, core: Core): void {
       },
     },
     async () => {
-      await lastChange(core.store.db);
+      await lastChange(core.database.db);
       return { status: 'ok' as const };
     },
   );

@@ -46,7 +46,7 @@ export function logoRoutes(api: Api, core: Core): void {
     '/teams/:id/logo/:logoId',
     { config: { public: true }, schema: { summary: 'A logo', params: IdParams.extend({ logoId: Id }) } },
     async ({ params }, reply) => {
-      const image = await loadLogo(core.store.reader(), params.id, params.logoId);
+      const image = await loadLogo(core.database.reader(), params.id, params.logoId);
       return reply
         .type(LOGO_TYPE)
         .header('cache-control', 'public, max-age=31536000, immutable')

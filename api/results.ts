@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import type { Tx } from '@/server/db/store';
+import type { Tx } from '@/server/db/database';
 import { listDisputes } from '@/server/matches/offerPage';
 import {
   confirmResult,

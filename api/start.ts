@@ -1,6 +1,6 @@
 import { createSenders } from '@/server/accounts/senders';
 import { Core } from '@/server/core';
-import type { Store } from '@/server/db/store';
+import type { Database } from '@/server/db/database';
 import { startJobs } from '@/server/jobs/scheduler';
 import type { Log } from '@/server/log';
 import type { Settings } from '@/server/settings';
@@ -13,7 +13,7 @@ const IDLE_SWEEP_MS = 50;
 export interface ServerParts {
   settings: Settings;
   /** The server takes it over, and closes it when it stops. */
-  store: Store;
+  database: Database;
   log: Log;
   webRoot?: string;
 }
@@ -26,8 +26,8 @@ export interface RunningServer {
 }
 
 /** Listens only once the jobs have caught up, so a healthy server is also an up-to-date one. */
-export async function startServer({ settings, store, log, webRoot }: ServerParts): Promise<RunningServer> {
-  const core = await Core.start(store, createSenders(settings, log), log);
+export async function startServer({ settings, database, log, webRoot }: ServerParts): Promise<RunningServer> {
+  const core = await Core.start(database, createSenders(settings, log), log);
   const stopJobs = await startJobs(core);
   const app = await createApp(core, settings, webRoot);
 

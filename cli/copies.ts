@@ -3,7 +3,7 @@ import { copyToPostgres } from '@/server/operator/copyToPostgres';
 import { SetupError } from '@/server/refusal';
 import { readSettings } from '@/server/settings';
 
-import { describe, requireDatabase, withStore, withUnmigrated } from './database';
+import { describe, requireDatabase, withDatabase, withUnmigrated } from './database';
 import { counted, print, progress, type Shell } from './shell';
 
 export async function backup({ env, stdout }: Shell, file: string): Promise<void> {
@@ -30,8 +30,8 @@ export async function moveToPostgres(shell: Shell, url: string): Promise<void> {
   if (!/^postgres(ql)?:\/\//.test(url))
     throw new SetupError('Give the PostgreSQL database as a postgres:// URL.');
   await requireDatabase(source);
-  const rows = await withStore(source, (from) =>
-    withStore({ ...source, DATABASE_URL: url }, (to) =>
+  const rows = await withDatabase(source, (from) =>
+    withDatabase({ ...source, DATABASE_URL: url }, (to) =>
       copyToPostgres(from, to, progress(shell, 'Copying rows')),
     ),
   );

@@ -6,7 +6,7 @@ import { MINUTE } from '@/domain/koreaTime';
 import { errorCode } from '@/server/db/engine';
 import type { Db, Schema } from '@/server/db/schema';
 import { sqliteFile } from '@/server/db/sqlite';
-import { engineFor, Store } from '@/server/db/store';
+import { engineFor, Database } from '@/server/db/database';
 import { Refusal, SetupError } from '@/server/refusal';
 import type { Settings } from '@/server/settings';
 
@@ -54,22 +54,25 @@ export async function requireDatabase(location: Location): Promise<void> {
   );
 }
 
-export async function openStore(location: Location): Promise<Store> {
+export async function openDatabase(location: Location): Promise<Database> {
   try {
-    return await Store.open(engineFor(location));
+    return await Database.open(engineFor(location));
   } catch (error) {
     throw unusable(location, error);
   }
 }
 
-export async function withStore<T>(location: Location, work: (store: Store) => Promise<T>): Promise<T> {
-  const store = await openStore(location);
+export async function withDatabase<T>(
+  location: Location,
+  work: (database: Database) => Promise<T>,
+): Promise<T> {
+  const database = await openDatabase(location);
   try {
-    return await work(store);
+    return await work(database);
   } catch (error) {
-    const isStorageFault = store.engine.isOutage(error) || errorCode(error).startsWith('SQLITE_CORRUPT');
+    const isStorageFault = database.engine.isOutage(error) || errorCode(error).startsWith('SQLITE_CORRUPT');
     throw isStorageFault ? unusable(location, error) : error;
   } finally {
-    await store.close();
+    await database.close();
   }
 }

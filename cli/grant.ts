@@ -2,7 +2,7 @@ import { parseContact } from '@/server/accounts/contact';
 import { findTeam, grantCurator, grantManager } from '@/server/operator/grants';
 import { readSettings } from '@/server/settings';
 
-import { describe, OPERATOR_LOCK_WAIT_MS, requireDatabase, withStore } from './database';
+import { describe, OPERATOR_LOCK_WAIT_MS, requireDatabase, withDatabase } from './database';
 import { print, type Shell } from './shell';
 
 const tense = (isNew: boolean): string => (isNew ? 'is now' : 'is already');
@@ -11,8 +11,8 @@ const tense = (isNew: boolean): string => (isNew ? 'is now' : 'is already');
 export async function curator({ env, stdout }: Shell, typedContact: string): Promise<void> {
   const settings = readSettings(env);
   const contact = parseContact(typedContact);
-  const isNew = await withStore(settings, (store) =>
-    store.write((tx) => grantCurator(tx, contact), OPERATOR_LOCK_WAIT_MS),
+  const isNew = await withDatabase(settings, (database) =>
+    database.write((tx) => grantCurator(tx, contact), OPERATOR_LOCK_WAIT_MS),
   );
   print(stdout, `${contact.address} ${tense(isNew)} a curator in ${describe(settings)}.`);
 }
@@ -25,8 +25,8 @@ export async function manager(
   const settings = readSettings(env);
   const contact = parseContact(typedContact);
   await requireDatabase(settings);
-  const { name, isNew } = await withStore(settings, (store) =>
-    store.write(async (tx) => {
+  const { name, isNew } = await withDatabase(settings, (database) =>
+    database.write(async (tx) => {
       const team = await findTeam(tx, typedTeam);
       return { name: team.name, isNew: await grantManager(tx, contact, team.id) };
     }, OPERATOR_LOCK_WAIT_MS),

@@ -7,7 +7,7 @@ import { prepareForBulk } from '@/server/operator/bulk';
 import { SetupError } from '@/server/refusal';
 import { readSettings } from '@/server/settings';
 
-import { OPERATOR_LOCK_WAIT_MS, withStore } from './database';
+import { OPERATOR_LOCK_WAIT_MS, withDatabase } from './database';
 import { counted, figure, print, progress, type Shell } from './shell';
 
 const open = (name?: string): TextFile | undefined => (name === undefined ? undefined : readTextFile(name));
@@ -25,9 +25,9 @@ export async function importFiles(shell: Shell, names: { teams?: string; matches
     progress(shell, 'Reading matches'),
   );
 
-  const { teams, matches } = await withStore(settings, async (store) => {
-    await prepareForBulk(store);
-    return store.write(
+  const { teams, matches } = await withDatabase(settings, async (database) => {
+    await prepareForBulk(database);
+    return database.write(
       (tx) => importLeague(tx, teamsFile, matchesFile, progress(shell, 'Scoring matches')),
       OPERATOR_LOCK_WAIT_MS,
     );

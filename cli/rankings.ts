@@ -9,7 +9,7 @@ import { loadAllEntrants } from '@/server/rankings/entrants';
 import { SetupError } from '@/server/refusal';
 import { readSettings } from '@/server/settings';
 
-import { requireDatabase, withStore } from './database';
+import { requireDatabase, withDatabase } from './database';
 import { counted, print, type Shell } from './shell';
 import { formatTable, type TableColumn } from './table';
 
@@ -53,8 +53,8 @@ export async function rankings(shell: Shell, region: string, on?: string): Promi
   const day = on === undefined ? undefined : orRefuse(readDay(on, today));
 
   await requireDatabase(settings);
-  const everyone = await withStore(settings, (store) =>
-    readSnapshot(store, (db) => loadAllEntrants(db, day ?? trendDay(today))),
+  const everyone = await withDatabase(settings, (database) =>
+    readSnapshot(database, (db) => loadAllEntrants(db, day ?? trendDay(today))),
   );
   const teams = everyone.filter((team) => isWithin(team.districtCode, scopeCode));
   const standings = rankTeams(

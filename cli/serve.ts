@@ -6,19 +6,19 @@ import { consoleLog } from '@/server/log';
 import { SetupError } from '@/server/refusal';
 import { readSettings } from '@/server/settings';
 
-import { openStore } from './database';
+import { openDatabase } from './database';
 import { print, type Shell } from './shell';
 
 /** Starts the server, which runs until the process is told to stop. */
 export async function serve({ env, stdout, webRoot }: Shell): Promise<void> {
   const settings = readSettings(env);
   const hasWebBuild = webRoot !== undefined && existsSync(webRoot);
-  const store = await openStore(settings);
+  const database = await openDatabase(settings);
 
   try {
     const server = await startServer({
       settings,
-      store,
+      database,
       log: consoleLog,
       webRoot: hasWebBuild ? webRoot : undefined,
     });
@@ -28,7 +28,7 @@ export async function serve({ env, stdout, webRoot }: Shell): Promise<void> {
     print(stdout, `VolleyRank is serving at ${server.url}`);
   } catch (error) {
     // A server that failed to listen has closed it already.
-    await store.close().catch(() => undefined);
+    await database.close().catch(() => undefined);
     if (errorCode(error) !== 'EADDRINUSE') throw error;
     throw new SetupError(`Port ${settings.PORT} is in use. Stop what is using it, or set PORT to another.`);
   }

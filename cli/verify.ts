@@ -3,14 +3,14 @@ import { verifyLedger } from '@/server/rankings/verify';
 import { SetupError } from '@/server/refusal';
 import { readSettings } from '@/server/settings';
 
-import { requireDatabase, withStore } from './database';
+import { requireDatabase, withDatabase } from './database';
 import { counted, print, progress, type Shell } from './shell';
 
 export async function verify(shell: Shell): Promise<void> {
   const settings = readSettings(shell.env);
   await requireDatabase(settings);
-  const { matches, teams, differences, differenceCount } = await withStore(settings, (store) =>
-    readSnapshot(store, (db) => verifyLedger(db, progress(shell, 'Replaying matches'))),
+  const { matches, teams, differences, differenceCount } = await withDatabase(settings, (database) =>
+    readSnapshot(database, (db) => verifyLedger(db, progress(shell, 'Replaying matches'))),
   );
 
   const replayed = `Replayed ${counted(matches, 'match', 'matches')} of ${counted(teams, 'team')}`;

@@ -1,6 +1,6 @@
 import { toIso } from '@/domain/koreaTime';
 
-import type { Tx } from './db/store';
+import type { Tx } from './db/database';
 import { newId } from './util/ids';
 
 export const OPERATOR = null;

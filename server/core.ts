@@ -6,7 +6,7 @@ import { serial } from '@/domain/serial';
 import type { Senders } from './accounts/senders';
 import { SessionCache } from './accounts/sessions';
 import { changesAfter, lastChange, type Change } from './db/changes';
-import type { Store, Work } from './db/store';
+import type { Database, Work } from './db/database';
 import type { Log } from './log';
 import { LiveTable } from './rankings/liveTable';
 
@@ -35,26 +35,26 @@ export class Core extends EventEmitter<CoreEvents> {
   private isStopped = false;
 
   private constructor(
-    readonly store: Store,
+    readonly database: Database,
     readonly senders: Senders,
     readonly log: Log,
     private seq: number,
     public table: LiveTable,
   ) {
     super();
-    this.sessions = new SessionCache(store);
+    this.sessions = new SessionCache(database);
     this.poll();
   }
 
-  static async start(store: Store, senders: Senders, log: Log): Promise<Core> {
+  static async start(database: Database, senders: Senders, log: Log): Promise<Core> {
     // Read before the table, so a write that lands during the load is followed afterwards.
-    const { seq } = await lastChange(store.db);
-    return new Core(store, senders, log, seq, await LiveTable.load(store.reader()));
+    const { seq } = await lastChange(database.db);
+    return new Core(database, senders, log, seq, await LiveTable.load(database.reader()));
   }
 
   /** Writes and then catches up, so the writer's next read shows what it wrote. */
-  async write<T>(work: Work<T>): Promise<T> {
-    const result = await this.store.write(work);
+  async writeAndCatchUp<T>(work: Work<T>): Promise<T> {
+    const result = await this.database.write(work);
     await this.catchUp();
     return result;
   }
@@ -75,7 +75,7 @@ export class Core extends EventEmitter<CoreEvents> {
   stop(): Promise<void> {
     this.isStopped = true;
     clearTimeout(this.timer);
-    return this.inTurn(() => this.store.close());
+    return this.inTurn(() => this.database.close());
   }
 
   private poll(): void {
@@ -84,7 +84,7 @@ export class Core extends EventEmitter<CoreEvents> {
 
   /** Applies the next stretch of the log, and says whether more may be waiting. */
   private async follow(): Promise<boolean> {
-    const reader = this.store.reader();
+    const reader = this.database.reader();
     const changes = await changesAfter(reader.db, this.seq, CHANGES_PER_READ);
     if (changes.some((change, index) => change.seq !== this.seq + index + 1)) {
       await this.reload();
@@ -110,8 +110,8 @@ export class Core extends EventEmitter<CoreEvents> {
 
   /** For a process that was cut off for so long that the changes it missed have been pruned. */
   private async reload(): Promise<void> {
-    const { seq } = await lastChange(this.store.db);
-    this.table = await LiveTable.load(this.store.reader());
+    const { seq } = await lastChange(this.database.db);
+    this.table = await LiveTable.load(this.database.reader());
     this.seq = seq;
     this.sessions.forget(() => true);
     this.emit('reset');

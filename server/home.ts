@@ -1,7 +1,7 @@
 import { toIso } from '@/domain/koreaTime';
 import type { Home } from '@/types/home';
 
-import type { Reader } from './db/store';
+import type { Reader } from './db/database';
 import { recommendOpponents } from './matches/board';
 import { offersUnderWay } from './matches/teamOffers';
 import { chosenMembership } from './teams/roster';

@@ -5,7 +5,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import type { Language } from '@/domain/problem';
 import type { Session } from '@/server/accounts/sessions';
-import type { Reader, Work } from '@/server/db/store';
+import type { Reader, Work } from '@/server/db/database';
 
 export type Api = FastifyInstance<
   RawServerDefault,

@@ -6,7 +6,7 @@ import { MINUTE } from '@/domain/koreaTime';
 import { signedOut, storedSession, type Session } from '@/server/accounts/sessions';
 import type { Core } from '@/server/core';
 import { onceForKey } from '@/server/db/idempotency';
-import type { Work } from '@/server/db/store';
+import type { Work } from '@/server/db/database';
 import { tooManyRequests } from '@/server/refusal';
 import { digest } from '@/server/util/ids';
 import { RateLimit } from '@/server/util/rateLimit';
@@ -32,7 +32,7 @@ export class Gate {
 
   /** The quick check, from memory alone. False decides nothing: `admit` then gives the answer. */
   admitsAtOnce(request: IncomingMessage): boolean {
-    const now = this.core.store.clock();
+    const now = this.core.database.clock();
     const session = this.core.sessions.peek(tokenOf(request), now);
     return session !== undefined && this.limit.take(session.userId, now) === 0;
   }
@@ -46,7 +46,7 @@ export class Gate {
 
   /** Counts so many requests against the account, or refuses if it has none left. */
   charge({ userId }: Session, requests: number): void {
-    const wait = requests > 0 ? this.limit.take(userId, this.core.store.clock(), requests) : 0;
+    const wait = requests > 0 ? this.limit.take(userId, this.core.database.clock(), requests) : 0;
     if (wait > 0) throw tooManyRequests(wait);
   }
 
@@ -54,14 +54,14 @@ export class Gate {
     const session = await this.sessionFor(tokenOf(request.raw));
     return {
       ...session,
-      read: () => this.core.store.reader(),
+      read: () => this.core.database.reader(),
       write: (work) => this.writeAs(session, request, work),
     };
   }
 
   private writeAs<T>({ userId, tokenHash }: Session, request: FastifyRequest, work: Work<T>): Promise<T> {
     const key = request.headers['idempotency-key'];
-    return this.core.write(async (tx) => {
+    return this.core.writeAndCatchUp(async (tx) => {
       // The account may have been deleted while this write waited for its turn.
       if (!(await storedSession(tx, tokenHash))) throw signedOut();
       if (!key) return work(tx);

@@ -54,7 +54,7 @@ export const errorHandler =
 
     core.log.error(`${request.method} ${request.routeOptions.url}`, error);
     return send(
-      core.store.engine.isOutage(error)
+      core.database.engine.isOutage(error)
         ? new Refusal(503, UNAVAILABLE, { retryAfterMs: 5000 })
         : new Refusal(500, INTERNAL),
     );

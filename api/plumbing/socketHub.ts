@@ -66,7 +66,7 @@ export class SocketHub {
   }
 
   private closeIfEnded(socket: WebSocket, { tokenHash }: Session): void {
-    storedSession(this.core.store.reader(), tokenHash).then(
+    storedSession(this.core.database.reader(), tokenHash).then(
       (stored) => stored ?? socket.close(CLOSE.signedOut),
       () => socket.close(CLOSE.tryAgain),
     );

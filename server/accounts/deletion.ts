@@ -1,5 +1,5 @@
 import { BLANK_PROFILE, loadUser } from './users';
-import type { Tx } from '../db/store';
+import type { Tx } from '../db/database';
 import { CURRENT, membershipsOf } from '../teams/roster';
 import { editMembership } from '../teams/joining';
 

@@ -1,6 +1,6 @@
 import { DAY, HOUR, toIso } from '@/domain/koreaTime';
 
-import type { Reader, Store, Tx } from '../db/store';
+import type { Reader, Database, Tx } from '../db/database';
 import { Refusal } from '../refusal';
 import { digest, newToken } from '../util/ids';
 
@@ -48,7 +48,7 @@ export class SessionCache {
   private readonly byToken = new Map<string, Session>();
   private timesForgotten = 0;
 
-  constructor(private readonly store: Store) {}
+  constructor(private readonly database: Database) {}
 
   /** Answers from memory alone. */
   peek(token: string, now: number): Session | undefined {
@@ -57,7 +57,7 @@ export class SessionCache {
   }
 
   async find(token: string): Promise<Session | undefined> {
-    const reader = this.store.reader();
+    const reader = this.database.reader();
     const known = this.peek(token, reader.now);
     if (known) return known;
 
@@ -84,7 +84,7 @@ export class SessionCache {
 
   /** Not awaited, so reads go on during an import or on a full disk; the next recheck tries again. */
   private markUsed(tokenHash: string): void {
-    this.store
+    this.database
       .write(({ db, now }) =>
         db
           .updateTable('sessions')

@@ -10,7 +10,7 @@ import { senderFor } from './senders';
 import { startSession } from './sessions';
 import { ensureUser } from './users';
 import type { SignInCodeRow } from '../db/schema';
-import type { Tx } from '../db/store';
+import type { Tx } from '../db/database';
 import { Refusal } from '../refusal';
 import { digest, newId } from '../util/ids';
 
@@ -83,7 +83,7 @@ async function countRequest(tx: Tx, contact: string): Promise<string> {
 
 /** Sends outside any write. A failed send leaves the last code working and uses up no request. */
 export async function requestCode(
-  { store, senders }: Core,
+  { database, senders }: Core,
   typedContact: string,
   language: Language,
 ): Promise<CodeSent> {
@@ -91,14 +91,14 @@ export async function requestCode(
   const send = senderFor(senders, contact);
   const code = String(randomInt(1_000_000)).padStart(6, '0');
 
-  const requestId = await store.write((tx) => countRequest(tx, contact.address));
+  const requestId = await database.write((tx) => countRequest(tx, contact.address));
   try {
     await send(contact.address, code, language);
   } catch (error) {
-    await store.write(({ db }) => db.deleteFrom('codeRequests').where('id', '=', requestId).execute());
+    await database.write(({ db }) => db.deleteFrom('codeRequests').where('id', '=', requestId).execute());
     throw error;
   }
-  return store.write(async (tx) => {
+  return database.write(async (tx) => {
     const expiresAt = toIso(tx.now + CODE_LIFE);
     const state = await unlockedState(tx, contact.address);
     await saveState(tx, { ...state, codeHash: hashCode(contact.address, code), expiresAt });
@@ -117,13 +117,13 @@ async function countWrongTry(tx: Tx, state: SignInCodeRow): Promise<Refusal> {
 }
 
 export async function verifyCode(
-  { store }: Core,
+  { database }: Core,
   answer: CodeAnswer,
 ): Promise<{ token: string; userId: string }> {
   const { address } = parseContact(answer.contact);
   const code = answer.code.normalize('NFKC').replace(/[\s-]/g, '');
 
-  const outcome = await store.write(async (tx) => {
+  const outcome = await database.write(async (tx) => {
     const state = await unlockedState(tx, address);
     if (state.codeHash !== hashCode(address, code)) return countWrongTry(tx, state);
     if (state.expiresAt <= toIso(tx.now)) {

@@ -4,7 +4,7 @@ import { checkDistrict } from '@/domain/regions';
 import type { Me, ProfileEdit } from '@/types/accounts';
 
 import type { UserRow } from '../db/schema';
-import type { Reader, Tx } from '../db/store';
+import type { Reader, Tx } from '../db/database';
 import { Refusal, refuseIf } from '../refusal';
 import { announceTeam, membershipsOf } from '../teams/roster';
 import { newId } from '../util/ids';

@@ -3,7 +3,7 @@ import { toIso } from '@/domain/koreaTime';
 import type { Language } from '@/domain/problem';
 import type { Alert } from '@/types/alerts';
 
-import type { Reader, Tx } from '../db/store';
+import type { Reader, Tx } from '../db/database';
 import { chunksOf, STATEMENT_ROWS } from '../util/chunks';
 
 const INBOX_LENGTH = 100;

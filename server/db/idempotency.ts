@@ -1,7 +1,7 @@
 import { toIso } from '@/domain/koreaTime';
 
 import { Refusal } from '../refusal';
-import type { Tx, Work } from './store';
+import type { Tx, Work } from './database';
 
 export interface KeyedRequest {
   userId: string;

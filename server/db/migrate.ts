@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { SetupError } from '../refusal';
 import { firstRelease } from './migrations/001-first-release';
 import type { Db } from './schema';
-import type { Store } from './store';
+import type { Database } from './database';
 
 /** A released migration is never edited: add the next one. A database's version is how many it has had. */
 const MIGRATIONS = [firstRelease];
@@ -17,11 +17,11 @@ async function versionOf(db: Db): Promise<number> {
  * Brings the database up to date in one write, so a crash leaves it as it was and servers that
  * start together migrate once. Kysely's own migrator uses no transaction on SQLite.
  */
-export async function migrate(store: Store): Promise<void> {
+export async function migrate(database: Database): Promise<void> {
   // Asked first without the write lock, which an import may be holding. A new database has no such table.
-  if ((await versionOf(store.db).catch(() => 0)) === MIGRATIONS.length) return;
+  if ((await versionOf(database.db).catch(() => 0)) === MIGRATIONS.length) return;
 
-  await store.write(async ({ db }) => {
+  await database.write(async ({ db }) => {
     await sql`create table if not exists "schemaVersion" (version integer not null)`.execute(db);
     const version = await versionOf(db);
     if (version > MIGRATIONS.length) {
@@ -30,7 +30,7 @@ export async function migrate(store: Store): Promise<void> {
       );
     }
     for (const migration of MIGRATIONS.slice(version)) {
-      for (const statement of migration(store.engine.binaryType).split(';'))
+      for (const statement of migration(database.engine.binaryType).split(';'))
         await sql.raw(statement).execute(db);
     }
     await db.deleteFrom('schemaVersion').execute();

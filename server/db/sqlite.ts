@@ -1,7 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
-import Database from 'better-sqlite3';
+import Sqlite from 'better-sqlite3';
 import { sql, SqliteDialect, type SqliteDatabase } from 'kysely';
 
 import { errorCode, type Engine } from './engine';
@@ -17,11 +17,11 @@ const MAX_KEPT_STATEMENT_LENGTH = 2500;
 const isLockTaken = (error: unknown): boolean => errorCode(error).startsWith('SQLITE_BUSY');
 
 /** Of processes that switch a new file together, all but one fail at once, whatever the busy timeout. */
-function switchToWal(database: Database.Database): void {
+function switchToWal(connection: Sqlite.Sqlite): void {
   const giveUpAt = performance.now() + SWITCH_TIMEOUT_MS;
   for (;;) {
     try {
-      return void database.pragma('journal_mode = WAL');
+      return void connection.pragma('journal_mode = WAL');
     } catch (error) {
       if (!isLockTaken(error) || performance.now() > giveUpAt) throw error;
     }
@@ -29,15 +29,15 @@ function switchToWal(database: Database.Database): void {
 }
 
 /** Kysely prepares each query afresh, which costs more than running most of them. */
-function reusingStatements(database: Database.Database): SqliteDatabase {
-  const statements = new Map<string, Database.Statement>();
+function reusingStatements(connection: Sqlite.Sqlite): SqliteDatabase {
+  const statements = new Map<string, Sqlite.Statement>();
   return {
-    close: () => database.close(),
+    close: () => connection.close(),
     prepare(text) {
       const kept = statements.get(text);
       if (kept && !kept.busy) return kept;
       if (statements.size >= MAX_STATEMENTS) statements.clear();
-      const statement = database.prepare(text);
+      const statement = connection.prepare(text);
       if (text.length <= MAX_KEPT_STATEMENT_LENGTH) statements.set(text, statement);
       return statement;
     },
@@ -47,21 +47,21 @@ function reusingStatements(database: Database.Database): SqliteDatabase {
 export function sqliteEngine(file: string): Engine {
   // The folder holds contacts, so only its owner may look inside.
   if (file !== IN_MEMORY) mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
-  const database = new Database(file);
-  switchToWal(database);
+  const connection = new Sqlite(file);
+  switchToWal(connection);
   // WAL's default does not sync each commit, and would lose acknowledged writes in a power cut.
-  database.pragma('synchronous = FULL');
-  database.pragma('foreign_keys = ON');
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
   // Overwrites deleted rows, so a deleted account's contact does not linger in the file.
-  database.pragma('secure_delete = ON');
-  // Waiting here would block the event loop. The store retries instead.
-  database.pragma('busy_timeout = 5');
+  connection.pragma('secure_delete = ON');
+  // Waiting here would block the event loop. `Database.write` retries instead.
+  connection.pragma('busy_timeout = 5');
 
   return {
     name: 'sqlite',
-    dialect: new SqliteDialect({ database: reusingStatements(database) }),
+    dialect: new SqliteDialect({ database: reusingStatements(connection) }),
     binaryType: 'blob',
-    beginWrite: async (connection) => void (await sql`begin immediate`.execute(connection)),
+    beginWrite: async (db) => void (await sql`begin immediate`.execute(db)),
     isLockTaken,
     isOutage: (error) => /^SQLITE_(FULL|IOERR|CANTOPEN|READONLY|BUSY)/.test(errorCode(error)),
   };

@@ -8,7 +8,7 @@ import { clashOf, loadKnownTeams, type KnownTeams } from './knownTeams';
 import type { MatchesFile, TeamName } from './matchesFile';
 import { findNewMatches } from './newMatches';
 import type { TeamsFile } from './teamsFile';
-import type { Tx } from '../db/store';
+import type { Tx } from '../db/database';
 import { confirmMatches } from '../rankings/ledger';
 import { insertTeams } from '../teams/teams';
 import { chunksOf, STATEMENT_ROWS } from '../util/chunks';

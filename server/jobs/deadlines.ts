@@ -2,7 +2,7 @@ import { toIso } from '@/domain/koreaTime';
 import { ANSWER_WITHIN, RESULT_WITHIN, type OfferStatus } from '@/domain/offer';
 
 import { eachDue, type Job } from './job';
-import type { Reader } from '../db/store';
+import type { Reader } from '../db/database';
 import { loadOffer, moveOffer } from '../matches/offerRecords';
 import { settle, voidMatch } from '../matches/results';
 import { dueReminders, remind } from '../tournaments/follows';

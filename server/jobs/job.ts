@@ -1,4 +1,4 @@
-import type { Reader, Tx } from '../db/store';
+import type { Reader, Tx } from '../db/database';
 
 /** Work that falls due with time. What is done is no longer due, so a job is safe to run anywhere, at any time. */
 export interface Job {

@@ -16,8 +16,8 @@ export async function runJobs(
 ): Promise<void> {
   for (const job of jobs) {
     try {
-      while (!signal?.aborted && (await job.isDue(core.store.reader()))) {
-        await core.write((tx) => job.step(tx));
+      while (!signal?.aborted && (await job.isDue(core.database.reader()))) {
+        await core.writeAndCatchUp((tx) => job.step(tx));
         await yieldToRequests();
       }
     } catch (error) {
@@ -33,7 +33,7 @@ export async function startJobs(core: Core): Promise<() => void> {
   const crons = [
     new Cron('*/5 * * * * *', { protect: true }, () => runJobs(core, DEADLINE_JOBS, stopping.signal)),
     new Cron('@hourly', { protect: true }, () => {
-      core.sessions.forgetIdle(core.store.clock());
+      core.sessions.forgetIdle(core.database.clock());
       return runJobs(core, PRUNING_JOBS, stopping.signal);
     }),
   ];

@@ -1,7 +1,7 @@
 import type { Page } from '@/types/common';
 import type { MyMatch } from '@/types/matches';
 
-import type { Reader, Tx } from '../db/store';
+import type { Reader, Tx } from '../db/database';
 import { Refusal } from '../refusal';
 import { completeOffers } from './offerRecords';
 import { memberIds } from '../teams/roster';

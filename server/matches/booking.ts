@@ -13,7 +13,7 @@ import type { NewOffer, Offer } from '@/types/matches';
 
 import { alertSides, announceOffer, loadOffer, moveOffer, refuseStep } from './offerRecords';
 import { toFlag } from '../db/schema';
-import type { Reader, Tx } from '../db/store';
+import type { Reader, Tx } from '../db/database';
 import { Refusal, refuseIf } from '../refusal';
 import { selectOffersOfTeam } from './teamOffers';
 import { announceTeam, requireManager } from '../teams/roster';

@@ -3,7 +3,7 @@ import type { Page } from '@/types/common';
 import type { Offer, OfferDetail } from '@/types/matches';
 
 import { isCurator, requireCurator } from '../accounts/users';
-import type { Reader } from '../db/store';
+import type { Reader } from '../db/database';
 import { found } from '../refusal';
 import { completeOffers, loadOffer, MATCH } from './offerRecords';
 import { teamIdsOf } from '../teams/roster';

@@ -7,7 +7,7 @@ import type { MatchResult, Offer } from '@/types/matches';
 
 import { inboxOf } from '../alerts/inbox';
 import type { OfferRow, ResultRow } from '../db/schema';
-import type { Reader, Tx } from '../db/store';
+import type { Reader, Tx } from '../db/database';
 import { found, refuseIf } from '../refusal';
 import { memberIds } from '../teams/roster';
 

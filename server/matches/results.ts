@@ -15,7 +15,7 @@ import { audit } from '../audit';
 import { saveAppearances } from './appearances';
 import { alertSides, loadOffer, moveOffer, refuseStep, toResult } from './offerRecords';
 import type { ResultRow } from '../db/schema';
-import type { Reader, Tx } from '../db/store';
+import type { Reader, Tx } from '../db/database';
 import { confirmMatches } from '../rankings/ledger';
 import { Refusal } from '../refusal';
 import { requireManager } from '../teams/roster';

@@ -6,7 +6,7 @@ import type { Offer, TeamOffer } from '@/types/matches';
 
 import { completeOffers } from './offerRecords';
 import type { OfferRow, Schema } from '../db/schema';
-import type { Reader } from '../db/store';
+import type { Reader } from '../db/database';
 import { managedTeamIds } from '../teams/roster';
 import { toPage } from '../util/paging';
 

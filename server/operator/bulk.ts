@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import type { Store } from '../db/store';
+import type { Database } from '../db/database';
 
 const CACHE_KILOBYTES = 512 * 1024;
 
@@ -9,7 +9,7 @@ const CACHE_KILOBYTES = 512 * 1024;
  * touches pages all over it: with SQLite's small cache and its undo log on disk, every one of those is
  * read and written again and again. The memory is taken only as it is needed.
  */
-export async function prepareForBulk({ engine, db }: Store): Promise<void> {
+export async function prepareForBulk({ engine, db }: Database): Promise<void> {
   if (engine.name !== 'sqlite') return;
   await sql.raw(`pragma cache_size = -${CACHE_KILOBYTES}`).execute(db);
   await sql`pragma temp_store = memory`.execute(db);

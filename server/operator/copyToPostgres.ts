@@ -1,7 +1,7 @@
 import { readSnapshot } from './snapshot';
 import { lastChange } from '../db/changes';
 import type { Db, Schema } from '../db/schema';
-import type { Store } from '../db/store';
+import type { Database } from '../db/database';
 import { verifyLedger } from '../rankings/verify';
 import { SetupError } from '../refusal';
 import { STATEMENT_ROWS } from '../util/chunks';
@@ -56,8 +56,8 @@ async function copyTable(from: Db, to: Db, table: Table, onRows: (count: number)
 
 /** Copies every table in one transaction, which commits only if the copy verifies. Gives the number of rows. */
 export function copyToPostgres(
-  source: Store,
-  target: Store,
+  source: Database,
+  target: Database,
   onProgress?: (rows: number) => void,
 ): Promise<number> {
   return target.write(async ({ db: copy }) => {

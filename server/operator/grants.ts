@@ -4,7 +4,7 @@ import { nameKey } from '@/domain/text';
 import type { Contact } from '../accounts/contact';
 import { ensureUser, isCurator } from '../accounts/users';
 import { audit, OPERATOR } from '../audit';
-import type { Reader, Tx } from '../db/store';
+import type { Reader, Tx } from '../db/database';
 import { quote } from '../import/faults';
 import { SetupError } from '../refusal';
 import { addMembership, announceTeam, CURRENT, membershipsOf } from '../teams/roster';

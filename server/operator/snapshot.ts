@@ -1,14 +1,14 @@
 import { sql } from 'kysely';
 
 import type { Db } from '../db/schema';
-import type { Store } from '../db/store';
+import type { Database } from '../db/database';
 
 const BEGIN_READ = { sqlite: 'begin', postgres: 'begin isolation level repeatable read read only' };
 
 /** Reads the database as it stood at one moment, however long that takes, and holds up no writer. */
-export function readSnapshot<T>(store: Store, read: (db: Db) => Promise<T>): Promise<T> {
-  return store.db.connection().execute(async (db) => {
-    await sql.raw(BEGIN_READ[store.engine.name]).execute(db);
+export function readSnapshot<T>(database: Database, read: (db: Db) => Promise<T>): Promise<T> {
+  return database.db.connection().execute(async (db) => {
+    await sql.raw(BEGIN_READ[database.engine.name]).execute(db);
     try {
       return await read(db);
     } finally {

@@ -5,7 +5,7 @@ import { countSets, setsFromText } from '@/domain/sets';
 import type { Insights } from '@/types/insights';
 import type { LedgerEntry } from '@/types/rankings';
 
-import type { Reader } from '../db/store';
+import type { Reader } from '../db/database';
 
 /** A team's ledger, newest first, with every term of each change. */
 export async function teamHistory({ db }: Reader, teamId: string, limit?: number): Promise<LedgerEntry[]> {

@@ -5,7 +5,7 @@ import { koreaDay, toIso } from '@/domain/koreaTime';
 import { setsToText, swapSides, type SetScore } from '@/domain/sets';
 
 import { toFlag, type Db, type LedgerRow } from '../db/schema';
-import type { Tx } from '../db/store';
+import type { Tx } from '../db/database';
 import { chunksOf, STATEMENT_ROWS } from '../util/chunks';
 
 export const TOTALS = [

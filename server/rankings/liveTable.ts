@@ -6,7 +6,7 @@ import type { TableStamp } from '@/types/rankings';
 
 import { loadAllEntrants, loadTeamChanges, teamsConfirmedBetween } from './entrants';
 import { lastChange, type ChangeMark } from '../db/changes';
-import type { Reader } from '../db/store';
+import type { Reader } from '../db/database';
 import { chunksOf, yieldToRequests } from '../util/chunks';
 
 /** Each day's versions lie above the day before's. The log's numbers stay below this. */

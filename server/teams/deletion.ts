@@ -1,7 +1,7 @@
 import { toIso } from '@/domain/koreaTime';
 import { UNDER_WAY } from '@/domain/offer';
 
-import type { Tx } from '../db/store';
+import type { Tx } from '../db/database';
 import { callOff } from '../matches/booking';
 import { offersOfTeam } from '../matches/teamOffers';
 import { Refusal } from '../refusal';

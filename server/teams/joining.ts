@@ -3,7 +3,7 @@ import type { Membership, MembershipEdit } from '@/types/teams';
 
 import { inboxOf } from '../alerts/inbox';
 import type { MembershipRow, TeamRow } from '../db/schema';
-import type { Tx } from '../db/store';
+import type { Tx } from '../db/database';
 import { found, Refusal } from '../refusal';
 import { addMembership, announceTeam, CURRENT, memberIds, membershipsOf, requireManager } from './roster';
 import { loadTeam } from './teams';

@@ -1,6 +1,6 @@
 import { serial } from '@/domain/serial';
 
-import type { Reader, Tx } from '../db/store';
+import type { Reader, Tx } from '../db/database';
 import { found, Refusal } from '../refusal';
 import { announceTeam } from './roster';
 import { loadManagedTeam, updateTeam } from './teams';

@@ -2,7 +2,7 @@ import { toIso } from '@/domain/koreaTime';
 import type { Membership } from '@/types/teams';
 
 import type { MembershipRow } from '../db/schema';
-import type { Reader, Tx } from '../db/store';
+import type { Reader, Tx } from '../db/database';
 import { Refusal } from '../refusal';
 import { newId } from '../util/ids';
 

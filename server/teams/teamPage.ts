@@ -4,7 +4,7 @@ import type { Team } from '@/types/teams';
 
 import { CURRENT } from './roster';
 import { loadTeam } from './teams';
-import type { Reader } from '../db/store';
+import type { Reader } from '../db/database';
 import { teamHistory } from '../rankings/history';
 
 const LAST_RESULTS = 5;

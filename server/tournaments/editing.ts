@@ -5,7 +5,7 @@ import { requireCurator } from '../accounts/users';
 import { audit } from '../audit';
 import { viewTournament } from './listing';
 import { toFlag, type TournamentRow } from '../db/schema';
-import type { Tx } from '../db/store';
+import type { Tx } from '../db/database';
 import { refuseIf } from '../refusal';
 import { newId } from '../util/ids';
 

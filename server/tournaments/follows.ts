@@ -3,7 +3,7 @@ import { REMIND_DAYS_BEFORE } from '@/domain/tournament';
 
 import { viewTournament } from './listing';
 import { inboxOf } from '../alerts/inbox';
-import type { Reader, Tx } from '../db/store';
+import type { Reader, Tx } from '../db/database';
 
 export interface DueReminder {
   userId: string;

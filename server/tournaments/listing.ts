@@ -7,7 +7,7 @@ import type { MonthQuery, Tournament, TournamentBrief, TournamentQuery } from '@
 
 import { isCurator } from '../accounts/users';
 import type { Schema, TournamentRow } from '../db/schema';
-import type { Reader } from '../db/store';
+import type { Reader } from '../db/database';
 import { found } from '../refusal';
 import { toPage } from '../util/paging';
 

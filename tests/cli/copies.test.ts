@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { describe, expect, test } from 'vitest';
 
-import { withStore } from '@/cli/database';
+import { withDatabase } from '@/cli/database';
 import { sqliteFile } from '@/server/db/sqlite';
 import { copyToPostgres } from '@/server/operator/copyToPostgres';
 import { saveLogo } from '@/server/teams/logos';
@@ -58,7 +58,7 @@ describe('backup', () => {
 
 describe.skipIf(!POSTGRES_URL)('copy-to-postgres', () => {
   const everything = (env) =>
-    withStore(env, async ({ db }) => {
+    withDatabase(env, async ({ db }) => {
       const tables = {};
       for (const { name } of await db.introspection.getTables())
         tables[name] = (await db.selectFrom(name).selectAll().execute())
@@ -115,7 +115,7 @@ describe.skipIf(!POSTGRES_URL)('copy-to-postgres', () => {
 
   test('a league that does not verify is not copied', async () => {
     const { source, target } = await sourceAndTarget();
-    await withStore(source.env, ({ db }) => db.updateTable('teams').set({ score: 1 }).execute());
+    await withDatabase(source.env, ({ db }) => db.updateTable('teams').set({ score: 1 }).execute());
     expect(await source.run('copy-to-postgres', target.env.DATABASE_URL)).toEqual(
       failsWith('does not verify'),
     );
@@ -124,12 +124,12 @@ describe.skipIf(!POSTGRES_URL)('copy-to-postgres', () => {
 
   test('a write during the copy stops it, since the copy would lack that write', async () => {
     const { source, target } = await sourceAndTarget();
-    await withStore(source.env, async (server) => {
+    await withDatabase(source.env, async (server) => {
       let write;
       const writeOnce = () =>
         (write ??= server.write(async (tx) => tx.announce({ kind: 'teams', teamIds: [] })));
-      const copying = withStore(source.env, (from) =>
-        withStore(target.env, (to) => copyToPostgres(from, to, writeOnce)),
+      const copying = withDatabase(source.env, (from) =>
+        withDatabase(target.env, (to) => copyToPostgres(from, to, writeOnce)),
       );
       await expect(copying).rejects.toThrow('Stop the server first');
     });

@@ -50,13 +50,17 @@ describe('the generator', () => {
 test.each(['2026-09-05T00:01:00+09:00', '2026-09-06T23:59:00+09:00'])(
   'a demo made at %s is sound, with nothing overdue',
   async (time) => {
-    const store = await buildDemo(sqliteEngine(IN_MEMORY), Date.parse(time));
-    expect(await verifyLedger(store.db)).toMatchObject({ matches: 4800, differences: [] });
-    const rows = await store.db.selectFrom('ledger').select('confirmedAt').orderBy('matchNumber').execute();
+    const database = await buildDemo(sqliteEngine(IN_MEMORY), Date.parse(time));
+    expect(await verifyLedger(database.db)).toMatchObject({ matches: 4800, differences: [] });
+    const rows = await database.db
+      .selectFrom('ledger')
+      .select('confirmedAt')
+      .orderBy('matchNumber')
+      .execute();
     const times = [...rows.map((row) => Date.parse(row.confirmedAt)), Date.parse(time)];
     expect(times).toEqual([...times].sort((a, b) => a - b));
-    for (const job of DEADLINE_JOBS) expect(await job.isDue(store.reader()), job.name).toBe(false);
-    await store.close();
+    for (const job of DEADLINE_JOBS) expect(await job.isDue(database.reader()), job.name).toBe(false);
+    await database.close();
   },
 );
 

@@ -4,7 +4,7 @@ import { createServer } from 'node:net';
 
 import { expect, onTestFinished, test } from 'vitest';
 
-import { withStore } from '@/cli/database';
+import { withDatabase } from '@/cli/database';
 import { sqliteFile } from '@/server/db/sqlite';
 
 import { failsWith, openTerminal, spawnVolleyrank, testFolder, volleyrank } from '../support/command';
@@ -49,7 +49,9 @@ test('commands that only read make no database', async () => {
 
 test('a database from a newer release is refused', async () => {
   const terminal = await openTerminal();
-  await withStore(terminal.env, ({ db }) => db.updateTable('schemaVersion').set({ version: 999 }).execute());
+  await withDatabase(terminal.env, ({ db }) =>
+    db.updateTable('schemaVersion').set({ version: 999 }).execute(),
+  );
   for (const command of ['serve', 'rankings'])
     expect(await terminal.run(command)).toEqual(failsWith('newer release'));
 });

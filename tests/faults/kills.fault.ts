@@ -11,8 +11,8 @@ const KILLS = Number(process.env.FAULT_KILLS ?? 10);
 it.each(DATABASES)(
   `loses nothing and counts nothing twice through ${KILLS} SIGKILLs on %s`,
   { timeout: 60_000 + KILLS * 10_000 },
-  async (database) => {
-    const traffic = startTraffic(await openLeague(database, TEAMS_FOR_TRAFFIC));
+  async (engineName) => {
+    const traffic = startTraffic(await openLeague(engineName, TEAMS_FOR_TRAFFIC));
     const { below } = seededDice('kills');
 
     for (let kill = 1; kill <= KILLS; kill += 1) {

@@ -6,8 +6,8 @@ import { CLOSE } from '@/domain/liveProtocol';
 
 import { DATABASES, openLeague, report, timed } from './support/product';
 
-it.each(DATABASES)("tells another server's sockets of a change within a second on %s", async (database) => {
-  const league = await openLeague(database, 20);
+it.each(DATABASES)("tells another server's sockets of a change within a second on %s", async (engineName) => {
+  const league = await openLeague(engineName, 20);
   const [writer, other] = await Promise.all([league.serve().ready, league.serve().ready]);
   const slowest = { table: 0, signOut: 0 };
 

@@ -18,8 +18,8 @@ async function startEdit(server, manager) {
 describe('SIGTERM', () => {
   it.each(DATABASES)(
     'finishes the write under way on %s, takes no new one, closes sockets and exits',
-    async (database) => {
-      const league = await openLeague(database);
+    async (engineName) => {
+      const league = await openLeague(engineName);
       const [{ manager }] = league.teams;
       const server = await league.serve().ready;
       const { closed } = await server.as(manager).socket();

@@ -2,7 +2,7 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 
 import { DAY, HOUR } from '@/domain/koreaTime';
 import { CLOSE } from '@/domain/liveProtocol';
-import { engineFor, Store } from '@/server/db/store';
+import { engineFor, Database } from '@/server/db/database';
 
 import { FROM_SOURCE, spawnServer } from './support/serverProcess';
 import { scratchDatabase } from '../support/database';
@@ -15,16 +15,16 @@ const startTogether = (count, env) =>
   Promise.all(Array.from({ length: count }, () => spawnServer(FROM_SOURCE, env).ready));
 
 it('migrates an empty database once when servers start together', async () => {
-  const database = await scratchDatabase();
-  onTestFinished(database.remove);
+  const scratch = await scratchDatabase();
+  onTestFinished(scratch.remove);
 
-  for (const server of await startTogether(3, database.env)) {
+  for (const server of await startTogether(3, scratch.env)) {
     expect(await server.as().get('/health')).toEqual({ status: 'ok' });
     expect(server.output).not.toMatch(/Error/);
   }
-  const store = await Store.open(engineFor(database.env));
-  onTestFinished(() => store.close());
-  expect(await store.db.selectFrom('schemaVersion').selectAll().execute()).toHaveLength(1);
+  const database = await Database.open(engineFor(scratch.env));
+  onTestFinished(() => database.close());
+  expect(await database.db.selectFrom('schemaVersion').selectAll().execute()).toHaveLength(1);
 });
 
 it('does overdue work once when servers start together', async () => {

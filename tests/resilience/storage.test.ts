@@ -4,7 +4,7 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { CLOSE } from '@/domain/liveProtocol';
 import { lastChange } from '@/server/db/changes';
-import { engineFor, Store } from '@/server/db/store';
+import { engineFor, Database } from '@/server/db/database';
 import { SetupError } from '@/server/refusal';
 import { insertTeams } from '@/server/teams/teams';
 
@@ -12,10 +12,10 @@ import { openWorld, refused } from '../support/openWorld';
 import { GANGNAM, regionOf } from '../support/world';
 
 /** A connection of its own, which the database treats as it would another process. */
-async function secondStore(world) {
-  const store = await Store.open(engineFor(world.env), world.now);
-  onTestFinished(() => store.close());
-  return store;
+async function secondDatabase(world) {
+  const database = await Database.open(engineFor(world.env), world.now);
+  onTestFinished(() => database.close());
+  return database;
 }
 
 function latch() {
@@ -31,7 +31,7 @@ describe('a write', () => {
     const world = await openWorld();
     const { id, manager } = await world.team('가람');
     const [holding, release] = [latch(), latch()];
-    const longWrite = (await secondStore(world)).write(async (tx) => {
+    const longWrite = (await secondDatabase(world)).write(async (tx) => {
       await insertTeams(tx, [{ name: '나래', ...regionOf(GANGNAM) }], null);
       holding.open();
       await release.opened;
@@ -91,7 +91,7 @@ describe('a server', () => {
 
     // One commit, so that the server sees what it would after a day cut off: the rows, but not their changes.
     await (
-      await secondStore(world)
+      await secondDatabase(world)
     ).write(async (tx) => {
       const { seq, at } = await lastChange(tx.db);
       await insertTeams({ ...tx, announce: () => undefined }, [{ name: '가람', ...regionOf(GANGNAM) }], null);
@@ -113,7 +113,7 @@ describe('a server', () => {
   it('stops quietly in the middle of a write, and keeps it', async () => {
     const world = await openWorld();
     const { core } = world.server;
-    const writing = core.write(async (tx) => {
+    const writing = core.writeAndCatchUp(async (tx) => {
       await sleep(100);
       await insertTeams(tx, [{ name: '가람', ...regionOf(GANGNAM) }], null);
     });
@@ -127,14 +127,14 @@ describe('a server', () => {
 
   it('refuses a database from a newer release, and leaves it as it is', async () => {
     const world = await openWorld();
-    const store = await secondStore(world);
+    const database = await secondDatabase(world);
     await world.stop();
-    await store.write(({ db }) => db.updateTable('schemaVersion').set({ version: 99 }).execute());
+    await database.write(({ db }) => db.updateTable('schemaVersion').set({ version: 99 }).execute());
 
     const error = await world.start().catch((thrown) => thrown);
 
     expect(error).toBeInstanceOf(SetupError);
     expect(error.message).toMatch(/newer release \(format 99;.*Upgrade volleyrank/);
-    expect(await store.db.selectFrom('schemaVersion').selectAll().execute()).toEqual([{ version: 99 }]);
+    expect(await database.db.selectFrom('schemaVersion').selectAll().execute()).toEqual([{ version: 99 }]);
   });
 });

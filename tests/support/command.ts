@@ -38,9 +38,9 @@ export function testFolder() {
 /** An operator's terminal for one test: on the database that `env` names, or else on an empty one. */
 export async function openTerminal({ env = undefined, postgres = undefined } = {}) {
   if (!env) {
-    const database = await scratchDatabase({ postgres });
-    onTestFinished(database.remove);
-    env = database.env;
+    const scratch = await scratchDatabase({ postgres });
+    onTestFinished(scratch.remove);
+    env = scratch.env;
   }
   const folder = testFolder();
   const terminal = {

@@ -4,7 +4,7 @@ import { provinceOf } from '@/domain/regions';
 import { formatOf, setsFromText } from '@/domain/sets';
 import { startSession } from '@/server/accounts/sessions';
 import { ensureUser } from '@/server/accounts/users';
-import { engineFor, Store } from '@/server/db/store';
+import { engineFor, Database } from '@/server/db/database';
 import { runJobs } from '@/server/jobs/scheduler';
 import { confirmMatches } from '@/server/rankings/ledger';
 import { readSettings } from '@/server/settings';
@@ -30,7 +30,7 @@ export async function createWorld({
   webRoot = undefined,
   postgres = undefined,
 } = {}) {
-  const database = await scratchDatabase({ postgres });
+  const scratch = await scratchDatabase({ postgres });
   const logs = [];
   const log = {
     info: (line) => logs.push(line),
@@ -43,20 +43,20 @@ export async function createWorld({
 
   const world = {
     server: undefined,
-    env: { RATE_LIMIT: '1000000', ...database.env, ...env },
+    env: { RATE_LIMIT: '1000000', ...scratch.env, ...env },
     logs,
     now,
     url: () => `http://127.0.0.1:${port}`,
     anonymous: apiClient(() => world.url()),
-    db: () => world.server.core.store.db,
-    write: (work) => world.server.core.write(work),
+    db: () => world.server.core.database.db,
+    write: (work) => world.server.core.writeAndCatchUp(work),
     lastCode: () => logs.findLast((line) => line.startsWith('Sign-in code')).slice(-6),
 
     async start() {
       const settings = readSettings({ ...world.env, PORT: port });
       world.server = await startServer({
         settings,
-        store: await Store.open(engineFor(settings), now),
+        database: await Database.open(engineFor(settings), now),
         log,
         webRoot,
       });
@@ -68,7 +68,7 @@ export async function createWorld({
     },
     async remove() {
       await world.stop();
-      await database.remove();
+      await scratch.remove();
     },
 
     /** Moves the clock alone. */

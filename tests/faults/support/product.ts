@@ -20,8 +20,8 @@ export const report = (figures) => console.log(`  figures: ${figures}`);
  * Teams and their managers in a database of the named kind, with no server running on it.
  * PostgreSQL is a cluster of the test's own, which it may stop.
  */
-export async function openLeague(database, teamCount = 1) {
-  const cluster = database === 'PostgreSQL' ? await openCluster() : undefined;
+export async function openLeague(engineName, teamCount = 1) {
+  const cluster = engineName === 'PostgreSQL' ? await openCluster() : undefined;
   const world = await openWorld({ at: null, postgres: false, env: { DATABASE_URL: cluster?.url ?? '' } });
   const teams = [];
   while (teams.length < teamCount) teams.push(await world.team(`팀 ${teams.length}`));

@@ -5,7 +5,7 @@ import { expect, onTestFinished } from 'vitest';
 
 import { HOUR, toIso } from '@/domain/koreaTime';
 import { setsFromText, setsToText } from '@/domain/sets';
-import { engineFor, Store } from '@/server/db/store';
+import { engineFor, Database } from '@/server/db/database';
 
 import { seededDice } from '../../resilience/support/dice';
 import { apiClient } from '../../support/client';
@@ -163,8 +163,8 @@ export function startTraffic(league) {
 }
 
 async function expectStored({ env, teams }, acknowledged) {
-  const store = await Store.open(engineFor(env));
-  const { db } = store;
+  const database = await Database.open(engineFor(env));
+  const { db } = database;
   const seededIds = teams.map((team) => team.id);
   const [offers, ledger, foundedTeams, memberships] = await Promise.all([
     db
@@ -176,7 +176,7 @@ async function expectStored({ env, teams }, acknowledged) {
     db.selectFrom('ledger').select(['offerId', 'sets']).where('isHost', '=', 1).execute(),
     db.selectFrom('teams').selectAll().where('id', 'not in', seededIds).execute(),
     db.selectFrom('memberships').selectAll().where('role', '=', 'member').execute(),
-  ]).finally(() => store.close());
+  ]).finally(() => database.close());
 
   for (const [rows, facts] of [
     [offers, acknowledged.offers],

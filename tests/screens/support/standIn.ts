@@ -9,17 +9,17 @@ import { consoleLog } from '@/server/log';
 import { readSettings } from '@/server/settings';
 
 async function main() {
-  const store = await buildDemo(sqliteEngine(IN_MEMORY), Date.now());
+  const database = await buildDemo(sqliteEngine(IN_MEMORY), Date.now());
   const sessions = {};
   for (const name of ['captain', 'curator', 'new-ios', 'new-android', 'fan-ios', 'fan-android']) {
-    sessions[name] = await store.write(async (tx) => {
+    sessions[name] = await database.write(async (tx) => {
       const userId = await ensureUser(tx, `${name}@example.com`);
       return { userId, token: await startSession(tx, userId) };
     });
   }
   const server = await startServer({
     settings: readSettings({ PORT: '0', RATE_LIMIT: '100000' }),
-    store,
+    database,
     log: consoleLog,
   });
   console.log(JSON.stringify({ url: server.url, sessions }));

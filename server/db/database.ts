@@ -43,7 +43,7 @@ const busy = (): Refusal =>
     { retryAfterMs: 5000 },
   );
 
-export class Store {
+export class Database {
   readonly db: Db;
   private readonly inTurn = serial();
 
@@ -55,13 +55,13 @@ export class Store {
   }
 
   /** Opens the database and migrates it. */
-  static async open(engine: Engine, clock: Clock = () => Date.now()): Promise<Store> {
-    const store = new Store(engine, clock);
+  static async open(engine: Engine, clock: Clock = () => Date.now()): Promise<Database> {
+    const database = new Database(engine, clock);
     try {
-      await migrate(store);
-      return store;
+      await migrate(database);
+      return database;
     } catch (error) {
-      await store.close();
+      await database.close();
       throw error;
     }
   }
