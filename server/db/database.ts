@@ -2,13 +2,14 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { Kysely, sql } from 'kysely';
 
+import { MINUTE } from '@/domain/koreaTime';
 import { serial } from '@/domain/serial';
 
 import { Refusal } from '../refusal';
 import type { Settings } from '../settings';
 import { appendChanges, type Change } from './changes';
 import type { Engine } from './engine';
-import { migrate } from './migrate';
+import { CURRENT_FORMAT, formatOfDatabase, migrate } from './migrate';
 import { postgresEngine } from './postgres';
 import type { Db, Schema } from './schema';
 import { sqliteEngine, sqliteFile } from './sqlite';
@@ -30,6 +31,7 @@ export interface Tx extends Reader {
 export type Work<T> = (tx: Tx) => Promise<T>;
 
 const LOCK_WAIT_MS = 3000;
+const MIGRATION_LOCK_WAIT_MS = 10 * MINUTE;
 const RETRY_PAUSE_MS = 10;
 
 const busy = (): Refusal =>
@@ -58,7 +60,9 @@ export class Database {
   static async open(engine: Engine, clock: Clock = () => Date.now()): Promise<Database> {
     const database = new Database(engine, clock);
     try {
-      await migrate(database);
+      // Asked first without the write lock, which an import may be holding. A new database has no such table.
+      if ((await formatOfDatabase(database.db).catch(() => 0)) !== CURRENT_FORMAT)
+        await database.write(({ db }) => migrate(db, engine), MIGRATION_LOCK_WAIT_MS);
       return database;
     } catch (error) {
       await database.close();

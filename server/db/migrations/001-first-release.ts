@@ -1,5 +1,6 @@
-/** Written in the SQL that SQLite and PostgreSQL share; `binary` is their one differing type. */
-export const firstRelease = (binary: string): string => `
+import { runStatements, type Migration } from './migration';
+
+const tables = (binary: string): string => `
   create table users (
     id text primary key,
     "authId" text not null,
@@ -224,3 +225,5 @@ export const firstRelease = (binary: string): string => `
   );
   create index alerts_by_time on alerts ("createdAt", "userId", id)
 `;
+
+export const firstRelease: Migration = (db, engine) => runStatements(db, tables(engine.binaryType));
