@@ -10,18 +10,14 @@ import type { LiveMessage } from '@/types/live';
 import { call, CallError, type Send } from './api/client';
 import { LiveSocket } from './api/liveSocket';
 import { resources } from './api/resources';
-import { commonWords } from './i18n/common';
-import { matchWords } from './i18n/matches';
-import { wordsNow } from './i18n/words';
 import { AlertFeed } from './notifier/alertFeed';
-import { Outbox } from './offline/outbox';
 import { RankingTable } from './offline/rankingTable';
 import { Reads } from './offline/reads';
 import { remember } from './offline/remember';
 import { SavedTable } from './offline/savedTable';
 import { accountStorage, type DeviceStorage } from './offline/storage';
 import { onWake } from './platform/host';
-import { showFailure } from './toast';
+import { Writes } from './writes';
 
 /**
  * Everything that belongs to the person signed in: their cache, outbox, socket and alerts. It is made
@@ -30,7 +26,7 @@ import { showFailure } from './toast';
 export class Account {
   readonly reads: Reads;
   readonly rankings: RankingTable;
-  readonly outbox: Outbox;
+  readonly writes: Writes;
   readonly alerts: AlertFeed;
   private readonly storage: DeviceStorage;
   private readonly live: LiveSocket;
@@ -44,11 +40,7 @@ export class Account {
     this.reads = new Reads(this.storage, this.send);
     this.rankings = new RankingTable(new SavedTable(this.storage), this.send);
     this.alerts = new AlertFeed(this.storage, this.reads);
-    this.outbox = new Outbox(this.storage, this.send, {
-      onAnswered: () => this.refreshAfterWrite(),
-      onRefused: ({ kind }, { message }) =>
-        showFailure(wordsNow(commonWords).notSent(wordsNow(matchWords).writes[kind], message)),
-    });
+    this.writes = new Writes(this.storage, this.send, () => this.refreshAfterWrite());
     this.live = new LiveSocket(session.token, {
       onConnect: () => this.catchUp(),
       onMessage: (message) => this.receive(message),
@@ -75,7 +67,7 @@ export class Account {
         remember(this.storage, 'scope', rankingScope, NATIONWIDE),
       ]),
       this.reads.restore(),
-      this.outbox.restore(),
+      this.writes.restore(),
     ]);
     this.stops = [
       ...remembering,
@@ -88,28 +80,14 @@ export class Account {
     this.alerts.start();
     this.live.connect();
     void this.rankings.refresh();
-    void this.outbox.flush();
+    void this.writes.flush();
   }
 
   async close(): Promise<void> {
     for (const stop of this.stops) stop();
-    for (const part of [this.live, this.outbox, this.rankings]) part.close();
+    for (const part of [this.live, this.writes, this.rankings]) part.close();
     await this.alerts.stop();
     this.storage.close();
-  }
-
-  /** A write that needs the server's answer now. Those that can wait go through the outbox. */
-  async write<Reply>(
-    method: 'POST' | 'PUT' | 'PATCH' | 'DELETE',
-    url: string,
-    data?: object,
-  ): Promise<Reply> {
-    try {
-      return await this.send<Reply>({ method, url, data });
-    } finally {
-      // After a refusal too, which often means that the screen was out of date.
-      this.refreshAfterWrite();
-    }
   }
 
   /** Changes to the table come by socket, when there is one. */
@@ -124,7 +102,7 @@ export class Account {
 
   private catchUp(): void {
     void this.reads.invalidate();
-    void this.outbox.flush();
+    void this.writes.flush();
   }
 
   private receive(message: LiveMessage): void {

@@ -39,7 +39,7 @@ export function Inbox(): ReactNode {
   useEffect(() => account.alerts.askPermission(), [account]);
   useEffect(() => {
     // Offline they simply stay unread.
-    if (upTo) account.write('POST', '/notifications/read', { upTo }).catch(() => undefined);
+    if (upTo) account.writes.send('POST', '/notifications/read', { upTo }).catch(() => undefined);
   }, [account, upTo]);
 
   return (

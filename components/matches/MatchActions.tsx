@@ -55,7 +55,7 @@ function Booking({ offer, now }: { offer: Offer; now: number }): ReactNode {
   const book = async (): Promise<void> => {
     account.reads.put(
       resources.offer(offer.id),
-      await account.write<OfferDetail>('POST', `${offerPath(offer.id)}/book`, { teamId: team.teamId }),
+      await account.writes.send<OfferDetail>('POST', `${offerPath(offer.id)}/book`, { teamId: team.teamId }),
     );
     showToast(words.booked);
   };
@@ -86,7 +86,8 @@ function Cancelling({ offer, teamId, now }: { offer: Offer; teamId: string; now:
     action: words.cancelAction,
     isDestructive: true,
   };
-  const cancel = (): Promise<void> => account.write('POST', `${offerPath(offer.id)}/cancel`, { teamId });
+  const cancel = (): Promise<void> =>
+    account.writes.send('POST', `${offerPath(offer.id)}/cancel`, { teamId });
   return (
     <Button
       look="outline"
@@ -118,7 +119,7 @@ function Reviewing({ resultId }: { resultId: string }): ReactNode {
   const account = useAccount();
   const { run, isBusy } = useAction();
   const decide = (decision: Review['decision'], action: string) => (): void =>
-    run(() => account.write('POST', `/results/${resultId}/review`, { decision }), {
+    run(() => account.writes.send('POST', `/results/${resultId}/review`, { decision }), {
       question: { title: action, hint: words.reviewHint, action, isDestructive: decision === 'void' },
     });
   return (

@@ -14,7 +14,7 @@ export function SignOutButton(): ReactNode {
   const account = useAccount();
 
   async function leave(): Promise<void> {
-    const unsent = account.outbox.waiting.get().length;
+    const unsent = account.writes.outbox.waiting.get().length;
     const question = {
       title: words.unsentTitle,
       hint: words.unsentHint(unsent),

@@ -42,7 +42,7 @@ export function ProfileForm({ me, onSaved }: { me: Me; onSaved?: () => void }): 
   const save = (): void =>
     form.submit(async (values) => {
       const edit: ProfileEdit = { ...values, yearsPlayed: readWholeNumber(values.yearsPlayed) };
-      account.reads.put(resources.me(), await account.write<Me>('PATCH', '/me', edit));
+      account.reads.put(resources.me(), await account.writes.send<Me>('PATCH', '/me', edit));
       onSaved?.();
     });
 

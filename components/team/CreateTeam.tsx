@@ -23,7 +23,7 @@ export function CreateTeam({ regionCode = '' }: { regionCode?: string }): ReactN
   const region = findRegion(regionCode) ?? findRegion(myDistrict);
 
   async function create(fields: NewTeam): Promise<void> {
-    const team = await account.write<Team>('POST', '/teams', fields);
+    const team = await account.writes.send<Team>('POST', '/teams', fields);
     account.reads.put(resources.team(team.id), team);
     chosenTeamId.set(team.id);
     account.alerts.askPermission();

@@ -29,7 +29,7 @@ export function LogoEditor({ team }: { team: Team }): ReactNode {
         await Linking.openSettings();
     } else if (picked.outcome === 'picked') {
       if (picked.bytes > MAX_LOGO_BYTES) throw new Error(LOGO_TOO_LARGE[language]);
-      await account.write('POST', `${teamPath(team.id)}/logo`, picked.form);
+      await account.writes.send('POST', `${teamPath(team.id)}/logo`, picked.form);
     }
   }
 

@@ -15,7 +15,7 @@ function useEditor(player: Player): (edit: MembershipEdit, question?: Question) 
   const account = useAccount();
   const { run } = useAction();
   return (edit, question) => () =>
-    run(() => account.write('PATCH', `/members/${player.id}`, edit), { question });
+    run(() => account.writes.send('PATCH', `/members/${player.id}`, edit), { question });
 }
 
 export function JoinRequest({ player }: { player: Player }): ReactNode {

@@ -55,12 +55,12 @@ export function TeamActions({ team }: { team: Team }): ReactNode {
   if (membership?.role === 'manager' && membership.status === 'active') return <ManagerLinks team={team} />;
 
   async function requestToJoin(): Promise<void> {
-    await account.write('POST', `${teamPath(team.id)}/members`);
+    await account.writes.send('POST', `${teamPath(team.id)}/members`);
     account.alerts.askPermission();
     showToast(words.requested);
   }
   const withdraw = (): Promise<void> =>
-    account.write('PATCH', `/members/${membership?.id}`, { status: 'left' });
+    account.writes.send('PATCH', `/members/${membership?.id}`, { status: 'left' });
 
   return (
     <>
@@ -93,6 +93,7 @@ export function LeaveButton({ team }: { team: Team }): ReactNode {
     action: words.leave,
     isDestructive: true,
   };
-  const leave = (): Promise<void> => account.write('PATCH', `/members/${membership.id}`, { status: 'left' });
+  const leave = (): Promise<void> =>
+    account.writes.send('PATCH', `/members/${membership.id}`, { status: 'left' });
   return <Button look="text" label={words.leave} isBusy={isBusy} onPress={() => run(leave, { question })} />;
 }

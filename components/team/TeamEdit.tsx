@@ -30,11 +30,11 @@ function Editor({ team }: { team: Team }): ReactNode {
   const { run, isBusy } = useAction();
 
   async function save(fields: NewTeam): Promise<void> {
-    await account.write('PATCH', teamPath(team.id), fields);
+    await account.writes.send('PATCH', teamPath(team.id), fields);
     showToast(common.saved);
   }
   async function deleteTeam(): Promise<void> {
-    await account.write('DELETE', teamPath(team.id));
+    await account.writes.send('DELETE', teamPath(team.id));
     router.dismissTo('/');
   }
   const question = {

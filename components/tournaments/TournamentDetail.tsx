@@ -33,7 +33,7 @@ function Details({ tournament }: { tournament: Tournament }): ReactNode {
   const { id, following, rulesText } = tournament;
 
   async function toggleFollowing(): Promise<void> {
-    await account.write(following ? 'DELETE' : 'PUT', `${tournamentPath(id)}/follow`);
+    await account.writes.send(following ? 'DELETE' : 'PUT', `${tournamentPath(id)}/follow`);
     account.reads.put(resources.tournament(id), { ...tournament, following: !following });
     if (!following) account.alerts.askPermission();
   }

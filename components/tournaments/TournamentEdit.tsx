@@ -34,7 +34,7 @@ function Fields({ tournament }: { tournament?: Tournament }): ReactNode {
 
   const save = (): void =>
     form.submit(async (values) => {
-      const saved = await account.write<Tournament>(
+      const saved = await account.writes.send<Tournament>(
         tournament ? 'PATCH' : 'POST',
         tournament ? tournamentPath(tournament.id) : '/tournaments',
         fromValues(values),

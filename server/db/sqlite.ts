@@ -17,7 +17,7 @@ const MAX_KEPT_STATEMENT_LENGTH = 2500;
 const isLockTaken = (error: unknown): boolean => errorCode(error).startsWith('SQLITE_BUSY');
 
 /** Of processes that switch a new file together, all but one fail at once, whatever the busy timeout. */
-function switchToWal(connection: Sqlite.Sqlite): void {
+function switchToWal(connection: Sqlite.Database): void {
   const giveUpAt = performance.now() + SWITCH_TIMEOUT_MS;
   for (;;) {
     try {
@@ -29,7 +29,7 @@ function switchToWal(connection: Sqlite.Sqlite): void {
 }
 
 /** Kysely prepares each query afresh, which costs more than running most of them. */
-function reusingStatements(connection: Sqlite.Sqlite): SqliteDatabase {
+function reusingStatements(connection: Sqlite.Database): SqliteDatabase {
   const statements = new Map<string, Sqlite.Statement>();
   return {
     close: () => connection.close(),
