@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { DIVISIONS } from '@/domain/division';
 import { POSITIONS } from '@/domain/profile';
 import { TEAM_INTRO, TEAM_NAME } from '@/domain/team';
 
@@ -47,6 +48,7 @@ export const Team = TeamBrief.extend({
   provinceCode: z.string(),
   districtCode: z.string(),
   intro: z.string(),
+  division: z.enum(DIVISIONS).nullable(),
   matchesPlayed: z.number(),
   wins: z.number(),
   losses: z.number(),
@@ -73,6 +75,7 @@ export const NewTeam = z.object({
   provinceCode: z.string(),
   districtCode: z.string(),
   intro: ruledText(TEAM_INTRO).optional(),
+  division: z.enum(DIVISIONS).nullish(),
 });
 export type NewTeam = z.infer<typeof NewTeam>;
 

@@ -68,19 +68,22 @@ export async function insertTeams(
   const teamIds: string[] = [];
   for (const batch of chunksOf(teams, STATEMENT_ROWS)) {
     const ids = await unusedTeamIds(tx, batch.length);
-    const rows = batch.map(({ name, provinceCode, districtCode, intro = '' }, index): TeamRow => ({
-      ...NO_TOTALS,
-      id: ids[index] as string,
-      name,
-      nameKey: nameKey(name),
-      logoId: null,
-      provinceCode,
-      districtCode,
-      intro,
-      createdBy,
-      createdAt: toIso(tx.now),
-      deletedAt: null,
-    }));
+    const rows = batch.map(
+      ({ name, provinceCode, districtCode, division = null, intro = '' }, index): TeamRow => ({
+        ...NO_TOTALS,
+        id: ids[index] as string,
+        name,
+        nameKey: nameKey(name),
+        logoId: null,
+        provinceCode,
+        districtCode,
+        division,
+        intro,
+        createdBy,
+        createdAt: toIso(tx.now),
+        deletedAt: null,
+      }),
+    );
     await tx.db.insertInto('teams').values(rows).execute();
     teamIds.push(...ids);
   }

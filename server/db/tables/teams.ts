@@ -1,3 +1,4 @@
+import type { Division } from '@/domain/division';
 import type { Totals } from '@/domain/elo';
 import type { Membership } from '@/types/teams';
 
@@ -11,6 +12,7 @@ export interface TeamRow extends Totals {
   logoId: string | null;
   provinceCode: string;
   districtCode: string;
+  division: Division | null;
   intro: string;
   createdBy: string | null;
   createdAt: Time;
