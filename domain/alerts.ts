@@ -1,18 +1,38 @@
-import { startOfDay, wallClock, type Day } from './koreaTime';
-import type { Language } from './problem';
+import type { Day } from './koreaTime';
 
-export const ALERT_KINDS = [
+/** Their `subject` is the team, and so is their target. */
+export const TEAM_ALERTS = [
   'joinRequested',
   'joinApproved',
+  'joinRejected',
+  'memberRemoved',
+  'teamDeleted',
+  'teamRemoved',
+  'teamReset',
+  'teamMerged',
+] as const;
+
+/** Their `subject` is the opponent, their target the match, and their `day` the day of play. */
+export const MATCH_ALERTS = [
   'matchProposed',
+  'proposalDeclined',
+  'proposalWithdrawn',
+  'proposalExpired',
   'matchBooked',
   'matchCancelled',
+  'matchRecorded',
+  'matchLapsed',
   'resultEntered',
+  'resultCorrected',
   'resultConfirmed',
   'resultDisputed',
+  'matchCorrected',
   'matchVoided',
-  'entryClosing',
 ] as const;
+
+export const TOURNAMENT_ALERTS = ['entryClosing', 'tournamentChanged', 'tournamentUnpublished'] as const;
+
+export const ALERT_KINDS = [...TEAM_ALERTS, ...MATCH_ALERTS, ...TOURNAMENT_ALERTS, 'reviewNeeded'] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
 /** Something that a person should hear of, in a form that either language can be made from. */
@@ -20,10 +40,12 @@ export interface AlertMessage {
   kind: AlertKind;
   /** The name of the team or tournament that it speaks of. Never a person's. */
   subject: string;
-  /** The team, offer or tournament that it opens. */
+  /** The team, match or tournament that it is about. */
   targetId: string;
   /** For `entryClosing`, the last day of entry. */
-  deadline: Day | null;
+  deadline?: Day | null;
+  /** The day of the match, or a tournament's first. */
+  day?: Day | null;
 }
 
 export interface Reminder {
@@ -41,44 +63,3 @@ export interface Notifier {
 
 /** The same for a deadline's reminder on the phone and its alert from the server, so it rings once. */
 export const reminderId = ({ targetId, deadline }: AlertMessage): string => `entry:${targetId}:${deadline}`;
-
-export function alertText({ kind, subject, deadline }: AlertMessage, language: Language): string {
-  const day = deadline && wallClock(startOfDay(deadline));
-  const sentences: Record<AlertKind, Record<Language, string>> = {
-    joinRequested: {
-      en: `Someone asked to join ${subject}.`,
-      ko: `${subject} 팀에 새 가입 신청이 있습니다.`,
-    },
-    joinApproved: { en: `You are now a member of ${subject}.`, ko: `${subject} 팀 가입이 승인되었습니다.` },
-    matchProposed: { en: `${subject} proposed a match.`, ko: `${subject} 팀이 경기를 제안했습니다.` },
-    matchBooked: {
-      en: `Your match against ${subject} is booked.`,
-      ko: `${subject} 팀과의 경기가 예약되었습니다.`,
-    },
-    matchCancelled: {
-      en: `Your match against ${subject} was cancelled.`,
-      ko: `${subject} 팀과의 경기가 취소되었습니다.`,
-    },
-    resultEntered: {
-      en: `${subject} entered a result. Confirm or dispute it.`,
-      ko: `${subject} 팀이 결과를 입력했습니다. 확인해 주세요.`,
-    },
-    resultConfirmed: {
-      en: `The result against ${subject} is confirmed.`,
-      ko: `${subject} 팀과의 경기 결과가 확정되었습니다.`,
-    },
-    resultDisputed: {
-      en: `${subject} disputed your result.`,
-      ko: `${subject} 팀이 결과에 이의를 제기했습니다.`,
-    },
-    matchVoided: {
-      en: `Your match against ${subject} is void.`,
-      ko: `${subject} 팀과의 경기가 무효 처리되었습니다.`,
-    },
-    entryClosing: {
-      en: `Entry for ${subject} closes on ${deadline}.`,
-      ko: `${subject} 접수가 ${day ? `${day.month}월 ${day.date}일에` : '곧'} 마감됩니다.`,
-    },
-  };
-  return sentences[kind][language];
-}

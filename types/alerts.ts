@@ -10,6 +10,7 @@ export const Alert = z.object({
   subject: z.string(),
   targetId: Id,
   deadline: Day.nullable(),
+  day: Day.nullable().describe("The day of the match, or a tournament's first"),
   message: z.string().describe('The alert as a sentence, in the language of the request'),
   createdAt: Time,
   read: z.boolean(),

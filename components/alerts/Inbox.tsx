@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { alertText } from '@/domain/alerts';
+import { alertText } from '@/domain/alertText';
 import { resources } from '@/lib/api/resources';
 import { useAccount } from '@/lib/hooks/useAccount';
 import { useRead } from '@/lib/hooks/useRead';

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
-import { alertText, reminderId, type AlertMessage, type Notifier, type Reminder } from '@/domain/alerts';
+import { reminderId, type AlertMessage, type Notifier, type Reminder } from '@/domain/alerts';
+import { alertText } from '@/domain/alertText';
 import { language } from '@/store/language';
 
 import { READ_KEYS, type DeviceStorage } from '../offline/storage';

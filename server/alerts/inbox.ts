@@ -1,4 +1,5 @@
-import { alertText, type Notifier } from '@/domain/alerts';
+import type { Notifier } from '@/domain/alerts';
+import { alertText } from '@/domain/alertText';
 import { toIso } from '@/domain/koreaTime';
 import type { Language } from '@/domain/problem';
 import type { Alert } from '@/types/alerts';

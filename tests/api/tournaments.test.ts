@@ -127,7 +127,7 @@ describe('a follower', () => {
       {
         targetId: id,
         createdAt: '2026-09-02T03:00:00.000Z',
-        message: 'Entry for 가을 배구 축제 closes on 2026-09-05.',
+        message: 'Entry for 가을 배구 축제 closes on 5 Sep.',
       },
     ]);
     expect(await alertsOf(curator)).toEqual([]);

@@ -2,7 +2,7 @@ import type { AlertMessage } from '@/domain/alerts';
 
 import type { Flag, Time } from './columns';
 
-export interface AlertRow extends AlertMessage {
+export interface AlertRow extends Required<AlertMessage> {
   userId: string;
   id: number;
   createdAt: Time;
