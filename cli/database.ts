@@ -3,10 +3,10 @@ import { existsSync } from 'node:fs';
 import { Kysely } from 'kysely';
 
 import { MINUTE } from '@/domain/koreaTime';
+import { engineFor, Database } from '@/server/db/database';
 import { errorCode } from '@/server/db/engine';
 import type { Db, Schema } from '@/server/db/schema';
 import { sqliteFile } from '@/server/db/sqlite';
-import { engineFor, Database } from '@/server/db/database';
 import { Refusal, SetupError } from '@/server/refusal';
 import type { Settings } from '@/server/settings';
 

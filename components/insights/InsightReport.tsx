@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
 import { PERIODS, TIERS, type Period } from '@/domain/insights';
+import { percent, signed } from '@/domain/numbers';
 import { resources } from '@/lib/api/resources';
 import { useRead } from '@/lib/hooks/useRead';
 import { commonWords } from '@/lib/i18n/common';
 import { insightWords } from '@/lib/i18n/insights';
-import { percent, signed } from '@/lib/i18n/numbers';
 import { teamWords } from '@/lib/i18n/teams';
 import { useWords } from '@/lib/i18n/words';
 import type { FullInsights } from '@/types/insights';

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { signed } from '@/domain/numbers';
 import type { AwaitedStep } from '@/domain/offer';
 import { placeName } from '@/domain/regions';
 import { countSets } from '@/domain/sets';
@@ -10,7 +11,6 @@ import { useAccount } from '@/lib/hooks/useAccount';
 import { useMyTeams } from '@/lib/hooks/useMe';
 import { formatDateTime } from '@/lib/i18n/dates';
 import { matchWords } from '@/lib/i18n/matches';
-import { signed } from '@/lib/i18n/numbers';
 import { rankingWords } from '@/lib/i18n/rankings';
 import { joined, useLanguage } from '@/lib/i18n/words';
 import type { Offer } from '@/types/matches';

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { signed } from '@/domain/numbers';
 import { countSets } from '@/domain/sets';
 import { matchWords } from '@/lib/i18n/matches';
-import { signed } from '@/lib/i18n/numbers';
 import { joined, useLanguage, useWords } from '@/lib/i18n/words';
 import type { Offer } from '@/types/matches';
 import type { TeamBrief } from '@/types/teams';

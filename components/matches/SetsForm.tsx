@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { readWholeNumber } from '@/domain/numbers';
 import { checkSets, maxSets, type SetScore } from '@/domain/sets';
 import { offerPath } from '@/lib/api/resources';
 import { useForm } from '@/lib/hooks/useForm';
 import { useSendOrQueue, useWaitingWrites } from '@/lib/hooks/useOutbox';
 import { matchWords } from '@/lib/i18n/matches';
-import { readWholeNumber } from '@/lib/i18n/numbers';
 import { useWords } from '@/lib/i18n/words';
 import type { NewResult, OfferDetail } from '@/types/matches';
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { readWholeNumber } from '@/domain/numbers';
 import { checkVbti, checkYearsPlayed, NICKNAME, POSITIONS } from '@/domain/profile';
 import { checkDistrict } from '@/domain/regions';
 import { checkText } from '@/domain/text';
@@ -8,7 +9,6 @@ import { useAccount } from '@/lib/hooks/useAccount';
 import { useForm } from '@/lib/hooks/useForm';
 import { accountWords } from '@/lib/i18n/account';
 import { commonWords } from '@/lib/i18n/common';
-import { readWholeNumber } from '@/lib/i18n/numbers';
 import { useWords } from '@/lib/i18n/words';
 import type { Me, ProfileEdit } from '@/types/accounts';
 

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { expectedChance } from '@/domain/elo';
 import { forecastMatch, type Prospect } from '@/domain/forecast';
+import { percent, signed } from '@/domain/numbers';
 import { NATIONWIDE } from '@/domain/regions';
 import { useMyTeams } from '@/lib/hooks/useMe';
 import { useTable } from '@/lib/hooks/useRankings';
-import { percent, signed } from '@/lib/i18n/numbers';
 import { rankingWords } from '@/lib/i18n/rankings';
 import { joined, useWords } from '@/lib/i18n/words';
 

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { percent, signed } from '@/domain/numbers';
 import { countSets, setsToText } from '@/domain/sets';
 import { formatDate } from '@/lib/i18n/dates';
-import { percent, signed } from '@/lib/i18n/numbers';
 import { rankingWords } from '@/lib/i18n/rankings';
 import { joined, useLanguage } from '@/lib/i18n/words';
 import type { LedgerEntry } from '@/types/rankings';

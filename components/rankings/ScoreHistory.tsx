@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { STARTING_SCORE } from '@/domain/elo';
+import { signed } from '@/domain/numbers';
 import { resources } from '@/lib/api/resources';
 import { useTable } from '@/lib/hooks/useRankings';
 import { useRead } from '@/lib/hooks/useRead';
-import { signed } from '@/lib/i18n/numbers';
 import { rankingWords } from '@/lib/i18n/rankings';
 import { useWords } from '@/lib/i18n/words';
 

@@ -1,10 +1,10 @@
+import { readWholeNumber } from '@/domain/numbers';
 import { VENUE } from '@/domain/offer';
 import { checkProvince } from '@/domain/regions';
 import { checkDayChosen } from '@/domain/required';
 import { checkText } from '@/domain/text';
 import { checkDates, checkFee, DIVISION, ORGANISER, RULES_TEXT, TOURNAMENT_NAME } from '@/domain/tournament';
 import type { Problems } from '@/lib/hooks/useForm';
-import { readWholeNumber } from '@/lib/i18n/numbers';
 import type { NewTournament, Tournament } from '@/types/tournaments';
 
 export const DAY_FIELDS = ['entryStart', 'entryEnd', 'eventStart', 'eventEnd'] as const;

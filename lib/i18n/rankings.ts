@@ -6,9 +6,9 @@ import {
   SETTLED_K,
   STARTING_SCORE,
 } from '@/domain/elo';
+import { grouped, signed } from '@/domain/numbers';
 import { TREND_DAYS } from '@/domain/standings';
 
-import { grouped, signed } from './numbers';
 import { defineWords, plural } from './words';
 
 export const rankingWords = defineWords(

@@ -1,6 +1,6 @@
+import { grouped } from '@/domain/numbers';
 import { REMIND_DAYS_BEFORE } from '@/domain/tournament';
 
-import { grouped } from './numbers';
 import { defineWords } from './words';
 
 export const tournamentWords = defineWords(

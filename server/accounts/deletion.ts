@@ -1,7 +1,7 @@
 import { BLANK_PROFILE, loadUser } from './users';
 import type { Tx } from '../db/database';
-import { CURRENT, membershipsOf } from '../teams/roster';
 import { editMembership } from '../teams/joining';
+import { CURRENT, membershipsOf } from '../teams/roster';
 
 /** Keeps a nameless record for past matches to point at, and removes all else about the person. */
 export async function deleteAccount(tx: Tx, userId: string): Promise<void> {

@@ -9,8 +9,8 @@ import { parseContact } from './contact';
 import { senderFor } from './senders';
 import { startSession } from './sessions';
 import { ensureUser } from './users';
-import type { SignInCodeRow } from '../db/schema';
 import type { Tx } from '../db/database';
+import type { SignInCodeRow } from '../db/schema';
 import { Refusal } from '../refusal';
 import { digest, newId } from '../util/ids';
 

@@ -3,8 +3,8 @@ import { cleanVbti } from '@/domain/profile';
 import { checkDistrict } from '@/domain/regions';
 import type { Me, ProfileEdit } from '@/types/accounts';
 
-import type { UserRow } from '../db/schema';
 import type { Reader, Tx } from '../db/database';
+import type { UserRow } from '../db/schema';
 import { Refusal, refuseIf } from '../refusal';
 import { announceTeam, membershipsOf } from '../teams/roster';
 import { newId } from '../util/ids';

@@ -7,8 +7,8 @@ import type { BoardQuery, Offer } from '@/types/matches';
 
 import { completeOffers } from './offerRecords';
 import { selectOffersOfTeam, type OfferQuery } from './teamOffers';
-import type { OfferRow } from '../db/schema';
 import type { Reader } from '../db/database';
+import type { OfferRow } from '../db/schema';
 import { chosenMembership, managedTeamIds } from '../teams/roster';
 import { loadTeam } from '../teams/teams';
 import { toPage } from '../util/paging';

@@ -12,8 +12,8 @@ import { checkDistrict } from '@/domain/regions';
 import type { NewOffer, Offer } from '@/types/matches';
 
 import { alertSides, announceOffer, loadOffer, moveOffer, refuseStep } from './offerRecords';
-import { toFlag } from '../db/schema';
 import type { Reader, Tx } from '../db/database';
+import { toFlag } from '../db/schema';
 import { Refusal, refuseIf } from '../refusal';
 import { selectOffersOfTeam } from './teamOffers';
 import { announceTeam, requireManager } from '../teams/roster';

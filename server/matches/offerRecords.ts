@@ -6,8 +6,8 @@ import { logoPath } from '@/domain/team';
 import type { MatchResult, Offer } from '@/types/matches';
 
 import { inboxOf } from '../alerts/inbox';
-import type { OfferRow, ResultRow } from '../db/schema';
 import type { Reader, Tx } from '../db/database';
+import type { OfferRow, ResultRow } from '../db/schema';
 import { found, refuseIf } from '../refusal';
 import { memberIds } from '../teams/roster';
 

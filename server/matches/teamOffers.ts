@@ -5,8 +5,8 @@ import type { Page } from '@/types/common';
 import type { Offer, TeamOffer } from '@/types/matches';
 
 import { completeOffers } from './offerRecords';
-import type { OfferRow, Schema } from '../db/schema';
 import type { Reader } from '../db/database';
+import type { OfferRow, Schema } from '../db/schema';
 import { managedTeamIds } from '../teams/roster';
 import { toPage } from '../util/paging';
 

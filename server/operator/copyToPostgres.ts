@@ -1,7 +1,7 @@
 import { readSnapshot } from './snapshot';
 import { lastChange } from '../db/changes';
-import type { Db, Schema } from '../db/schema';
 import type { Database } from '../db/database';
+import type { Db, Schema } from '../db/schema';
 import { verifyLedger } from '../rankings/verify';
 import { SetupError } from '../refusal';
 import { STATEMENT_ROWS } from '../util/chunks';

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
-import type { Db } from '../db/schema';
 import type { Database } from '../db/database';
+import type { Db } from '../db/schema';
 
 const BEGIN_READ = { sqlite: 'begin', postgres: 'begin isolation level repeatable read read only' };
 

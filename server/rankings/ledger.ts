@@ -4,8 +4,8 @@ import { playMatch, type Outcome, type Totals } from '@/domain/elo';
 import { koreaDay, toIso } from '@/domain/koreaTime';
 import { setsToText, swapSides, type SetScore } from '@/domain/sets';
 
-import { toFlag, type Db, type LedgerRow } from '../db/schema';
 import type { Tx } from '../db/database';
+import { toFlag, type Db, type LedgerRow } from '../db/schema';
 import { chunksOf, STATEMENT_ROWS } from '../util/chunks';
 
 export const TOTALS = [

@@ -1,12 +1,12 @@
 import { toIso } from '@/domain/koreaTime';
 import type { Membership, MembershipEdit } from '@/types/teams';
 
-import { inboxOf } from '../alerts/inbox';
-import type { MembershipRow, TeamRow } from '../db/schema';
-import type { Tx } from '../db/database';
-import { found, Refusal } from '../refusal';
 import { addMembership, announceTeam, CURRENT, memberIds, membershipsOf, requireManager } from './roster';
 import { loadTeam } from './teams';
+import { inboxOf } from '../alerts/inbox';
+import type { Tx } from '../db/database';
+import type { MembershipRow, TeamRow } from '../db/schema';
+import { found, Refusal } from '../refusal';
 
 const alertAbout = (
   tx: Tx,

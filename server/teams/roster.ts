@@ -1,8 +1,8 @@
 import { toIso } from '@/domain/koreaTime';
 import type { Membership } from '@/types/teams';
 
-import type { MembershipRow } from '../db/schema';
 import type { Reader, Tx } from '../db/database';
+import type { MembershipRow } from '../db/schema';
 import { Refusal } from '../refusal';
 import { newId } from '../util/ids';
 

@@ -4,8 +4,8 @@ import { checkDistrict } from '@/domain/regions';
 import { nameKey } from '@/domain/text';
 import type { NewTeam, TeamEdit } from '@/types/teams';
 
-import type { TeamRow } from '../db/schema';
 import type { Reader, Tx } from '../db/database';
+import type { TeamRow } from '../db/schema';
 import { found, Refusal, refuseIf } from '../refusal';
 import { addMembership, announceTeam, memberIds, requireManager } from './roster';
 import { chunksOf, STATEMENT_ROWS } from '../util/chunks';

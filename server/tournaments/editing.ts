@@ -4,8 +4,8 @@ import type { NewTournament, TournamentEdit } from '@/types/tournaments';
 import { requireCurator } from '../accounts/users';
 import { audit } from '../audit';
 import { viewTournament } from './listing';
-import { toFlag, type TournamentRow } from '../db/schema';
 import type { Tx } from '../db/database';
+import { toFlag, type TournamentRow } from '../db/schema';
 import { refuseIf } from '../refusal';
 import { newId } from '../util/ids';
 

@@ -6,8 +6,8 @@ import type { Page } from '@/types/common';
 import type { MonthQuery, Tournament, TournamentBrief, TournamentQuery } from '@/types/tournaments';
 
 import { isCurator } from '../accounts/users';
-import type { Schema, TournamentRow } from '../db/schema';
 import type { Reader } from '../db/database';
+import type { Schema, TournamentRow } from '../db/schema';
 import { found } from '../refusal';
 import { toPage } from '../util/paging';
 
