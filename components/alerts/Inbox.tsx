@@ -4,11 +4,12 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { alertText } from '@/domain/alertText';
 import { resources } from '@/lib/api/resources';
 import { useAccount } from '@/lib/hooks/useAccount';
+import { useMarkAlertsRead } from '@/lib/hooks/useAlertWrites';
 import { useRead } from '@/lib/hooks/useRead';
 import { formatRecent } from '@/lib/i18n/dates';
 import { homeWords } from '@/lib/i18n/home';
 import { joined, useLanguage, useWords } from '@/lib/i18n/words';
-import { alertLink } from '@/lib/notifier/localNotifier';
+import { alertLink } from '@/lib/notifier/alertLink';
 import type { Alert } from '@/types/alerts';
 
 import { Screen } from '../shell/Screen';
@@ -20,12 +21,13 @@ function AlertItem({ alert }: { alert: Alert }): ReactNode {
   const language = useLanguage();
   // Opening the inbox marks everything read; what was new stays marked until it is closed.
   const [isNew] = useState(!alert.read);
+  const link = alertLink(alert);
   return (
     <ListItem
       title={alertText(alert, language)}
       detail={joined(isNew && homeWords[language].unread, formatRecent(alert.createdAt, language))}
       isMine={isNew}
-      onPress={() => router.push(alertLink(alert))}
+      onPress={link ? () => router.push(link) : undefined}
     />
   );
 }
@@ -34,13 +36,9 @@ export function Inbox(): ReactNode {
   const words = useWords(homeWords);
   const account = useAccount();
   const read = useRead(resources.alerts());
-  const upTo = read.data?.items.find((alert) => !alert.read)?.id;
+  useMarkAlertsRead(read.data?.items.find((alert) => !alert.read)?.id);
 
   useEffect(() => account.alerts.askPermission(), [account]);
-  useEffect(() => {
-    // Offline they simply stay unread.
-    if (upTo) account.writes.send('POST', '/notifications/read', { upTo }).catch(() => undefined);
-  }, [account, upTo]);
 
   return (
     <Screen title={words.alerts}>
