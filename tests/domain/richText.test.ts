@@ -69,3 +69,20 @@ it('links only to http and https, and loses no Hangul, whatever it is given', ()
     }),
   );
 });
+
+it.each([
+  ['https://example.com/대회/신청서.hwp', 'https://example.com/대회/신청서.hwp'],
+  ['https://example.com/대회/신청서.hwp를 내려받으세요', 'https://example.com/대회/신청서.hwp'],
+  ['https://example.com/신청서.hwp(필수)', 'https://example.com/신청서.hwp'],
+  ['https://example.com/2027대회', 'https://example.com/2027대회'],
+  ['https://example.com/신청서(1).hwp', 'https://example.com/신청서(1).hwp'],
+  ['(https://example.com/wiki/배구_(운동))', 'https://example.com/wiki/배구_(운동)'],
+  ['https://example.com/?ids[]=1&q=배구, 또는', 'https://example.com/?ids[]=1&q=배구'],
+  ['https://example.com에서 접수', 'https://example.com'],
+  ['https://example.com(접수)', 'https://example.com'],
+  ['https://배구협회.한국/접수', 'https://배구협회.한국/접수'],
+  ['[신청서](https://example.com/신청서(1).hwp)', 'https://example.com/신청서(1).hwp'],
+  ['[[붙임1] 신청서](https://example.com/[붙임1].hwp)', 'https://example.com/[붙임1].hwp'],
+])('links %s to the whole address, and no more', (text, url) =>
+  expect(parseRichText(text)[0].spans.flatMap((span) => span.url ?? [])).toEqual([url]),
+);
