@@ -39,6 +39,7 @@ function inEnglish({ subject, day, deadline }: AlertMessage): Record<AlertKind, 
     entryClosing: `Entry for ${subject} closes ${deadline ? `on ${dayText(deadline, 'en')}` : 'soon'}.`,
     tournamentChanged: `The dates or venue of ${subject} changed. It starts${on}.`,
     tournamentUnpublished: `${subject}${on} is no longer listed.`,
+    tournamentRelisted: `${subject} is listed again. It starts${on}.`,
     reviewNeeded: `There is something new to review about ${subject}.`,
   };
 }
@@ -74,6 +75,7 @@ function inKorean({ subject, day, deadline }: AlertMessage): Record<AlertKind, s
     entryClosing: `${subject} 접수가 ${deadline ? `${dayText(deadline, 'ko')}에` : '곧'} 마감됩니다.`,
     tournamentChanged: `${subject}의 일정 또는 장소가 바뀌었습니다. ${on}시작합니다.`,
     tournamentUnpublished: `${on}${subject} 게시가 중단되었습니다.`,
+    tournamentRelisted: `${subject} 게시가 재개되었습니다. ${on}시작합니다.`,
     reviewNeeded: `${team}에 관해 검토할 항목이 생겼습니다.`,
   };
 }

@@ -30,7 +30,12 @@ export const MATCH_ALERTS = [
   'matchVoided',
 ] as const;
 
-export const TOURNAMENT_ALERTS = ['entryClosing', 'tournamentChanged', 'tournamentUnpublished'] as const;
+export const TOURNAMENT_ALERTS = [
+  'entryClosing',
+  'tournamentChanged',
+  'tournamentUnpublished',
+  'tournamentRelisted',
+] as const;
 
 export const ALERT_KINDS = [...TEAM_ALERTS, ...MATCH_ALERTS, ...TOURNAMENT_ALERTS, 'reviewNeeded'] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];

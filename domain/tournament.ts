@@ -10,7 +10,7 @@ export const REMIND_DAYS_BEFORE = 3;
 const REMINDER_HOUR = 9;
 
 const MAX_FEE = 100_000_000;
-export const MAX_DIVISIONS = 30;
+const MAX_DIVISIONS = 30;
 
 export const TOURNAMENT_NAME: TextRule = {
   field: 'tournament_name',
@@ -90,6 +90,20 @@ export function checkDates({
     };
   }
   return null;
+}
+
+export function checkDivisionCount(divisions: readonly string[]): Problem | null {
+  if (divisions.length <= MAX_DIVISIONS) return null;
+  return {
+    code: 'too_many_divisions',
+    en: `A tournament can list at most ${MAX_DIVISIONS} divisions.`,
+    ko: `참가 부문은 ${MAX_DIVISIONS}개까지 적을 수 있습니다.`,
+  };
+}
+
+export function checkFollowing({ eventEnd }: TournamentDates, today: Day): Problem | null {
+  if (today <= eventEnd) return null;
+  return { code: 'tournament_over', en: 'This tournament is over.', ko: '이미 끝난 대회입니다.' };
 }
 
 export function checkFee(fee: number | null): Problem | null {

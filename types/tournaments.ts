@@ -3,10 +3,10 @@ import { z } from 'zod';
 import { VENUE } from '@/domain/offer';
 import { checkProvince } from '@/domain/regions';
 import {
+  checkDivisionCount,
   checkFee,
   DIVISION,
   ENTRY_STATUSES,
-  MAX_DIVISIONS,
   ORGANISER,
   RULES_TEXT,
   TOURNAMENT_NAME,
@@ -47,7 +47,7 @@ export const NewTournament = z.object({
   eventEnd: Day,
   entryStart: Day,
   entryEnd: Day,
-  divisions: z.array(ruledText(DIVISION)).max(MAX_DIVISIONS).optional(),
+  divisions: z.array(ruledText(DIVISION)).superRefine(obeys(checkDivisionCount)).optional(),
   fee: z.number().nullable().superRefine(obeys(checkFee)).optional(),
   rulesText: ruledText(RULES_TEXT).optional(),
   published: z.boolean().optional(),

@@ -3,7 +3,15 @@ import { VENUE } from '@/domain/offer';
 import { checkProvince } from '@/domain/regions';
 import { checkDayChosen } from '@/domain/required';
 import { checkText } from '@/domain/text';
-import { checkDates, checkFee, DIVISION, ORGANISER, RULES_TEXT, TOURNAMENT_NAME } from '@/domain/tournament';
+import {
+  checkDates,
+  checkDivisionCount,
+  checkFee,
+  DIVISION,
+  ORGANISER,
+  RULES_TEXT,
+  TOURNAMENT_NAME,
+} from '@/domain/tournament';
 import type { Problems } from '@/lib/hooks/useForm';
 import type { NewTournament, Tournament } from '@/types/tournaments';
 
@@ -52,7 +60,9 @@ export function checkValues(values: TournamentValues): Problems<TournamentValues
     ...Object.fromEntries(
       DAY_FIELDS.map((field) => [field, order?.field === field ? order : checkDayChosen(values[field])]),
     ),
-    divisions: divisions.map((division) => checkText(division, DIVISION)).find(Boolean),
+    divisions:
+      checkDivisionCount(divisions) ??
+      divisions.map((division) => checkText(division, DIVISION)).find(Boolean),
     fee: checkFee(fee),
     rulesText: checkText(values.rulesText, RULES_TEXT),
   };

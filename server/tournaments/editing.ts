@@ -1,8 +1,11 @@
+import { koreaDay } from '@/domain/koreaTime';
 import { checkDates } from '@/domain/tournament';
-import type { NewTournament, TournamentEdit } from '@/types/tournaments';
+import type { NewTournament, Tournament, TournamentEdit } from '@/types/tournaments';
 
 import { requireCurator } from '../accounts/users';
+import { inboxOf } from '../alerts/inbox';
 import { audit } from '../audit';
+import { followerIds } from './follows';
 import { viewTournament } from './listing';
 import type { Tx } from '../db/database';
 import { toFlag, type TournamentRow } from '../db/schema';
@@ -36,6 +39,29 @@ export async function createTournament(tx: Tx, userId: string, input: NewTournam
   return id;
 }
 
+/** What a follower has planned around. */
+const PLACE_AND_DATES = ['venue', 'provinceCode', 'entryEnd', 'eventStart', 'eventEnd'] as const;
+
+async function alertFollowers(tx: Tx, before: Tournament, after: Tournament): Promise<void> {
+  const hasMoved = PLACE_AND_DATES.some((field) => before[field] !== after[field]);
+  const isNews = before.published !== after.published || (after.published && hasMoved);
+  const isOver = [before, after].every(({ eventEnd }) => eventEnd < koreaDay(tx.now));
+  if (!isNews || isOver) return;
+  const kind = !after.published
+    ? 'tournamentUnpublished'
+    : before.published
+      ? 'tournamentChanged'
+      : 'tournamentRelisted';
+  // An unpublished edit is a draft, which followers may not see.
+  const { name, eventStart } = after.published ? after : before;
+  await inboxOf(tx, await followerIds(tx, after.id)).notify({
+    kind,
+    subject: name,
+    targetId: after.id,
+    day: eventStart,
+  });
+}
+
 export async function editTournament(
   tx: Tx,
   userId: string,
@@ -43,6 +69,9 @@ export async function editTournament(
   edit: TournamentEdit,
 ): Promise<void> {
   await requireCurator(tx, userId);
-  await save(tx, userId, id, { ...(await viewTournament(tx, userId, id)), ...edit });
+  const before = await viewTournament(tx, userId, id);
+  const after = { ...before, ...edit };
+  await save(tx, userId, id, after);
+  await alertFollowers(tx, before, after);
   await audit(tx, userId, 'editTournament', id, { fields: Object.keys(edit) });
 }

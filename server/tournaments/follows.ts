@@ -1,9 +1,10 @@
 import { addDays, koreaDay } from '@/domain/koreaTime';
-import { REMIND_DAYS_BEFORE } from '@/domain/tournament';
+import { checkFollowing, REMIND_DAYS_BEFORE } from '@/domain/tournament';
 
 import { viewTournament } from './listing';
 import { inboxOf } from '../alerts/inbox';
 import type { Reader, Tx } from '../db/database';
+import { refuseIf } from '../refusal';
 
 export interface DueReminder {
   userId: string;
@@ -51,8 +52,17 @@ export async function remind(tx: Tx, { userId, tournamentId, name, entryEnd }: D
     });
 }
 
+export async function followerIds({ db }: Reader, tournamentId: string): Promise<string[]> {
+  const follows = await db
+    .selectFrom('follows')
+    .select('userId')
+    .where('tournamentId', '=', tournamentId)
+    .execute();
+  return follows.map(({ userId }) => userId);
+}
+
 export async function follow(tx: Tx, userId: string, tournamentId: string): Promise<void> {
-  await viewTournament(tx, userId, tournamentId);
+  refuseIf(409, checkFollowing(await viewTournament(tx, userId, tournamentId), koreaDay(tx.now)));
   await tx.db
     .insertInto('follows')
     .values({ userId, tournamentId, remindedFor: '' })

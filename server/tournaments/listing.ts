@@ -13,6 +13,8 @@ import { toPage } from '../util/paging';
 
 const CLOSING_SOON_DAYS = 7;
 const MAX_CLOSING_SOON = 3;
+/** iOS keeps only an app's 64 soonest scheduled notifications. */
+const MAX_FOLLOWED = 60;
 
 const BRIEF = [
   'id',
@@ -33,17 +35,14 @@ const selectAll = ({ db }: Reader): BriefQuery => db.selectFrom('tournaments').s
 const selectPublished = (reader: Reader): BriefQuery => selectAll(reader).where('published', '=', 1);
 
 async function toBriefs(
-  { db, now }: Reader,
+  reader: Reader,
   userId: string,
   rows: readonly BriefRow[],
 ): Promise<TournamentBrief[]> {
-  const follows = await db
-    .selectFrom('follows')
-    .select('tournamentId')
-    .where('userId', '=', userId)
-    .execute();
+  if (rows.length === 0) return [];
+  const follows = await followedIds(reader, userId).execute();
   const followed = new Set(follows.map((follow) => follow.tournamentId));
-  const today = koreaDay(now);
+  const today = koreaDay(reader.now);
   return rows.map((row) => ({
     ...row,
     published: row.published === 1,
@@ -95,22 +94,34 @@ export async function eventDays(
   );
 }
 
-export async function closingSoon(reader: Reader, userId: string): Promise<TournamentBrief[]> {
+const followedIds = (
+  { db }: Reader,
+  userId: string,
+): SelectQueryBuilder<Schema, 'follows', { tournamentId: string }> =>
+  db.selectFrom('follows').select('tournamentId').where('userId', '=', userId);
+
+/** Entries that close within a week. Those that the person follows come first, so that others crowd none out. */
+export async function closingSoonPage(reader: Reader, userId: string): Promise<Page<TournamentBrief>> {
   const rows = await filtered(reader, false, { status: 'open' })
     .where('entryEnd', '<=', addDays(koreaDay(reader.now), CLOSING_SOON_DAYS))
+    .orderBy((eb) => eb('id', 'in', followedIds(reader, userId)), 'desc')
     .orderBy('entryEnd')
     .orderBy('id')
-    .limit(MAX_CLOSING_SOON)
+    .limit(MAX_CLOSING_SOON + 1)
     .execute();
-  return toBriefs(reader, userId, rows);
+  return toPage(await toBriefs(reader, userId, rows), MAX_CLOSING_SOON);
 }
 
-/** The followed tournaments whose deadline is still ahead: what the phone schedules reminders for. */
+export const closingSoon = async (reader: Reader, userId: string): Promise<TournamentBrief[]> =>
+  (await closingSoonPage(reader, userId)).items;
+
+/** The followed tournaments whose deadlines come next: what the phone schedules reminders for. */
 export async function followedTournaments(reader: Reader, userId: string): Promise<TournamentBrief[]> {
   const rows = await selectPublished(reader)
-    .where('id', 'in', reader.db.selectFrom('follows').select('tournamentId').where('userId', '=', userId))
+    .where('id', 'in', followedIds(reader, userId))
     .where('entryEnd', '>=', koreaDay(reader.now))
     .orderBy('entryEnd')
+    .limit(MAX_FOLLOWED)
     .execute();
   return toBriefs(reader, userId, rows);
 }
