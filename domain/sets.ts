@@ -21,8 +21,23 @@ export interface SetProblem extends Problem {
   setIndex: number;
 }
 
-const SET_TARGET = 25;
-const DECIDING_SET_TARGET = 15;
+/** The points that win a set. The deciding set is set 3 of 3, or set 5 of 5. */
+export interface SetRule {
+  setPoints: number;
+  decidingSetPoints: number;
+}
+
+export const DEFAULT_SET_RULE: SetRule = { setPoints: 25, decidingSetPoints: 15 };
+
+/** Sets to 25, 21 or 15, with a deciding set to 15 or as long as the others. The usual ones come first. */
+export const SET_RULES: readonly SetRule[] = [
+  DEFAULT_SET_RULE,
+  { setPoints: 25, decidingSetPoints: 25 },
+  { setPoints: 21, decidingSetPoints: 15 },
+  { setPoints: 21, decidingSetPoints: 21 },
+  { setPoints: 15, decidingSetPoints: 15 },
+];
+
 const WINNING_MARGIN = 2;
 const MAX_SET_POINTS = 99;
 
@@ -30,8 +45,20 @@ export const SETS_TO_WIN: Record<Format, number> = { bo3: 2, bo5: 3 };
 
 export const maxSets = (format: Format): number => 2 * SETS_TO_WIN[format] - 1;
 
-export const setTarget = (format: Format, setIndex: number): number =>
-  setIndex === maxSets(format) - 1 ? DECIDING_SET_TARGET : SET_TARGET;
+export const setTarget = (format: Format, setIndex: number, rule: SetRule = DEFAULT_SET_RULE): number =>
+  setIndex === maxSets(format) - 1 ? rule.decidingSetPoints : rule.setPoints;
+
+export const isSameRule = (a: SetRule, b: SetRule): boolean =>
+  a.setPoints === b.setPoints && a.decidingSetPoints === b.decidingSetPoints;
+
+export function checkSetRule(rule: SetRule): Problem | null {
+  if (SET_RULES.some((known) => isSameRule(known, rule))) return null;
+  return {
+    code: 'set_rule',
+    en: 'Sets go to 25, 21 or 15 points, and the deciding set to 15 or as far as the others.',
+    ko: '세트는 25점, 21점, 15점제 중 하나이고, 마지막 세트는 15점이거나 다른 세트와 같아야 합니다.',
+  };
+}
 
 /** The match as the host counts it. */
 export function countSets(sets: readonly SetScore[]): SetCount {
@@ -101,7 +128,11 @@ function checkSet({ host, guest }: SetScore, target: number): Problem | null {
 }
 
 /** The first reason why `sets` is not a whole match of this format, or null if it is one. */
-export function checkSets(sets: readonly SetScore[], format: Format): SetProblem | null {
+export function checkSets(
+  sets: readonly SetScore[],
+  format: Format,
+  rule: SetRule = DEFAULT_SET_RULE,
+): SetProblem | null {
   const needed = SETS_TO_WIN[format];
   const isDecidedAfter = (played: number): boolean => {
     const { setsWon, setsLost } = countSets(sets.slice(0, played));
@@ -117,7 +148,7 @@ export function checkSets(sets: readonly SetScore[], format: Format): SetProblem
         ko: '이 세트 전에 이미 승부가 났습니다.',
       };
     }
-    const problem = checkSet(set, setTarget(format, setIndex));
+    const problem = checkSet(set, setTarget(format, setIndex, rule));
     if (problem) return { ...problem, setIndex };
   }
   if (isDecidedAfter(sets.length)) return null;
@@ -127,4 +158,23 @@ export function checkSets(sets: readonly SetScore[], format: Format): SetProblem
     en: `The winner needs ${needed} sets.`,
     ko: `${needed}세트를 이겨야 경기가 끝납니다.`,
   };
+}
+
+/** The first rule that a whole match fits throughout, for a result that states none. */
+export function findSetRule(sets: readonly SetScore[]): SetRule | null {
+  const format = formatOf(sets);
+  return SET_RULES.find((rule) => !checkSets(sets, format, rule)) ?? null;
+}
+
+/**
+ * Why `sets` fit no rule, or null if they fit one. The reason comes from the rule that was most likely
+ * meant: the one whose targets the winners' points hit most often.
+ */
+export function checkSetsByAnyRule(sets: readonly SetScore[]): SetProblem | null {
+  if (findSetRule(sets)) return null;
+  const format = formatOf(sets);
+  const hits = (rule: SetRule): number =>
+    sets.filter(({ host, guest }, index) => Math.max(host, guest) === setTarget(format, index, rule)).length;
+  const likeliest = SET_RULES.reduce((best, rule) => (hits(rule) > hits(best) ? rule : best));
+  return checkSets(sets, format, likeliest);
 }
