@@ -3,7 +3,7 @@ import { copyToPostgres } from '@/server/operator/copyToPostgres';
 import { SetupError } from '@/server/refusal';
 import { readSettings } from '@/server/settings';
 
-import { describe, requireDatabase, withDatabase, withUnmigrated } from './database';
+import { describe, requireDatabase, withCurrentDatabase, withDatabase, withUnmigrated } from './database';
 import { counted, print, progress, type Shell } from './shell';
 
 export async function backup({ env, stdout }: Shell, file: string): Promise<void> {
@@ -29,8 +29,7 @@ export async function moveToPostgres(shell: Shell, url: string): Promise<void> {
   const source = readSettings({ ...shell.env, DATABASE_URL: '' });
   if (!/^postgres(ql)?:\/\//.test(url))
     throw new SetupError('Give the PostgreSQL database as a postgres:// URL.');
-  await requireDatabase(source);
-  const rows = await withDatabase(source, (from) =>
+  const rows = await withCurrentDatabase(source, (from) =>
     withDatabase({ ...source, DATABASE_URL: url }, (to) =>
       copyToPostgres(from, to, progress(shell, 'Copying rows')),
     ),

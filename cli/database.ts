@@ -5,8 +5,10 @@ import { Kysely } from 'kysely';
 import { MINUTE } from '@/domain/koreaTime';
 import { engineFor, Database } from '@/server/db/database';
 import { errorCode } from '@/server/db/engine';
+import { CURRENT_FORMAT, formatOfDatabase, refuseNewerFormat } from '@/server/db/migrate';
 import type { Db, Schema } from '@/server/db/schema';
 import { sqliteFile } from '@/server/db/sqlite';
+import { readSnapshot } from '@/server/operator/snapshot';
 import { Refusal, SetupError } from '@/server/refusal';
 import type { Settings } from '@/server/settings';
 
@@ -39,16 +41,16 @@ export async function withUnmigrated<T>(location: Location, work: (db: Db) => Pr
   }
 }
 
-/** For commands that only read: opening a database that is not there would make an empty one. */
+/** Asked without opening a SQLite file that is not there, which would make an empty one. */
+export async function hasDatabase(location: Location): Promise<boolean> {
+  if (!location.DATABASE_URL && !existsSync(sqliteFile(location.DATA_DIR))) return false;
+  return withUnmigrated(location, async (db) =>
+    (await db.introspection.getTables()).some((table) => table.name === 'schemaVersion'),
+  );
+}
+
 export async function requireDatabase(location: Location): Promise<void> {
-  const hasSchema = async (db: Db): Promise<boolean> =>
-    (await db.introspection.getTables()).some((table) => table.name === 'schemaVersion');
-  if (
-    location.DATABASE_URL
-      ? await withUnmigrated(location, hasSchema)
-      : existsSync(sqliteFile(location.DATA_DIR))
-  )
-    return;
+  if (await hasDatabase(location)) return;
   throw new SetupError(
     `There is no league in ${describe(location)} yet. Run \`volleyrank import\` or \`serve\` first, or check DATA_DIR and DATABASE_URL.`,
   );
@@ -76,3 +78,22 @@ export async function withDatabase<T>(
     await database.close();
   }
 }
+
+/** Never migrates: a server of the release before may still be running on this database. */
+export async function withCurrentDatabase<T>(
+  location: Location,
+  work: (database: Database) => Promise<T>,
+): Promise<T> {
+  await requireDatabase(location);
+  const format = await withUnmigrated(location, formatOfDatabase);
+  refuseNewerFormat(format);
+  if (format < CURRENT_FORMAT)
+    throw new SetupError(
+      `The league in ${describe(location)} has format ${format}, and this release reads format ${CURRENT_FORMAT}. Nothing was changed. To upgrade it, take a backup, stop the old server and run \`volleyrank serve\`.`,
+    );
+  return withDatabase(location, work);
+}
+
+/** For commands that only read: one snapshot of a database that is neither made nor migrated. */
+export const readDatabase = <T>(location: Location, read: (db: Db) => Promise<T>): Promise<T> =>
+  withCurrentDatabase(location, (database) => readSnapshot(database, read));

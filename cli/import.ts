@@ -1,4 +1,5 @@
 import { koreaDay } from '@/domain/koreaTime';
+import { grouped } from '@/domain/numbers';
 import { importLeague } from '@/server/import/importLeague';
 import { readMatchesFile } from '@/server/import/matchesFile';
 import { readTeamsFile } from '@/server/import/teamsFile';
@@ -8,11 +9,11 @@ import { SetupError } from '@/server/refusal';
 import { readSettings } from '@/server/settings';
 
 import { OPERATOR_LOCK_WAIT_MS, withDatabase } from './database';
-import { counted, figure, print, progress, type Shell } from './shell';
+import { counted, print, progress, type Shell } from './shell';
 
 const open = (name?: string): TextFile | undefined => (name === undefined ? undefined : readTextFile(name));
 
-const skipped = (count: number): string => (count > 0 ? ` Skipped ${figure(count)} already imported.` : '');
+const skipped = (count: number): string => (count > 0 ? ` Skipped ${grouped(count)} already imported.` : '');
 
 export async function importFiles(shell: Shell, names: { teams?: string; matches?: string }): Promise<void> {
   if (!names.teams && !names.matches) throw new SetupError('Give --teams FILE, --matches FILE or both.');

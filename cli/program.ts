@@ -64,8 +64,10 @@ function buildProgram(shell: Shell): Command {
     .description('print the table of the country or of a region')
     .argument('[region...]', 'a code or name: 11, 서울, Seoul, 강남구, 부산 중구')
     .option('--on <day>', 'the table at the end of that Korean day, as 2025-03-01')
-    .action(async (words: string[], { on }) =>
-      (await import('./rankings')).rankings(shell, words.join(' '), on),
+    .option('--division <division>', 'one division: men, women or mixed (남자부, 여자부, 혼성부)')
+    .option('--csv', 'print CSV that Excel opens')
+    .action(async (words: string[], options) =>
+      (await import('./rankings')).rankings(shell, words.join(' '), options),
     );
 
   program

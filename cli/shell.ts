@@ -1,3 +1,5 @@
+import { grouped } from '@/domain/numbers';
+
 export interface Output {
   write(text: string): unknown;
   isTTY?: boolean;
@@ -22,10 +24,8 @@ export function print(output: Output, text: string): void {
   output.write(`${output.isTTY ? CLEAR_LINE : ''}${text.replace(COMMANDING, '\ufffd')}\n`);
 }
 
-export const figure = (value: number): string => String(value).replace(/\B(?=(\d{3})+$)/g, ',');
-
 export const counted = (count: number, one: string, many = `${one}s`): string =>
-  `${figure(count)} ${count === 1 ? one : many}`;
+  `${grouped(count)} ${count === 1 ? one : many}`;
 
 /** Reports a long job once a second, and a short one never. A terminal gets one line, rewritten. */
 export function progress({ stderr }: Shell, doing: string): (done: number, total?: number) => void {
@@ -33,7 +33,7 @@ export function progress({ stderr }: Shell, doing: string): (done: number, total
   return (done, total) => {
     if (performance.now() - shownAt < QUIET_MS) return;
     shownAt = performance.now();
-    const line = `${doing}: ${figure(done)}${total ? ` of ${figure(total)}` : ''}`;
+    const line = `${doing}: ${grouped(done)}${total ? ` of ${grouped(total)}` : ''}`;
     stderr.write(stderr.isTTY ? CLEAR_LINE + line : `${line}\n`);
   };
 }

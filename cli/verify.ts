@@ -1,16 +1,14 @@
-import { readSnapshot } from '@/server/operator/snapshot';
 import { verifyLedger } from '@/server/rankings/verify';
 import { SetupError } from '@/server/refusal';
 import { readSettings } from '@/server/settings';
 
-import { requireDatabase, withDatabase } from './database';
+import { readDatabase } from './database';
 import { counted, print, progress, type Shell } from './shell';
 
 export async function verify(shell: Shell): Promise<void> {
   const settings = readSettings(shell.env);
-  await requireDatabase(settings);
-  const { matches, teams, differences, differenceCount } = await withDatabase(settings, (database) =>
-    readSnapshot(database, (db) => verifyLedger(db, progress(shell, 'Replaying matches'))),
+  const { matches, teams, differences, differenceCount } = await readDatabase(settings, (db) =>
+    verifyLedger(db, progress(shell, 'Replaying matches')),
   );
 
   const replayed = `Replayed ${counted(matches, 'match', 'matches')} of ${counted(teams, 'team')}`;

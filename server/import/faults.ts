@@ -38,3 +38,9 @@ export function refuseFaults(files: readonly Faults[]): void {
   const count = lines.length === 1 ? '1 row needs' : `${lines.length} rows need`;
   throw new SetupError(`${lines.join('\n')}\nNothing was imported: ${count} correcting.`);
 }
+
+/** For a value typed on the command line, where one fault ends the command. */
+export function orRefuse<T>(value: T | Fault): T {
+  if (value instanceof Fault) throw new SetupError(value.cause);
+  return value;
+}

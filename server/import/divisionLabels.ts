@@ -1,0 +1,19 @@
+import type { Division } from '@/domain/division';
+
+/** Mixed comes first, since `남녀 혼성` and `남녀부` name both sexes. */
+const WORDS: readonly [Division, RegExp][] = [
+  ['mixed', /혼성|혼합|남[녀여]|\b(mixed|mix|co-?ed)\b/],
+  [
+    'women',
+    /여자|여성|여학생|여고|여중|여대|어머니|엄마|주부|부녀|^[여녀] ?(\d ?)?부?$|\b(wom[ae]n|female|ladies|girl)s?\b|^[wf]$/,
+  ],
+  ['men', /남자|남성|남학생|남고|남중|남대|아버지|아빠|^남 ?(\d ?)?부?$|\b(m[ae]n|male|boy)s?\b|^m$/],
+];
+
+/** The division that a sheet's label names: `남자 3부` is men's, `어머니부` women's, and `관공서부` none. */
+export function divisionOfLabel(label: string): Division | null {
+  const text = label.normalize('NFKC').toLowerCase().trim();
+  const named = WORDS.filter(([, words]) => words.test(text)).map(([division]) => division);
+  // A label such as `남자·여자` covers both, and so says nothing of one team.
+  return named[0] === 'mixed' || named.length === 1 ? (named[0] ?? null) : null;
+}
