@@ -7,6 +7,8 @@ import { alertsOf } from '../support/scenes';
 import { tournamentFields } from '../support/tournament';
 
 const REMINDER = 'entryClosing 가을 배구 축제';
+const CHANGED = 'tournamentChanged 가을 배구 축제';
+const UNPUBLISHED = 'tournamentUnpublished 가을 배구 축제';
 
 async function calendar(options?) {
   const world = await openWorld(options);
@@ -22,6 +24,16 @@ async function calendar(options?) {
 }
 
 describe('editing', () => {
+  it('says in words that 31 divisions are too many', async () => {
+    const { world, curator } = await calendar();
+    const divisions = Array.from({ length: 31 }, (_, index) => `${index}부`);
+    const reply = await curator.call('POST', '/tournaments', tournamentFields(world, 9, { divisions }));
+    expect(reply.body).toEqual({
+      code: 'too_many_divisions',
+      message: 'A tournament can list at most 30 divisions.',
+    });
+  });
+
   it('keeps every field, and those that an edit leaves out, with an audit trail', async () => {
     const { world, curator, fan, add } = await calendar();
     const details = { divisions: ['남자부', '혼성부'], fee: 150_000, rulesText: '# 요강\n- 9인제' };
@@ -155,19 +167,48 @@ describe('a follower', () => {
     expect(await toSchedule()).toEqual(['2026-09-11']);
 
     await world.pass(6 * DAY);
-    expect(await alertsOf(fan)).toEqual([REMINDER]);
+    expect(await alertsOf(fan)).toEqual([REMINDER, CHANGED]);
     await world.pass(DAY);
-    expect(await alertsOf(fan)).toEqual([REMINDER, REMINDER]);
+    expect(await alertsOf(fan)).toEqual([REMINDER, CHANGED, REMINDER]);
   });
 
   it.each([
-    ['an unfollow', ({ fan, path }) => fan.delete(`${path}/follow`)],
-    ['an unpublish', ({ curator, path }) => curator.patch(path, { published: false })],
-  ])('is not reminded after %s', async (_name, withdraw) => {
+    ['an unfollow', ({ fan, path }) => fan.delete(`${path}/follow`), []],
+    ['an unpublish', ({ curator, path }) => curator.patch(path, { published: false }), [UNPUBLISHED]],
+  ])('is not reminded after %s', async (_name, withdraw, alerts) => {
     const scene = await following(4);
     await withdraw(scene);
     await scene.world.pass(DAY);
-    expect([await alertsOf(scene.fan), await scene.toSchedule()]).toEqual([[], []]);
+    expect([await alertsOf(scene.fan), await scene.toSchedule()]).toEqual([alerts, []]);
+  });
+
+  it('hears of a move, a withdrawal and a return, but not of a typo or a draft', async () => {
+    const { curator, fan, path } = await following(10);
+    await curator.patch(path, { organiser: '시 배구협회', venue: '구민 체육관' });
+    await curator.patch(path, { eventStart: '2026-10-30' });
+    await curator.patch(path, { published: false, name: '비밀 초안' });
+    await curator.patch(path, { venue: '시민 체육관', name: '가을 배구 축제' });
+    await curator.patch(path, { published: true });
+    expect((await fan.get('/notifications')).items.map(({ message }) => message).reverse()).toEqual([
+      'The dates or venue of 가을 배구 축제 changed. It starts on 30 Oct.',
+      '가을 배구 축제 on 30 Oct is no longer listed.',
+      '가을 배구 축제 is listed again. It starts on 30 Oct.',
+    ]);
+  });
+
+  it('cannot follow a tournament that is over, and can still unfollow it', async () => {
+    const { world, fan, path } = await following(10);
+    world.skip(61 * DAY);
+    await fan.put(`${path}/follow`);
+    world.skip(DAY);
+    await fan.delete(`${path}/follow`);
+    expect(await fan.call('PUT', `${path}/follow`)).toMatchObject(refused(409, 'tournament_over'));
+  });
+
+  it('finds their own deadline on Home, however many close sooner', async () => {
+    const { fan, add, id } = await following(7);
+    for (const daysLeft of [1, 2, 3]) await add(daysLeft);
+    expect((await fan.get('/home')).closingSoon).toMatchObject([{ id }, {}, {}]);
   });
 });
 
