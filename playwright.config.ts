@@ -8,7 +8,6 @@ export default defineConfig({
   fullyParallel: true,
   workers: '50%',
   forbidOnly: Boolean(process.env.CI),
-  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 15_000 },
