@@ -5,10 +5,10 @@ import { DAY } from '@/domain/koreaTime';
 import { apiClient } from '../support/client';
 import { volleyrank } from '../support/command';
 import { openWorld } from '../support/openWorld';
-import { releasedPhone, releasedWorld } from '../support/released';
+import { releasedPhone, releasedWorldUnderTest } from '../support/released';
 
 it('opens a database of format 1 whole, and carries on from it', async () => {
-  const { options, remove } = releasedWorld();
+  const { options, remove } = await releasedWorldUnderTest();
   onTestFinished(remove);
   const world = await openWorld(options);
   const captain = apiClient(world.url, /"token":"(.+?)"/.exec(releasedPhone['v1:session'])[1]);
