@@ -32,11 +32,17 @@ export const Offer = z.object({
   provinceCode: z.string(),
   districtCode: z.string(),
   format: z.enum(FORMATS),
+  setPoints: z.number(),
+  decidingSetPoints: z.number(),
   note: z.string(),
   status: z.enum(OFFER_STATUSES),
   createdAt: Time,
   cancelledBy: Id.nullable(),
   lateCancel: z.boolean(),
+  arrangedElsewhere: z
+    .boolean()
+    .describe('Recorded after it was played. `startAt` is then the start of its day'),
+  repostedAs: Id.nullable().describe('The offer that was posted in place of this cancelled one'),
   host: TeamBrief,
   opponent: TeamBrief.nullable().describe('The guest, or else the invited team'),
   result: MatchResult.nullable(),
@@ -51,6 +57,11 @@ export type OfferDetail = z.infer<typeof OfferDetail>;
 export const TeamOffer = Offer.extend({ awaits: z.enum(AWAITED_STEPS).nullable() });
 export type TeamOffer = z.infer<typeof TeamOffer>;
 
+const SetLength = {
+  setPoints: z.number().optional().describe('25 (the default), 21 or 15'),
+  decidingSetPoints: z.number().optional().describe('15 (the default), or the same as `setPoints`'),
+};
+
 export const NewOffer = z.object({
   hostTeamId: Id,
   startAt: z.iso.datetime({ offset: true }),
@@ -58,6 +69,7 @@ export const NewOffer = z.object({
   provinceCode: z.string(),
   districtCode: z.string(),
   format: z.enum(FORMATS),
+  ...SetLength,
   note: ruledText(OFFER_NOTE).optional(),
   invitedTeamId: Id.nullish(),
 });

@@ -9,6 +9,7 @@ import {
   OVERLAP,
 } from '@/domain/offer';
 import { checkDistrict } from '@/domain/regions';
+import { checkSetRule, DEFAULT_SET_RULE } from '@/domain/sets';
 import type { NewOffer, Offer } from '@/types/matches';
 
 import { alertSides, announceOffer, loadOffer, moveOffer, refuseStep } from './offerRecords';
@@ -39,9 +40,16 @@ async function requireRoomForOffer({ db }: Reader, teamId: string): Promise<void
 
 export async function postOffer(tx: Tx, userId: string, input: NewOffer): Promise<string> {
   const { invitedTeamId = null, note = '' } = input;
+  const rule = {
+    setPoints: input.setPoints ?? DEFAULT_SET_RULE.setPoints,
+    decidingSetPoints: input.decidingSetPoints ?? DEFAULT_SET_RULE.decidingSetPoints,
+  };
   const host = await loadManagedTeam(tx, userId, input.hostTeamId);
   const start = Date.parse(input.startAt);
-  refuseIf(400, checkStart(start, tx.now) ?? checkDistrict(input.provinceCode, input.districtCode));
+  refuseIf(
+    400,
+    checkStart(start, tx.now) ?? checkDistrict(input.provinceCode, input.districtCode) ?? checkSetRule(rule),
+  );
   if (invitedTeamId === host.id) throw new Refusal(400, OFFER_PROBLEMS.ownOffer);
   if (invitedTeamId) await loadTeam(tx, invitedTeamId);
   await requireRoomForOffer(tx, host.id);
@@ -51,6 +59,7 @@ export async function postOffer(tx: Tx, userId: string, input: NewOffer): Promis
     .insertInto('offers')
     .values({
       ...input,
+      ...rule,
       id,
       invitedTeamId,
       note,
@@ -59,6 +68,8 @@ export async function postOffer(tx: Tx, userId: string, input: NewOffer): Promis
       status: 'open',
       createdAt: toIso(tx.now),
       lateCancel: 0,
+      arrangedElsewhere: 0,
+      postedByUserId: userId,
     })
     .execute();
   const offer = await loadOffer(tx, id);

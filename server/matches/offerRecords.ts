@@ -1,4 +1,5 @@
 import type { AlertKind } from '@/domain/alerts';
+import { koreaDay } from '@/domain/koreaTime';
 import { OFFER_PROBLEMS, sidesOf } from '@/domain/offer';
 import type { Problem } from '@/domain/problem';
 import { setsFromText } from '@/domain/sets';
@@ -30,7 +31,7 @@ export const toResult = (row: ResultRow): MatchResult => ({ ...row, sets: setsFr
 export async function completeOffers<Row extends OfferRow>(
   { db }: Reader,
   rows: readonly Row[],
-): Promise<(Omit<Row, 'lateCancel'> & Offer)[]> {
+): Promise<(Omit<Row, 'lateCancel' | 'arrangedElsewhere'> & Offer)[]> {
   if (rows.length === 0) return [];
   const playedIds = rows.filter((row) => row.guestTeamId !== null).map((row) => row.id);
   const [teams, results] = await Promise.all([
@@ -55,6 +56,7 @@ export async function completeOffers<Row extends OfferRow>(
       host: found(host, MATCH),
       opponent,
       lateCancel: row.lateCancel === 1,
+      arrangedElsewhere: row.arrangedElsewhere === 1,
       result: resultsByOffer.get(row.id) ?? null,
     };
   });
@@ -92,7 +94,7 @@ interface Audience {
 /** Alerts people of a match, each with the name of their opponent. */
 export async function alertSides(
   tx: Tx,
-  { id, host, opponent }: Offer,
+  { id, host, opponent, startAt }: Offer,
   kind: AlertKind,
   audience: Audience = {},
 ): Promise<void> {
@@ -106,6 +108,11 @@ export async function alertSides(
     const userIds = (await memberIds(tx, side.id, managersOf ? 'manager' : undefined)).filter(
       (userId) => userId !== except,
     );
-    await inboxOf(tx, userIds).notify({ kind, subject: other.name, targetId: id, deadline: null });
+    await inboxOf(tx, userIds).notify({
+      kind,
+      subject: other.name,
+      targetId: id,
+      day: koreaDay(Date.parse(startAt)),
+    });
   }
 }

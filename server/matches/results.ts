@@ -45,7 +45,7 @@ export async function enterResult(
   const offer = await loadOffer(tx, offerId);
   await requireManager(tx, userId, teamId);
   refuseStep(checkEntering(offer, teamId, tx.now));
-  const problem = checkSets(sets, offer.format);
+  const problem = checkSets(sets, offer.format, offer);
   if (problem) throw new Refusal(400, problem, { setIndex: problem.setIndex });
 
   const id = newId();
@@ -59,6 +59,7 @@ export async function enterResult(
       enteredBy: teamId,
       enteredByUserId: userId,
       enteredAt: toIso(tx.now),
+      corrections: 0,
     })
     .execute();
   if (playerIds) await saveAppearances(tx, offerId, teamId, playerIds);

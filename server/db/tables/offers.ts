@@ -1,9 +1,9 @@
 import type { OfferStatus } from '@/domain/offer';
-import type { Format } from '@/domain/sets';
+import type { Format, SetRule } from '@/domain/sets';
 
 import type { Flag, Time } from './columns';
 
-export interface OfferRow {
+export interface OfferRow extends SetRule {
   id: string;
   hostTeamId: string;
   guestTeamId: string | null;
@@ -20,6 +20,14 @@ export interface OfferRow {
   createdAt: Time;
   cancelledBy: string | null;
   lateCancel: Flag;
+  /** Recorded after it was played, with no booking. Only its day is known: `startAt` is that day's start. */
+  arrangedElsewhere: Flag;
+  /** The offer that the host posted in place of this cancelled one. */
+  repostedAs: string | null;
+  /** Who posted and who booked, for the limits on one account. Never shown. */
+  postedByUserId: string | null;
+  bookedByUserId: string | null;
+  bookedAt: Time | null;
 }
 
 export interface ResultRow {
@@ -29,6 +37,8 @@ export interface ResultRow {
   enteredBy: string;
   enteredByUserId: string;
   enteredAt: Time;
+  /** How many times the entering team has replaced its figures. */
+  corrections: number;
   confirmedAt: Time | null;
   disputeReason: string | null;
   hostScoreDelta: number | null;
