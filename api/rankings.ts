@@ -1,5 +1,6 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
+import { dayNumber } from '@/domain/dormancy';
 import { NATIONWIDE } from '@/domain/regions';
 import type { Core } from '@/server/core';
 import { compactTableJson, rankingJson, scopeCodeOf } from '@/server/rankings/serialise';
@@ -37,10 +38,11 @@ export function rankingRoutes(api: Api, core: Core, gate: Gate, pages: PageCache
       },
     },
     (request, reply) => {
-      const { offset, limit = Infinity } = request.query;
-      const standings = core.table.league.standings(scopeCodeOf(request.query));
+      const { offset, limit = Infinity, division } = request.query;
+      const standings = core.table.league.standings(scopeCodeOf(request.query), division || null);
+      const today = dayNumber(core.database.reader().now);
       const teams = standings.order.slice(offset, offset + limit);
-      return answer(request, reply, teams.length, (stamp) => rankingJson(stamp, standings, teams));
+      return answer(request, reply, teams.length, (stamp) => rankingJson(stamp, standings, teams, today));
     },
   );
 

@@ -42,6 +42,15 @@ export function soleDistrictOf(provinceCode: string): string | undefined {
 
 export const provinceOf = (code: string): string => code.slice(0, 2);
 
+/** One code for each list: Sejong's only district has the same list as Sejong, and goes by its code. */
+export const scopeOf = (code: string): string =>
+  soleDistrictOf(provinceOf(code)) === code ? provinceOf(code) : code;
+
+/** The lists that a district's teams are in, widest first. */
+export const scopesAround = (districtCode: string): string[] => [
+  ...new Set([NATIONWIDE, provinceOf(districtCode), scopeOf(districtCode)]),
+];
+
 /** Whether a district lies in a scope: the country, a province or that district. */
 export const isWithin = (districtCode: string, scopeCode: string): boolean =>
   districtCode.startsWith(scopeCode);

@@ -1,3 +1,4 @@
+import type { Division } from './division';
 import { addDays, type Day } from './koreaTime';
 import { isWithin } from './regions';
 import { compareCodePoints } from './text';
@@ -15,12 +16,15 @@ export interface Entrant extends Merit {
   name: string;
   logoId: string | null;
   districtCode: string;
+  division: Division | null;
+  /** The day number of its latest match, for `isDormant`; null until it has one. */
+  lastPlayedDay: number | null;
   wins: number;
   /** The team in the snapshot that trends compare with; null if it was unranked then. */
   earlier: Merit | null;
 }
 
-/** One list: the country, a province or a district. */
+/** One list: the country, a province or a district, of one division or of everybody. */
 export interface Standings {
   /** Best first, then the unranked by name. */
   order: readonly Entrant[];
@@ -105,9 +109,15 @@ export const rankTeams = (teams: readonly Entrant[]): Standings => ({
   earlier: earlierMerits(teams).sort(compareMerit),
 });
 
-/** A province's or district's list: the same order, over the teams whose home is there now. */
-export const narrowTo = (standings: Standings, scopeCode: string): Standings =>
-  rankTeams(standings.order.filter((team) => isWithin(team.districtCode, scopeCode)));
+/** Whether a team is in a list: its home is in the scope, and it plays in the division, if one is named. */
+export const isListedIn = (team: Entrant, scopeCode: string, division: Division | null): boolean =>
+  (division === null || team.division === division) && isWithin(team.districtCode, scopeCode);
+
+/** A region's or a division's list: the same order, over the teams that belong there now. */
+export function narrowTo(standings: Standings, scopeCode: string, division: Division | null): Standings {
+  const order = standings.order.filter((team) => isListedIn(team, scopeCode, division));
+  return { order, earlier: earlierMerits(order).sort(compareMerit) };
+}
 
 /** The list after some teams left it and others joined. A changed team does both. */
 export function replaceTeams(

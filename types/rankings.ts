@@ -1,10 +1,16 @@
 import { z } from 'zod';
 
+import { DIVISIONS } from '@/domain/division';
+
 import { Id, Time } from './common';
 
 export const RankingQuery = z.object({
   scope: z.enum(['national', 'province', 'district']).default('national'),
   code: z.string().max(16).default('').describe('The province or district'),
+  division: z
+    .enum([...DIVISIONS, ''])
+    .default('')
+    .describe('Everybody, if empty'),
   limit: z.coerce.number().int().min(1).optional(),
   offset: z.coerce.number().int().min(0).default(0),
 });
@@ -23,6 +29,8 @@ export const RankingRow = z.object({
   setDifference: z.number(),
   matchesPlayed: z.number(),
   trend: z.number().nullable().describe('Places gained in seven days; null when new or unranked'),
+  division: z.enum(DIVISIONS).nullable(),
+  dormant: z.boolean().describe('No match for 365 days'),
 });
 export type RankingRow = z.infer<typeof RankingRow>;
 
@@ -36,7 +44,9 @@ export const Ranking = TableStamp.extend({ total: z.number(), rows: z.array(Rank
 export type Ranking = z.infer<typeof Ranking>;
 
 export const CompactTable = TableStamp.extend({
-  teams: z.string().describe('A line a team, as domain/tableFormat.ts writes it'),
+  teams: z
+    .string()
+    .describe('A line that names the format, then a line a team, as domain/tableFormat.ts writes it'),
 });
 export type CompactTable = z.infer<typeof CompactTable>;
 

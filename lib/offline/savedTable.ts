@@ -1,8 +1,9 @@
 import { serial } from '@/domain/serial';
 import type { Entrant } from '@/domain/standings';
-import { decodeTeams, encodeTeams } from '@/domain/tableFormat';
+import { decodeTeams, encodeTeams, TABLE_FORMAT, tableTag } from '@/domain/tableFormat';
 import type { TableStamp } from '@/types/rankings';
 
+import { decodeFormat1Teams } from './format1Table';
 import { READ_KEYS, TABLE_KEYS, type DeviceStorage } from './storage';
 
 /** About 250 KB, and under 600 KB with the longest names: well within Android's 2 MB an entry. */
@@ -12,12 +13,14 @@ const CHUNK_KEYS = `${TABLE_KEYS}chunk:`;
 
 export interface TableCopy {
   stamp: TableStamp;
-  /** When the server last vouched for it. */
+  /** When the server last said that it was up to date. */
   checkedAt: number;
   teams: readonly Entrant[];
 }
 
 interface Head extends Omit<TableCopy, 'teams'> {
+  /** Format 1 did not name itself. */
+  format?: number;
   chunkKeys: string[];
 }
 
@@ -34,7 +37,13 @@ export class SavedTable {
     const head = await this.storage.read<Head>(HEAD_KEY);
     if (!head) return undefined;
     const chunks = await Promise.all(head.chunkKeys.map((key) => this.storage.readText(key)));
-    if (chunks.every((chunk) => chunk !== undefined)) return { ...head, teams: chunks.flatMap(decodeTeams) };
+    if (chunks.every((chunk) => chunk !== undefined)) {
+      const { format = 1, stamp, checkedAt } = head;
+      if (format === TABLE_FORMAT) return { stamp, checkedAt, teams: chunks.flatMap(decodeTeams) };
+      // It lacks divisions, so it passes for older than any version and is shown only until it is replaced.
+      if (format === 1)
+        return { stamp: { ...stamp, version: 0 }, checkedAt, teams: chunks.flatMap(decodeFormat1Teams) };
+    }
     await this.storage.remove([HEAD_KEY]);
     return undefined;
   }
@@ -42,14 +51,14 @@ export class SavedTable {
   save({ stamp, checkedAt, teams }: TableCopy): Promise<void> {
     return this.inTurn(async () => {
       const old = await this.storage.read<Head>(HEAD_KEY);
-      if (old?.stamp.version === stamp.version && old.stamp.updatedAt === stamp.updatedAt) {
+      if (old?.format === TABLE_FORMAT && tableTag(old.stamp) === tableTag(stamp)) {
         await this.storage.write(HEAD_KEY, { ...old, checkedAt });
         return;
       }
       // First the remains of any earlier attempt, which take the room that this one needs.
       await this.keepOnly(old);
       const chunkKeys = await this.writeChunks(teams);
-      const head = chunkKeys && { stamp, checkedAt, chunkKeys };
+      const head = chunkKeys && { format: TABLE_FORMAT, stamp, checkedAt, chunkKeys };
       const isSwitched = head && (await this.storage.write(HEAD_KEY, head, [READ_KEYS]));
       await this.keepOnly(isSwitched ? head : old);
     });

@@ -1,3 +1,4 @@
+import { dayNumber } from '@/domain/dormancy';
 import type { Day } from '@/domain/koreaTime';
 import type { TeamChanges } from '@/domain/league';
 import type { Entrant } from '@/domain/standings';
@@ -33,12 +34,18 @@ async function selectEntrants(db: Db, snapshotDay: Day, selection: Selection): P
       'name',
       'logoId',
       'districtCode',
+      'division',
       'teams.score',
       'teams.wins',
       'teams.matchesPlayed',
     ])
     .select(['past.score as pastScore', 'past.matchesPlayed as pastMatches'])
     .select((eb) => [
+      eb
+        .selectFrom('ledger')
+        .select((inner) => inner.fn.max<string | null>('ledger.playedAt').as('at'))
+        .whereRef('ledger.teamId', '=', 'teams.id')
+        .as('lastPlayedAt'),
       eb('teams.setsWon', '-', eb.ref('teams.setsLost')).as('setDifference'),
       eb('past.setsWon', '-', eb.ref('past.setsLost')).as('pastSetDifference'),
     ])
@@ -55,6 +62,8 @@ async function selectEntrants(db: Db, snapshotDay: Day, selection: Selection): P
     name: row.name,
     logoId: row.logoId,
     districtCode: row.districtCode,
+    division: row.division,
+    lastPlayedDay: row.lastPlayedAt === null ? null : dayNumber(Date.parse(row.lastPlayedAt)),
     wins: row.wins,
     score: row.score,
     setDifference: row.setDifference,

@@ -1,9 +1,11 @@
+import { isDormant } from '@/domain/dormancy';
 import { provinceOf } from '@/domain/regions';
 import { placeOf, type Entrant, type Standings } from '@/domain/standings';
 import { logoPath } from '@/domain/team';
 import type { RankingRow } from '@/types/rankings';
 
-export function rankingRow(standings: Standings, team: Entrant): RankingRow {
+/** `today` is a day number. */
+export function rankingRow(standings: Standings, team: Entrant, today: number): RankingRow {
   const { rank, trend } = placeOf(standings, team);
   return {
     teamId: team.id,
@@ -18,5 +20,7 @@ export function rankingRow(standings: Standings, team: Entrant): RankingRow {
     setDifference: team.setDifference,
     matchesPlayed: team.matchesPlayed,
     trend,
+    division: team.division,
+    dormant: isDormant(team.lastPlayedDay, today),
   };
 }

@@ -1,6 +1,6 @@
 import { findRegion, NATIONWIDE } from '@/domain/regions';
 import type { Entrant, Standings } from '@/domain/standings';
-import { encodeTeams } from '@/domain/tableFormat';
+import { encodeTeam, joinLines } from '@/domain/tableFormat';
 import type { RankingQuery, TableStamp } from '@/types/rankings';
 
 import { Refusal } from '../refusal';
@@ -45,11 +45,22 @@ export const rankingJson = (
   stamp: TableStamp,
   standings: Standings,
   teams: readonly Entrant[],
+  today: number,
 ): Promise<Buffer> =>
   fillJson({ ...stamp, total: standings.order.length, rows: [] }, teams, ',', (chunk) =>
-    chunk.map((team) => rankingRow(standings, team)),
+    chunk.map((team) => rankingRow(standings, team, today)),
   );
 
 /** A `CompactTable`, as JSON. */
-export const compactTableJson = (stamp: TableStamp, teams: readonly Entrant[]): Promise<Buffer> =>
-  fillJson({ ...stamp, teams: '' }, teams, '\\n', encodeTeams);
+export const compactTableJson = async (stamp: TableStamp, teams: readonly Entrant[]): Promise<Buffer> =>
+  Buffer.from(JSON.stringify({ ...stamp, teams: await encodeTeamsInSteps(teams) }));
+
+/** `encodeTeams`, with other requests served along the way. */
+export async function encodeTeamsInSteps(teams: readonly Entrant[]): Promise<string> {
+  const lines: string[] = [];
+  for (const chunk of chunksOf(teams, TEAMS_PER_CHUNK)) {
+    if (lines.length > 0) await yieldToRequests();
+    lines.push(chunk.map(encodeTeam).join('\n'));
+  }
+  return joinLines(lines);
+}

@@ -17,6 +17,7 @@ function copyOf(count, version) {
   const teams = generateLeague({ seed: 1, teams: count, results: 0, now: Date.now() }).teams.map(
     ({ name, districtCode }, index) => ({
       ...{ id: index.toString(32).padStart(6, '0'), name, districtCode, wins: 20, ...merit },
+      ...{ division: 'women', lastPlayedDay: 20_800 },
       logoId: index % 2 ? 'a1b2c3' : null,
       earlier: index % 2 ? merit : { ...merit, matchesPlayed: 39 },
     }),

@@ -52,13 +52,16 @@ export const anyEntrants = ({ minLength = 0, maxLength = 30 } = {}) =>
         fc.nat(2 * maxLength),
         fc.constantFrom('가', '나', 'A', 'a', 'ｱ', '🏐'),
         fc.constantFrom(...DISTRICTS),
+        fc.constantFrom(null, 'men', 'women'),
         standing,
       )
-      .map(([number, initial, districtCode, figures]) => ({
+      .map(([number, initial, districtCode, division, figures]) => ({
         id: `t${number}`,
         name: `${initial}${number}`,
         logoId: null,
         districtCode,
+        division,
+        lastPlayedDay: figures.matchesPlayed > 0 ? 20_000 : null,
         wins: 0,
         ...figures,
       })),
