@@ -44,6 +44,22 @@ export const TeamBrief = z.object({
 });
 export type TeamBrief = z.infer<typeof TeamBrief>;
 
+export const TeamChange = z.object({
+  kind: z.enum(['name', 'home']),
+  former: z.string().describe('The name, or the code of the home district'),
+  changedAt: Time,
+});
+export type TeamChange = z.infer<typeof TeamChange>;
+
+export const NarrowRecord = z.object({
+  wins: z.number(),
+  winsOverOneTeam: z.number(),
+  winsOverIsolatedTeams: z
+    .number()
+    .describe('Over teams that have met at most three teams, all of them this team or its opponents'),
+});
+export type NarrowRecord = z.infer<typeof NarrowRecord>;
+
 export const Team = TeamBrief.extend({
   provinceCode: z.string(),
   districtCode: z.string(),

@@ -6,7 +6,8 @@ import type { NewTeam, TeamEdit } from '@/types/teams';
 
 import type { Reader, Tx } from '../db/database';
 import type { TeamRow } from '../db/schema';
-import { found, Refusal, refuseIf } from '../refusal';
+import { found, refuseIf } from '../refusal';
+import { requireFreeName } from './names';
 import { addMembership, announceTeam, memberIds, requireManager } from './roster';
 import { chunksOf, STATEMENT_ROWS } from '../util/chunks';
 import { newId } from '../util/ids';
@@ -28,20 +29,6 @@ export async function loadManagedTeam(reader: Reader, userId: string, id: string
   const team = await loadTeam(reader, id);
   await requireManager(reader, userId, id);
   return team;
-}
-
-async function requireFreeName({ db }: Reader, name: string, ownId?: string): Promise<void> {
-  const holder = await db
-    .selectFrom('teams')
-    .select('id')
-    .where('nameKey', '=', nameKey(name))
-    .executeTakeFirst();
-  if (!holder || holder.id === ownId) return;
-  throw new Refusal(409, {
-    code: 'team_name_taken',
-    en: 'Another team has this name.',
-    ko: '이미 사용 중인 팀 이름입니다.',
-  });
 }
 
 /** Ids this short do collide now and then, so they are checked. */
@@ -79,6 +66,11 @@ export async function insertTeams(
         districtCode,
         division,
         intro,
+        contactUrl: null,
+        opponentsMet: 0,
+        playedUnderName: 0,
+        playedFromHome: 0,
+        removedByCurator: 0,
         createdBy,
         createdAt: toIso(tx.now),
         deletedAt: null,
