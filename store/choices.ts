@@ -1,3 +1,4 @@
+import type { Division } from '@/domain/division';
 import { NATIONWIDE } from '@/domain/regions';
 
 import { createSignal } from './signal';
@@ -7,3 +8,8 @@ export const chosenTeamId = createSignal<string | null>(null);
 
 /** The scope that Rankings shows. */
 export const rankingScope = createSignal(NATIONWIDE);
+
+export type DivisionChoice = Division | 'all';
+
+/** The division that Rankings shows. Null until one is chosen, which means my team's. */
+export const rankingDivision = createSignal<DivisionChoice | null>(null);
