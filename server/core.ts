@@ -100,6 +100,7 @@ export class Core extends EventEmitter<CoreEvents> {
     if (teamChanges) this.emit('table', from, teamChanges);
     for (const change of changes) {
       if (change.kind === 'stale') this.emit('stale', change);
+      if (change.kind === 'board') this.emit('stale', { kind: 'stale', topics: ['board'] });
       if (change.kind === 'sessions') {
         this.sessions.forget((session) => session.userId === change.userId);
         this.emit('sessions', change.userId);

@@ -1,3 +1,4 @@
+import type { BoardOffer } from '@/domain/boardReach';
 import { toIso } from '@/domain/koreaTime';
 import type { Topic } from '@/types/live';
 
@@ -6,11 +7,13 @@ import { chunksOf, STATEMENT_ROWS } from '../util/chunks';
 
 /** What a write tells every server process, through the change log. */
 export type Change =
-  /** These teams' ranking rows differ, or are gone. */
+  /** These teams' ranking rows differ, or are gone. It also makes each one's `team:` topic stale. */
   | { kind: 'teams'; teamIds: string[] }
+  /** This offer came onto the board or left it. */
+  | { kind: 'board'; offer: BoardOffer }
   /** Some of this user's sessions have ended. */
   | { kind: 'sessions'; userId: string }
-  /** Reads on these topics are out of date, for these users or else for everyone. */
+  /** Reads on these topics are out of date, for these users or else for whoever has one on screen. */
   | { kind: 'stale'; topics: Topic[]; userIds?: string[] };
 
 export interface ChangeMark {

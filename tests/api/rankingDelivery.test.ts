@@ -90,7 +90,7 @@ describe('the socket', () => {
         .sort(),
     ).toEqual([1020, 980]);
     expect(JSON.stringify(result).length).toBeLessThan(500);
-    expect(deletion).toMatchObject({ teams: '', removedIds: [doomed.id] });
+    expect(deletion).toMatchObject({ teams: 'format 2', removedIds: [doomed.id] });
     expect(
       decodeTeams(rollover.teams)
         .map((team) => team.earlier.score)
