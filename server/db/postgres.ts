@@ -12,6 +12,16 @@ const LOCK_NOT_AVAILABLE = '55P03';
  * that froze in a write would hold up every other's. So each end hangs up after this much silence.
  */
 const SILENCE_MS = 30_000;
+const LOCK_TIMEOUT_MS = 1000;
+/**
+ * The limits and the lock last for the transaction alone, as PgBouncer needs: it refuses them as start-up
+ * parameters, and lends the connection to another client afterwards.
+ */
+const BEGIN_WRITE = `
+  begin isolation level read committed;
+  set local lock_timeout = ${LOCK_TIMEOUT_MS};
+  set local idle_in_transaction_session_timeout = ${SILENCE_MS};
+  select pg_advisory_xact_lock(${WRITE_LOCK})`;
 /**
  * SQLSTATE classes for connection, resource, shutdown and I/O faults, the codes for a read-only standby
  * and a silent transaction, then Node's network errors.
@@ -33,8 +43,6 @@ async function openPool(url: string): Promise<PostgresPool> {
     connectionString: url,
     connectionTimeoutMillis: 5000,
     stream: socketWithTimeout,
-    idle_in_transaction_session_timeout: SILENCE_MS,
-    lock_timeout: 1000,
   });
   // A dropped connection fails its query and leaves the pool; unheard, its event would end the process.
   pool.on('error', () => undefined);
@@ -47,10 +55,7 @@ export function postgresEngine(url: string): Engine {
     name: 'postgres',
     dialect: new PostgresDialect({ pool: () => openPool(url) }),
     binaryType: 'bytea',
-    beginWrite: async (connection) =>
-      void (await sql
-        .raw(`begin isolation level read committed; select pg_advisory_xact_lock(${WRITE_LOCK})`)
-        .execute(connection)),
+    beginWrite: async (connection) => void (await sql.raw(BEGIN_WRITE).execute(connection)),
     isLockTaken: (error) => errorCode(error) === LOCK_NOT_AVAILABLE,
     isOutage: (error) =>
       OUTAGE_CODE.test(errorCode(error)) || (error instanceof Error && OUTAGE_MESSAGE.test(error.message)),
