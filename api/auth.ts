@@ -1,14 +1,17 @@
 import type { FastifyRequest } from 'fastify';
 import ipaddr from 'ipaddr.js';
 
+import { CODE_WINDOW } from '@/server/accounts/codeCaps';
 import { endSession } from '@/server/accounts/sessions';
-import { CODE_WINDOW, requestCode, verifyCode } from '@/server/accounts/signIn';
+import { SignIn } from '@/server/accounts/signIn';
 import { viewMe } from '@/server/accounts/users';
 import type { Core } from '@/server/core';
 import { tooManyRequests } from '@/server/refusal';
+import { readSettings, type Settings } from '@/server/settings';
 import { RateLimit } from '@/server/util/rateLimit';
 import { CodeAnswer, CodeRequest, CodeSent, SignedIn } from '@/types/accounts';
 import { Nothing } from '@/types/common';
+import { Operator } from '@/types/operator';
 
 import { languageOf, type Api } from './plumbing/context';
 
@@ -21,7 +24,9 @@ function subscriberOf(ip: string): string {
   return ipaddr.isValid(ip) ? ipaddr.process(ip).toByteArray().slice(0, 8).join() : ip;
 }
 
-export function authRoutes(api: Api, core: Core): void {
+export function authRoutes(api: Api, core: Core, settings: Settings = readSettings({})): void {
+  const signIn = new SignIn(core, settings);
+
   function perAddress(most: number): (request: FastifyRequest) => Promise<void> {
     const limit = new RateLimit(most, CODE_WINDOW);
     return async ({ ip }) => {
@@ -30,6 +35,15 @@ export function authRoutes(api: Api, core: Core): void {
     };
   }
 
+  api.get(
+    '/operator',
+    {
+      config: { public: true },
+      schema: { summary: 'Who runs this server, for the privacy page', response: { 200: Operator } },
+    },
+    async () => ({ name: settings.OPERATOR_NAME ?? null, contact: settings.OPERATOR_CONTACT ?? null }),
+  );
+
   api.post(
     '/auth/code',
     {
@@ -37,7 +51,7 @@ export function authRoutes(api: Api, core: Core): void {
       onRequest: perAddress(CODES_PER_ADDRESS),
       schema: { summary: 'Send a one-time code', body: CodeRequest, response: { 200: CodeSent } },
     },
-    (request) => requestCode(core, request.body.contact, languageOf(request)),
+    (request) => signIn.requestCode(request.body.contact, subscriberOf(request.ip), languageOf(request)),
   );
 
   api.post(
@@ -47,8 +61,8 @@ export function authRoutes(api: Api, core: Core): void {
       onRequest: perAddress(GUESSES_PER_ADDRESS),
       schema: { summary: 'Trade a code for a session token', body: CodeAnswer, response: { 200: SignedIn } },
     },
-    async ({ body }) => {
-      const { token, userId } = await verifyCode(core, body);
+    async ({ body, headers }) => {
+      const { token, userId } = await signIn.verifyCode(body, headers['idempotency-key']?.toString());
       return { token, user: await viewMe(core.database.reader(), userId) };
     },
   );

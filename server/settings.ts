@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { BodyTemplate, GatewayHeaders, GoodReply } from './accounts/smsSettings';
 import { SetupError } from './refusal';
 
 const SWITCH_WORDS = /^(on|off|true|false|yes|no|0|1)$/i;
@@ -16,6 +17,17 @@ const Variables = z
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }).optional(),
     MAIL_FROM: z.string().optional(),
     SMS_WEBHOOK_URL: z.url({ protocol: /^https?$/, error: 'expected an http:// or https:// URL' }).optional(),
+    SMS_WEBHOOK_HEADERS: GatewayHeaders.optional(),
+    SMS_WEBHOOK_BODY: BodyTemplate.prefault('{"to": "{{to}}", "text": "{{text}}"}'),
+    SMS_WEBHOOK_SUCCESS: GoodReply.optional(),
+    CODES_PER_DAY: z.coerce.number().int().min(1).default(2000),
+    REVIEW_CONTACT: z.string().optional(),
+    REVIEW_CODE: z
+      .string()
+      .regex(/^\d{6}$/, 'expected six digits')
+      .optional(),
+    OPERATOR_NAME: z.string().trim().max(200).optional(),
+    OPERATOR_CONTACT: z.string().trim().max(254).optional(),
     RATE_LIMIT: z.coerce.number().int().min(1).default(600),
     TRUST_PROXY: z
       .string()
@@ -27,6 +39,10 @@ const Variables = z
   .refine((settings) => !settings.SMTP_URL || settings.MAIL_FROM, {
     path: ['MAIL_FROM'],
     error: 'is needed with SMTP_URL',
+  })
+  .refine((settings) => !settings.REVIEW_CONTACT === !settings.REVIEW_CODE, {
+    path: ['REVIEW_CODE'],
+    error: 'and REVIEW_CONTACT are needed together',
   });
 
 export type Settings = z.infer<typeof Variables>;

@@ -11,8 +11,15 @@ export interface Contact {
 
 const Email = z.email();
 
+/** Without full-width forms, or the invisible direction marks that address books and messages copy along. */
+export const plainText = (pasted: string): string =>
+  pasted
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim();
+
 export function parseContact(typed: string): Contact {
-  const text = typed.normalize('NFKC').trim().toLowerCase();
+  const text = plainText(typed).toLowerCase();
   if (Email.safeParse(text).success) return { kind: 'email', address: text };
 
   const phone = parsePhoneNumberFromString(text, { defaultCountry: 'KR', extract: false });

@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-
 import type { Language } from '@/domain/problem';
 
 import { errorCode } from '../db/engine';
@@ -7,12 +5,11 @@ import type { Log } from '../log';
 import { Refusal, SetupError } from '../refusal';
 import type { Settings } from '../settings';
 import type { Contact } from './contact';
+import { SEND_TIMEOUT_MS, sendMail } from './mail';
+import { sendText } from './sms';
 
 export type SendCode = (address: string, code: string, language: Language) => Promise<void>;
 export type Senders = Partial<Record<Contact['kind'], SendCode>>;
-
-/** Under the app's own 15 seconds, so the person reads the cause and not a time-out. */
-const SEND_TIMEOUT_MS = 10_000;
 
 const SUBJECT: Record<Language, string> = { en: 'Your VolleyRank sign-in code', ko: '발리랭크 인증번호' };
 
@@ -21,49 +18,35 @@ const codeText = (code: string, language: Language): string =>
     ? `[발리랭크] 인증번호 ${code} (10분 안에 입력하세요)`
     : `Your VolleyRank code is ${code}. It works for 10 minutes.`;
 
-/** nodemailer's time limits are for each step, so a slow server could pass them all and still take a minute. */
-async function failWhenOutOfTime(): Promise<never> {
-  const signal = AbortSignal.timeout(SEND_TIMEOUT_MS);
-  await once(signal, 'abort');
-  throw signal.reason;
-}
+/** Failures after which the message may be on its way: no answer came, or only a proxy's. */
+const NO_ANSWER = /^(timed out|ETIMEDOUT|ECONNRESET|ECONNECTION|UND_ERR_SOCKET|HTTP 50[24])$/;
 
-function mailSender(url: string, from: string | undefined): SendCode {
-  return async (to, code, language) => {
-    const { createTransport } = await import('nodemailer');
-    const transport = createTransport({
-      url,
-      connectionTimeout: SEND_TIMEOUT_MS,
-      greetingTimeout: SEND_TIMEOUT_MS,
-      socketTimeout: SEND_TIMEOUT_MS,
+/** The sender neither took the code nor refused it, so it may yet arrive. */
+export class CodeDelayed extends Refusal {
+  constructor() {
+    super(502, {
+      code: 'code_not_sent',
+      en: 'Sending the code is taking long. If it arrives within 10 minutes, it will work.',
+      ko: '인증번호 발송이 늦어지고 있습니다. 10분 안에 도착하면 그대로 입력하세요.',
     });
-    const mail = { from, to, subject: SUBJECT[language], text: codeText(code, language) };
-    await Promise.race([transport.sendMail(mail), failWhenOutOfTime()]);
-  };
+  }
 }
 
-function smsSender(url: string): SendCode {
-  return async (to, code, language) => {
-    const reply = await fetch(url, {
-      method: 'POST',
-      headers: { 'content-type': 'application/json' },
-      body: JSON.stringify({ to, text: codeText(code, language) }),
-      redirect: 'error',
-      signal: AbortSignal.timeout(SEND_TIMEOUT_MS),
-    });
-    await reply.body?.cancel();
-    if (!reply.ok)
-      throw Object.assign(new Error('The SMS webhook refused'), { code: `HTTP ${reply.status}` });
-  };
+/** An error's code alone, since the messages of mail errors quote the address. */
+export function causeOf(error: Error): string {
+  if (error.name === 'TimeoutError') return 'timed out';
+  const code = errorCode(error.cause ?? error) || error.name;
+  return code === 'ETLS'
+    ? 'ETLS: the mail server could not start TLS, so it was not sent the password'
+    : code;
 }
 
-/** Turns a failure into a refusal. Only its code is logged: mail errors quote the address. */
-function reporting(setting: keyof Settings, send: SendCode, log: Log): SendCode {
+function refusingOnFailure(setting: keyof Settings, log: Log, send: SendCode): SendCode {
   return (...message) =>
     send(...message).catch((error: Error) => {
-      const cause =
-        error.name === 'TimeoutError' ? 'timed out' : errorCode(error.cause ?? error) || error.name;
+      const cause = causeOf(error);
       log.error(`Sending a code through ${setting}`, cause);
+      if (NO_ANSWER.test(cause)) throw new CodeDelayed();
       throw new Refusal(502, {
         code: 'code_not_sent',
         en: 'The code could not be sent. Try again in a moment.',
@@ -72,16 +55,26 @@ function reporting(setting: keyof Settings, send: SendCode, log: Log): SendCode 
     });
 }
 
-export function createSenders(
-  { SMTP_URL, MAIL_FROM, SMS_WEBHOOK_URL, NODE_ENV }: Settings,
-  log: Log,
-): Senders {
-  if (SMTP_URL || SMS_WEBHOOK_URL) {
-    return {
-      email: SMTP_URL ? reporting('SMTP_URL', mailSender(SMTP_URL, MAIL_FROM), log) : undefined,
-      phone: SMS_WEBHOOK_URL ? reporting('SMS_WEBHOOK_URL', smsSender(SMS_WEBHOOK_URL), log) : undefined,
-    };
+export function createSenders(settings: Settings, log: Log): Senders {
+  const { SMTP_URL, SMS_WEBHOOK_URL, NODE_ENV } = settings;
+  const senders: Senders = {};
+  if (SMTP_URL) {
+    senders.email = refusingOnFailure('SMTP_URL', log, (to, code, language) =>
+      sendMail(SMTP_URL, settings, { to, subject: SUBJECT[language], text: codeText(code, language) }),
+    );
   }
+  if (SMS_WEBHOOK_URL) {
+    senders.phone = refusingOnFailure('SMS_WEBHOOK_URL', log, (to, code, language) =>
+      sendText(
+        SMS_WEBHOOK_URL,
+        settings,
+        { to, code, text: codeText(code, language) },
+        AbortSignal.timeout(SEND_TIMEOUT_MS),
+      ),
+    );
+  }
+  if (SMTP_URL || SMS_WEBHOOK_URL) return senders;
+
   if (NODE_ENV === 'production') {
     throw new SetupError('Set SMTP_URL or SMS_WEBHOOK_URL: in production, sign-in codes are never printed.');
   }

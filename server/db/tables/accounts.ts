@@ -17,17 +17,23 @@ export interface UserRow {
   deleted: Flag;
 }
 
-export interface SignInCodeRow {
+export interface CodeRequestRow {
+  id: string;
+  /** Empty once the account is deleted: the row still counts towards the daily caps. */
   contact: string;
+  kind: 'email' | 'phone';
+  /** A hash of the network address that asked. */
+  networkHash: string;
+  /** Null once the code can no longer be used. */
   codeHash: string | null;
-  expiresAt: Time;
-  wrongTries: number;
-  lockedUntil: Time | null;
+  requestedAt: Time;
 }
 
 export interface AccountTables {
   users: UserRow;
-  signInCodes: SignInCodeRow;
-  codeRequests: { id: string; contact: string; requestedAt: Time };
+  signInCodes: { contact: string; expiresAt: Time; lockedUntil: Time | null };
+  codeRequests: CodeRequestRow;
+  /** `resetsAt` is when the count goes back to nothing: an hour on, or at the end of the lock. */
+  wrongTries: { contact: string; tries: number; resetsAt: Time };
   sessions: { tokenHash: string; userId: string; lastUsedAt: Time };
 }
