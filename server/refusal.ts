@@ -41,5 +41,12 @@ export const tooManyRequests = (retryAfterMs: number): Refusal =>
     { retryAfterMs },
   );
 
+export const updateRequired = (): Refusal =>
+  new Refusal(426, {
+    code: 'update_required',
+    en: 'This app is too old for the server. Update it to go on.',
+    ko: '앱이 오래되어 서버와 맞지 않습니다. 앱을 업데이트하세요.',
+  });
+
 /** A fault of the installation, which its operator can mend from the message alone. */
 export class SetupError extends Error {}

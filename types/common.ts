@@ -49,10 +49,28 @@ export interface Page<Item> extends List<Item> {
   more: boolean;
 }
 
+type Expected<Field extends string> = z.ZodOptional<
+  z.ZodType<Partial<Record<Field, unknown>>, Partial<Record<Field, unknown>>>
+>;
+
+/** What the person saw in these fields, for `requireUnchanged`. An old value need not obey today's rules. */
+export const expectedOf = <Field extends string>(fields: readonly Field[]): Expected<Field> =>
+  z
+    .partialRecord(z.enum(fields), z.unknown())
+    .optional()
+    .describe('The values that were seen. If one has changed since, the answer is 409 `edit_conflict`');
+
+/** An edit that may also say what it saw in any of its fields. */
+export const withExpected = <Shape extends z.ZodRawShape>(
+  edit: z.ZodObject<Shape>,
+): z.ZodObject<Shape & { expected: Expected<keyof Shape & string> }> =>
+  z.object({ ...edit.shape, expected: expectedOf<keyof Shape & string>(Object.keys(edit.shape)) });
+
 export const RefusalBody = z.object({
   code: z.string(),
   message: z.string(),
   lockedUntil: Time.optional(),
   setIndex: z.number().optional().describe('The set to correct, counted from 0'),
+  current: z.record(z.string(), z.unknown()).optional().describe('The values that an edit conflicts with'),
 });
 export type RefusalBody = z.infer<typeof RefusalBody>;

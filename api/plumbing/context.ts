@@ -18,8 +18,8 @@ export type Api = FastifyInstance<
 /** The signed-in person behind a request, and their way to the database. */
 export interface Caller extends Session {
   read(): Reader;
-  /** Honours the request's `Idempotency-Key`, so the work's result must survive JSON. */
-  write<T>(work: Work<T>): Promise<T>;
+  /** Honours the request's `Idempotency-Key`, so the work's result must survive JSON. `upload` is the body of one that has a file. */
+  write<T>(work: Work<T>, upload?: Buffer): Promise<T>;
 }
 
 declare module 'fastify' {

@@ -2,6 +2,7 @@ import type { IncomingMessage } from 'node:http';
 
 import type { FastifyRequest } from 'fastify';
 
+import { APP_FORMAT_HEADER, MIN_APP_FORMAT } from '@/domain/appFormat';
 import { MINUTE } from '@/domain/koreaTime';
 import { signedOut, storedSession, type Session } from '@/server/accounts/sessions';
 import type { Core } from '@/server/core';
@@ -19,6 +20,10 @@ function tokenOf({ headers: { authorization = '' } }: IncomingMessage): string {
   return BEARER.test(authorization) ? authorization.slice('bearer '.length) : '';
 }
 
+/** A program that names no format follows the docs, and is served. */
+export const isFromOldApp = ({ headers }: IncomingMessage): boolean =>
+  Number(headers[APP_FORMAT_HEADER] || NaN) < MIN_APP_FORMAT;
+
 /** Lets in signed-in people, each up to their account's rate limit. */
 export class Gate {
   private readonly limit: RateLimit;
@@ -32,6 +37,7 @@ export class Gate {
 
   /** The quick check, from memory alone. False decides nothing: `admit` then gives the answer. */
   admitsAtOnce(request: IncomingMessage): boolean {
+    if (isFromOldApp(request)) return false;
     const now = this.core.database.clock();
     const session = this.core.sessions.peek(tokenOf(request), now);
     return session !== undefined && this.limit.take(session.userId, now) === 0;
@@ -55,18 +61,24 @@ export class Gate {
     return {
       ...session,
       read: () => this.core.database.reader(),
-      write: (work) => this.writeAs(session, request, work),
+      write: (work, upload) => this.writeAs(session, request, work, upload),
     };
   }
 
-  private writeAs<T>({ userId, tokenHash }: Session, request: FastifyRequest, work: Work<T>): Promise<T> {
+  private writeAs<T>(
+    { userId, tokenHash }: Session,
+    request: FastifyRequest,
+    work: Work<T>,
+    upload?: Buffer,
+  ): Promise<T> {
     const key = request.headers['idempotency-key'];
     return this.core.writeAndCatchUp(async (tx) => {
       // The account may have been deleted while this write waited for its turn.
       if (!(await storedSession(tx, tokenHash))) throw signedOut();
       if (!key) return work(tx);
-      const requestHash = digest(JSON.stringify([request.method, request.url, request.body]));
-      return onceForKey(tx, { userId, key: digest(String(key)), requestHash }, work);
+      const content = upload ? digest(upload) : request.body;
+      const requestHash = digest(JSON.stringify([request.method, request.url, content]));
+      return onceForKey(tx, { userId, key: String(key), requestHash }, work);
     });
   }
 }

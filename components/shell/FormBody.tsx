@@ -1,13 +1,9 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { FormStatus } from '@/lib/hooks/useForm';
-import { commonWords } from '@/lib/i18n/common';
-import { useWords } from '@/lib/i18n/words';
-import { ask } from '@/lib/question';
+import { useLeaveGuard } from '@/lib/hooks/useLeaveGuard';
 import { space } from '@/lib/theme/tokens';
 
 import { Button } from '../ui/Button';
@@ -35,20 +31,7 @@ interface SubmitProps {
 
 /** A form's button, under the reason its last save failed. It also asks before unsaved text is left behind. */
 export function Submit({ form, label, onPress }: SubmitProps): ReactNode {
-  const words = useWords(commonWords);
-  const navigation = useNavigation();
-
-  usePreventRemove(form.isDirty, ({ data }) => {
-    const leave = (): void => navigation.dispatch(data.action);
-    if (form.isSaving()) return leave();
-    void ask({
-      title: words.discardTitle,
-      hint: words.discardHint,
-      action: words.discard,
-      isDestructive: true,
-    }).then((isSure) => isSure && leave());
-  });
-
+  useLeaveGuard(form);
   return (
     <View style={layout.stack}>
       <ErrorText>{form.failure}</ErrorText>

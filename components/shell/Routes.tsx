@@ -1,4 +1,4 @@
-import { router, Stack } from 'expo-router';
+import { router, Stack, useSitemap, type SitemapType } from 'expo-router';
 import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
 
 import type { Account } from '@/lib/account';
@@ -7,20 +7,23 @@ import { AccountContext } from '@/lib/hooks/useAccount';
 import { device } from '@/lib/notifier/device';
 import { createSignal } from '@/store/signal';
 
-/** Every route that needs an account and a profile. One left out of this list would be open to all. */
-const MEMBER_ROUTES = [
-  '(tabs)',
-  ...[
-    'team/new',
-    'team/find',
-    'team/[id]/index',
-    'team/[id]/history',
-    'team/[id]/edit',
-    'team/[id]/insights',
-  ],
-  ...['match/new', 'match/[id]/index', 'match/[id]/result', 'tournament/[id]'],
-  ...['curator/disputes', 'curator/tournament', 'alerts', 'profile'],
-];
+const SIGN_IN = '(auth)/sign-in';
+const PROFILE_SETUP = '(auth)/profile-setup';
+/** Every file in `app/` that is not named here needs an account and a profile. */
+const OPEN_ROUTES = [SIGN_IN, PROFILE_SETUP, 'privacy', '+not-found'];
+
+/** The stack's name for a file or a folder with a layout: `./team/new.tsx` is `team/new`. */
+const routeName = ({ contextKey }: SitemapType): string =>
+  contextKey.replace(/^\.\/|(\/_layout)?\.\w+$/g, '');
+
+function useMemberRoutes(): string[] {
+  const names =
+    useSitemap()
+      ?.children.filter(({ isInternal }) => !isInternal)
+      .map(routeName) ?? [];
+  // The first is where someone lands when their screen is taken away.
+  return [...new Set(['(tabs)', ...names])].filter((name) => !OPEN_ROUTES.includes(name));
+}
 
 const NOBODY = createSignal({ data: undefined });
 
@@ -29,6 +32,7 @@ export function Routes({ account }: { account: Account | null }): ReactNode {
   const me = account?.reads.signal(resources.me()) ?? NOBODY;
   const needsProfile = useSyncExternalStore(me.subscribe, () => me.get().data?.nickname === null);
   const isMember = account !== null && !needsProfile;
+  const memberRoutes = useMemberRoutes();
 
   useEffect(() => (isMember ? device.onOpen((link) => router.push(link)) : undefined), [isMember]);
 
@@ -36,15 +40,15 @@ export function Routes({ account }: { account: Account | null }): ReactNode {
     <AccountContext value={account}>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={isMember}>
-          {MEMBER_ROUTES.map((name) => (
+          {memberRoutes.map((name) => (
             <Stack.Screen key={name} name={name} />
           ))}
         </Stack.Protected>
         <Stack.Protected guard={needsProfile}>
-          <Stack.Screen name="(auth)/profile-setup" />
+          <Stack.Screen name={PROFILE_SETUP} />
         </Stack.Protected>
         <Stack.Protected guard={account === null}>
-          <Stack.Screen name="(auth)/sign-in" />
+          <Stack.Screen name={SIGN_IN} />
         </Stack.Protected>
       </Stack>
     </AccountContext>

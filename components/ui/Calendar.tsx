@@ -21,6 +21,7 @@ interface Props {
   selected?: Day;
   onSelect: (day: Day) => void;
   earliest?: Day;
+  latest?: Day;
   /** Days to put a dot on, and what the dot means. */
   marks?: { days: readonly Day[]; label: string };
 }
@@ -31,6 +32,7 @@ export function Calendar({
   selected,
   onSelect,
   earliest = '',
+  latest = '',
   marks,
 }: Props): ReactNode {
   const language = useLanguage();
@@ -64,6 +66,7 @@ export function Calendar({
         <View style={{ width: `${wallClock(startOfDay(month)).weekday * COLUMN}%` }} />
         {days.map((day, index) => {
           const isMarked = marks?.days.includes(day);
+          const isBarred = day < earliest || (latest !== '' && day > latest);
           return (
             <Touchable
               key={day}
@@ -71,13 +74,13 @@ export function Calendar({
               aria-checked={day === selected}
               aria-label={formatWeekday(day, language) + (isMarked ? `, ${marks?.label}` : '')}
               testID={`day-${day}`}
-              disabled={day < earliest}
+              disabled={isBarred}
               onPress={() => onSelect(day)}
               style={[
                 styles.day,
                 day === today && styles.today,
                 day === selected && highlight,
-                day < earliest && styles.past,
+                isBarred && styles.barred,
               ]}
             >
               <Text variant="row" tone={day === selected ? 'accent' : 'text'}>
@@ -108,7 +111,7 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   today: { borderColor: colors.secondary },
-  past: { opacity: 0.35 },
+  barred: { opacity: 0.35 },
   dot: {
     position: 'absolute',
     bottom: 4,

@@ -13,18 +13,23 @@ import { Sheet } from './Sheet';
 
 interface Props extends FieldState<Day> {
   label: string;
+  /** Days outside these cannot be chosen. An empty one sets no bound, so the other end of a range can be given. */
   earliest?: Day;
+  latest?: Day;
   /** The day whose month opens while there is no value. */
   near?: Day;
   /** What an empty value reads as. Giving it lets the day be cleared. */
   whenEmpty?: string;
 }
 
-export function DayPicker({ label, value, onChange, earliest, near, whenEmpty }: Props): ReactNode {
+export function DayPicker({ label, value, onChange, earliest, latest, near, whenEmpty }: Props): ReactNode {
   const language = useLanguage();
   const words = commonWords[language];
   const [openMonth, setOpenMonth] = useState<Day>();
   const format = whenEmpty ? formatDay : formatWeekday;
+
+  const nearestAllowed = (day: Day): Day =>
+    earliest && day < earliest ? earliest : latest && day > latest ? latest : day;
 
   function choose(day: Day): void {
     onChange(day);
@@ -37,7 +42,7 @@ export function DayPicker({ label, value, onChange, earliest, near, whenEmpty }:
         label={label}
         icon="calendar-outline"
         text={value ? format(value, language) : (whenEmpty ?? words.choose)}
-        onPress={() => setOpenMonth(firstOfMonth(value || near || koreaDay(Date.now())))}
+        onPress={() => setOpenMonth(firstOfMonth(value || near || nearestAllowed(koreaDay(Date.now()))))}
       />
       {openMonth && (
         <Sheet title={label} onClose={() => setOpenMonth(undefined)}>
@@ -47,6 +52,7 @@ export function DayPicker({ label, value, onChange, earliest, near, whenEmpty }:
             selected={value}
             onSelect={choose}
             earliest={earliest}
+            latest={latest}
           />
           {whenEmpty && <Button look="outline" label={words.clear} onPress={() => choose('')} />}
         </Sheet>
@@ -56,8 +62,10 @@ export function DayPicker({ label, value, onChange, earliest, near, whenEmpty }:
 }
 
 export function DayField(props: Props): ReactNode {
+  const language = useLanguage();
+  const { label, error, theirs } = props;
   return (
-    <Field label={props.label} error={props.error}>
+    <Field label={label} error={error} theirs={theirs && formatWeekday(theirs, language)}>
       <DayPicker {...props} />
     </Field>
   );

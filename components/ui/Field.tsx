@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import type { FieldState } from '@/lib/hooks/useForm';
+import { commonWords } from '@/lib/i18n/common';
+import { useWords } from '@/lib/i18n/words';
 import { fonts } from '@/lib/theme/fonts';
 import { colors, CONTROL_HEIGHT, radius, space } from '@/lib/theme/tokens';
 
@@ -18,21 +20,33 @@ export function ErrorText({ children }: { children?: string }): ReactNode {
   ) : null;
 }
 
+/** What someone else has saved in a field that is being edited here. */
+export function Theirs({ children }: { children?: string }): ReactNode {
+  const words = useWords(commonWords);
+  return children === undefined ? null : (
+    <Text testID="theirs" tone="warning" selectable>
+      {words.changedTo(children)}
+    </Text>
+  );
+}
+
 interface FieldProps {
   label: string;
   hint?: string;
   error?: string;
+  theirs?: string;
   children: ReactNode;
 }
 
 /** A control with its label above, and its error or hint below. */
-export function Field({ label, hint, error, children }: FieldProps): ReactNode {
+export function Field({ label, hint, error, theirs, children }: FieldProps): ReactNode {
   return (
     <View style={layout.stack}>
       <Text variant="row" tone="secondary">
         {label}
       </Text>
       {children}
+      <Theirs>{theirs}</Theirs>
       {error ? <ErrorText>{error}</ErrorText> : hint && <Text variant="meta">{hint}</Text>}
     </View>
   );
@@ -57,11 +71,12 @@ export function TextField({
   label,
   hint,
   error,
+  theirs,
   onChange,
   ...input
 }: Omit<TextFieldProps, 'maxLength'>): ReactNode {
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} hint={hint} error={error} theirs={theirs}>
       <Input {...input} aria-label={label} onChangeText={onChange} />
     </Field>
   );

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Language } from '@/domain/problem';
-import { districtsOf, PROVINCES, regionName, soleDistrictOf, type Region } from '@/domain/regions';
+import { districtsOf, placeName, PROVINCES, regionName, soleDistrictOf, type Region } from '@/domain/regions';
 import { compareCodePoints } from '@/domain/text';
-import type { Form } from '@/lib/hooks/useForm';
+import type { FormFields } from '@/lib/hooks/useForm';
 import { commonWords } from '@/lib/i18n/common';
 import { useLanguage } from '@/lib/i18n/words';
 
 import type { Option } from './Chip';
 import { Columns } from './Columns';
-import { ErrorText } from './Field';
+import { ErrorText, Theirs } from './Field';
 import { layout } from './layout';
 import { SelectField } from './Select';
 
@@ -28,10 +28,11 @@ interface RegionValues {
   districtCode: string;
 }
 
-export function RegionFields<Values extends RegionValues>({ form }: { form: Form<Values> }): ReactNode {
+export function RegionFields<Values extends RegionValues>({ form }: { form: FormFields<Values> }): ReactNode {
   const language = useLanguage();
   const words = commonWords[language];
   const { provinceCode, districtCode } = form.values;
+  const { error, theirs } = form.field('districtCode');
   const unchosen = { value: '', label: words.choose };
   const set = (region: Partial<RegionValues>): void => form.set(region as Partial<Values>);
 
@@ -56,7 +57,8 @@ export function RegionFields<Values extends RegionValues>({ form }: { form: Form
           onChange={(code) => set({ districtCode: code })}
         />
       </Columns>
-      <ErrorText>{form.field('districtCode').error}</ErrorText>
+      <Theirs>{theirs && placeName(theirs, language)}</Theirs>
+      <ErrorText>{error}</ErrorText>
     </View>
   );
 }

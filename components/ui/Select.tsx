@@ -57,10 +57,12 @@ export function Select<Value extends string>({
 
 export function SelectField<Value extends string>({
   error,
+  theirs,
   ...select
-}: ChoiceProps<Value> & { error?: string }): ReactNode {
+}: ChoiceProps<Value> & { error?: string; theirs?: Value }): ReactNode {
+  const theirLabel = select.options.find(({ value }) => value === theirs)?.label;
   return (
-    <Field label={select.label} error={error}>
+    <Field label={select.label} error={error} theirs={theirLabel}>
       <Select {...select} />
     </Field>
   );

@@ -1,7 +1,9 @@
 import { create, type AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
+import { APP_FORMAT, APP_FORMAT_HEADER } from '@/domain/appFormat';
 import { isOnline } from '@/store/connection';
 import { language } from '@/store/language';
+import { needsUpdate } from '@/store/session';
 import type { RefusalBody } from '@/types/common';
 
 import { commonWords } from '../i18n/common';
@@ -9,6 +11,10 @@ import { wordsNow } from '../i18n/words';
 import { SERVER_ORIGIN } from '../platform/server';
 
 const TIMEOUT_MS = 15_000;
+/** An upload takes as long as it needs, and is given up only when nothing has moved for this long. */
+const UPLOAD_STALL_MS = 30_000;
+/** Signed out, too old an app, and too many requests: each can pass, with the request left as it is. */
+const PASSING_STATUSES = [401, 426, 429];
 
 const http = create({ baseURL: `${SERVER_ORIGIN}/api`, timeout: TIMEOUT_MS, validateStatus: null });
 
@@ -23,16 +29,47 @@ export class CallError extends Error {
 
   /** The server considered the request and said no, so sending it again would change nothing. */
   get isRefusal(): boolean {
-    return this.status >= 400 && this.status < 500 && this.status !== 401 && this.status !== 429;
+    return this.status >= 400 && this.status < 500 && !PASSING_STATUSES.includes(this.status);
   }
 }
 
-export type Send = <Reply>(request: AxiosRequestConfig) => Promise<Reply>;
+export interface ApiRequest extends AxiosRequestConfig {
+  onHeaders?: (headers: AxiosResponse['headers']) => void;
+}
 
-function noAnswer(code: 'timedOut' | 'unreachable'): CallError {
-  isOnline.set(false);
+export type Send = <Reply>(request: ApiRequest) => Promise<Reply>;
+
+function noAnswer(code: 'timedOut' | 'unreachable' | 'uploadStalled', isLinkDown = true): CallError {
+  if (isLinkDown) isOnline.set(false);
   return new CallError(0, { code, message: wordsNow(commonWords)[code] });
 }
+
+const request = (config: AxiosRequestConfig): Promise<AxiosResponse> =>
+  http.request(config).catch(({ code }: AxiosError) => {
+    const isLate = code === 'ECONNABORTED' || code === 'ETIMEDOUT';
+    throw noAnswer(isLate ? 'timedOut' : 'unreachable', code !== 'ERR_CANCELED');
+  });
+
+async function upload(config: AxiosRequestConfig): Promise<AxiosResponse> {
+  const stall = new AbortController();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function keepWaiting(): void {
+    clearTimeout(timer);
+    timer = setTimeout(() => stall.abort(), UPLOAD_STALL_MS);
+  }
+  keepWaiting();
+  try {
+    return await http.request({ ...config, timeout: 0, signal: stall.signal, onUploadProgress: keepWaiting });
+  } catch {
+    throw noAnswer('uploadStalled');
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** `invalid_request` describes a schema to a programmer, and is no message for a person. */
+const readable = (body: RefusalBody): RefusalBody =>
+  body.code === 'invalid_request' ? { ...body, message: wordsNow(commonWords).invalidRequest } : body;
 
 /** A proxy's error page or a Wi-Fi login page is an answer, but not the server's. */
 const isFromServer = ({ status, data }: AxiosResponse): boolean =>
@@ -41,18 +78,19 @@ const isFromServer = ({ status, data }: AxiosResponse): boolean =>
   (typeof data === 'object' && data !== null && (status < 400 || 'message' in data));
 
 /** Gives the reply's body, or null for "no content" and "not modified". */
-export async function call<Reply>(request: AxiosRequestConfig, token?: string): Promise<Reply> {
+export async function call<Reply>({ onHeaders, ...config }: ApiRequest, token?: string): Promise<Reply> {
   const headers = {
     'Accept-Language': language.get(),
     Authorization: token && `Bearer ${token}`,
-    ...request.headers,
+    [APP_FORMAT_HEADER]: APP_FORMAT,
+    ...config.headers,
   };
-  const response = await http.request({ ...request, headers }).catch((error: AxiosError) => {
-    throw noAnswer(error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT' ? 'timedOut' : 'unreachable');
-  });
+  const response = await (config.data instanceof FormData ? upload : request)({ ...config, headers });
   if (!isFromServer(response)) throw noAnswer('unreachable');
   isOnline.set(true);
-  if (response.status >= 400) throw new CallError(response.status, response.data as RefusalBody);
+  onHeaders?.(response.headers);
+  if (response.status === 426) needsUpdate.set(true);
+  if (response.status >= 400) throw new CallError(response.status, readable(response.data as RefusalBody));
   return (response.data || null) as Reply;
 }
 

@@ -1,11 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-/** The format of everything stored. A release that changes a stored shape must migrate from this. */
+import { APP_FORMAT } from '@/domain/appFormat';
+
+/**
+ * The format of what cannot be fetched again: the session, the outbox, choices and the profile. A release that
+ * changes one of these shapes must migrate it. Saved reads and the table carry formats of their own.
+ */
 const FORMAT = 'v1:';
 
 /** What is given up when the device is full, in this order. Nothing else ever is. */
-export const READ_KEYS = 'read:';
+export const READ_KEYS = `f${APP_FORMAT}:read:`;
 export const TABLE_KEYS = 'table:';
+
+/** Saved reads of any format. The first had no number. */
+const ANY_READ_KEY = /^(f\d+:)?read:/;
 
 /** FNV-1a. It tells a torn or damaged value from a whole one, even when the damage is still JSON. */
 function checksum(text: string): string {
@@ -67,6 +75,12 @@ export class DeviceStorage {
   async remove(keys: readonly string[]): Promise<void> {
     if (keys.length > 0)
       await AsyncStorage.multiRemove(keys.map((key) => this.prefix + key)).catch(() => undefined);
+  }
+
+  /** Drops the saved reads of other releases, which this one could misread. */
+  async dropOtherFormats(): Promise<void> {
+    const keys = await this.keys();
+    await this.remove(keys.filter((key) => ANY_READ_KEY.test(key) && !key.startsWith(READ_KEYS)));
   }
 
   /** Refuses all later writes, so that a reply which arrives after sign-out leaves no trace. */

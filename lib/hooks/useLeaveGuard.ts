@@ -1,0 +1,42 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useState } from 'react';
+
+import { commonWords } from '../i18n/common';
+import { wordsNow } from '../i18n/words';
+import { ask } from '../question';
+import { showToast } from '../toast';
+import type { FormStatus } from './useForm';
+
+/** Long enough for a form that has saved to go where it means to, which then replaces a held Back. */
+const SETTLE_MS = 150;
+
+/** Asks before unsaved text is left behind. Leaving during a save waits for it, and is dropped if it fails. */
+export function useLeaveGuard({ isDirty, isBusy, stage }: FormStatus): void {
+  const navigation = useNavigation();
+  const [held, setHeld] = useState<{ leave: () => void; stage: FormStatus['stage'] }>();
+
+  usePreventRemove(isDirty || isBusy || held !== undefined, ({ data }) => {
+    const leave = (): void => navigation.dispatch(data.action);
+    if (stage() === 'saving') return setHeld({ leave, stage });
+    setHeld(undefined);
+    if (stage() === 'saved' || !isDirty) return leave();
+    const words = wordsNow(commonWords);
+    void ask({
+      title: words.discardTitle,
+      hint: words.discardHint,
+      action: words.discard,
+      isDestructive: true,
+    }).then((isSure) => isSure && leave());
+  });
+
+  useEffect(() => {
+    if (!held) return;
+    const timer = setTimeout(() => {
+      if (held.stage() === 'saving') return showToast(wordsNow(commonWords).stillSaving);
+      setHeld(undefined);
+      if (held.stage() === 'saved') held.leave();
+    }, SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [held, isBusy]);
+}
