@@ -81,9 +81,9 @@ export function useForm<Values extends object, Fields extends object = Values>(
   const problems = isChecked ? check(values) : undefined;
   const hasProblem = (found: Problems<Values>): boolean => Object.values(found).some(Boolean);
 
-  function set(changed: Partial<Values>): void {
+  function change(update: (current: Values) => Values): void {
     if (stage.current === 'saved') stage.current = 'editing';
-    setDraft((current) => ({ ...current, values: { ...current.values, ...changed } }));
+    setDraft((current) => ({ ...current, values: update(current.values) }));
   }
 
   function succeed(): void {
@@ -105,7 +105,7 @@ export function useForm<Values extends object, Fields extends object = Values>(
 
   return {
     values,
-    set,
+    set: (changed) => change((current) => ({ ...current, ...changed })),
     isBusy,
     isDirty: !isSame(values, saved),
     stage: () => stage.current,
@@ -113,7 +113,7 @@ export function useForm<Values extends object, Fields extends object = Values>(
     failures,
     field: (name) => ({
       value: values[name],
-      onChange: (value) => set(Object.fromEntries([[name, value]]) as Partial<Values>),
+      onChange: (value) => change((current) => ({ ...current, [name]: value })),
       error: problems?.[name]?.[language],
       theirs: name in seen && !isBusy && !isSame(values[name], saved[name]) ? saved[name] : undefined,
     }),
