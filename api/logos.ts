@@ -37,7 +37,16 @@ export function logoRoutes(api: Api, core: Core): void {
       // Checked here as well as in the write, so that no stranger's image is ever decoded.
       await loadManagedTeam(caller.read(), caller.userId, params.id);
       const image = await prepareLogo(await readUpload(request));
-      await caller.write((tx) => saveLogo(tx, caller.userId, params.id, image));
+      await caller.write((tx) => saveLogo(tx, caller.userId, params.id, image), image);
+      return viewTeam(caller.read(), core.table.league, caller.userId, params.id);
+    },
+  );
+
+  api.delete(
+    '/teams/:id/logo',
+    { schema: { summary: 'Remove the logo', params: IdParams, response: { 200: Team } } },
+    async ({ caller, params }) => {
+      await caller.write((tx) => saveLogo(tx, caller.userId, params.id, null));
       return viewTeam(caller.read(), core.table.league, caller.userId, params.id);
     },
   );

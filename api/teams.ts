@@ -1,9 +1,10 @@
 import type { Core } from '@/server/core';
 import { teamHistory, teamInsights } from '@/server/rankings/history';
 import { deleteTeam } from '@/server/teams/deletion';
+import { editTeam } from '@/server/teams/editing';
 import { editMembership, requestToJoin } from '@/server/teams/joining';
 import { viewTeam } from '@/server/teams/teamPage';
-import { createTeam, editTeam, loadManagedTeam, loadTeam } from '@/server/teams/teams';
+import { createTeam, loadManagedTeam, loadTeam } from '@/server/teams/teams';
 import { IdParams, listOf, Nothing } from '@/types/common';
 import { InsightQuery, Insights } from '@/types/insights';
 import { LedgerEntry } from '@/types/rankings';
@@ -32,7 +33,14 @@ export function teamRoutes(api: Api, core: Core): void {
 
   api.patch(
     '/teams/:id',
-    { schema: { summary: 'Edit a team', params: IdParams, body: TeamEdit, response: { 200: Team } } },
+    {
+      schema: {
+        summary: 'Edit a team; a curator may change its division',
+        params: IdParams,
+        body: TeamEdit,
+        response: { 200: Team },
+      },
+    },
     async ({ caller, params, body }) => {
       await caller.write((tx) => editTeam(tx, caller.userId, params.id, body));
       return view(caller, params.id);

@@ -29,3 +29,7 @@ export function checkVbti(vbti: string | null): Problem | null {
   if (/^([a-z]{4})?$/i.test(cleanText(vbti ?? ''))) return null;
   return { code: 'vbti_letters', en: 'VBTI is four letters, A to Z.', ko: 'VBTI는 영문 네 글자입니다.' };
 }
+
+/** A contact as people write it: `010-1234-5678` for the stored `+821012345678`, and an e-mail address as it is. */
+export const contactAsWritten = (contact: string): string =>
+  contact.replace(/^\+82(\d{2})(\d{3,4})(\d{4})$/, '0$1-$2-$3');

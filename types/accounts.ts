@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { checkVbti, checkYearsPlayed, NICKNAME, POSITIONS } from '@/domain/profile';
+import { checkVbti, checkYearsPlayed, cleanVbti, NICKNAME, POSITIONS } from '@/domain/profile';
 
-import { Id, obeys, ruledText, Time } from './common';
+import { Id, obeys, ruledText, Time, withExpected } from './common';
 import { Membership } from './teams';
 
 const Contact = z.string().max(254).describe('An e-mail address or a Korean mobile number');
@@ -28,21 +28,25 @@ export const Me = z.object({
   vbti: z.string().nullable(),
   role: z.enum(['user', 'curator']),
   createdAt: Time,
-  memberships: z.array(Membership.extend({ teamName: z.string() })),
+  memberships: z
+    .array(Membership.extend({ teamName: z.string(), teamGone: z.boolean() }))
+    .describe('Those that are current, and the latest that have ended'),
 });
 export type Me = z.infer<typeof Me>;
 
 export const SignedIn = z.object({ token: z.string(), user: Me });
 export type SignedIn = z.infer<typeof SignedIn>;
 
-export const ProfileEdit = z
-  .object({
-    nickname: ruledText(NICKNAME),
-    position: z.enum(POSITIONS),
-    yearsPlayed: z.number().superRefine(obeys(checkYearsPlayed)),
-    provinceCode: z.string(),
-    districtCode: z.string(),
-    vbti: z.string().nullable().superRefine(obeys(checkVbti)),
-  })
-  .partial();
+export const ProfileEdit = withExpected(
+  z
+    .object({
+      nickname: ruledText(NICKNAME),
+      position: z.enum(POSITIONS),
+      yearsPlayed: z.number().superRefine(obeys(checkYearsPlayed)),
+      provinceCode: z.string(),
+      districtCode: z.string(),
+      vbti: z.string().nullable().superRefine(obeys(checkVbti)).overwrite(cleanVbti),
+    })
+    .partial(),
+);
 export type ProfileEdit = z.infer<typeof ProfileEdit>;

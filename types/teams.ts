@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { DIVISIONS } from '@/domain/division';
 import { POSITIONS } from '@/domain/profile';
-import { TEAM_INTRO, TEAM_NAME } from '@/domain/team';
+import { checkContactUrl, cleanContactUrl, TEAM_INTRO, TEAM_NAME } from '@/domain/team';
 
-import { Id, ruledText, Time } from './common';
+import { Id, obeys, ruledText, Time, withExpected } from './common';
 import { LedgerEntry } from './rankings';
 
 const MemberRole = z.enum(['manager', 'member']);
@@ -21,9 +21,9 @@ export const Membership = z.object({
 });
 export type Membership = z.infer<typeof Membership>;
 
-export const MembershipEdit = z
-  .object({ status: MemberStatus.exclude(['pending']), role: MemberRole })
-  .partial();
+export const MembershipEdit = withExpected(
+  z.object({ status: MemberStatus.exclude(['pending']), role: MemberRole }).partial(),
+);
 export type MembershipEdit = z.infer<typeof MembershipEdit>;
 
 export const Player = z.object({
@@ -60,6 +60,12 @@ export const NarrowRecord = z.object({
 });
 export type NarrowRecord = z.infer<typeof NarrowRecord>;
 
+const Ranks = z.object({
+  nationalRank: z.number().nullable(),
+  provinceRank: z.number().nullable(),
+  districtRank: z.number().nullable(),
+});
+
 export const Team = TeamBrief.extend({
   provinceCode: z.string(),
   districtCode: z.string(),
@@ -74,10 +80,13 @@ export const Team = TeamBrief.extend({
   pointsAgainst: z.number(),
   createdBy: Id.nullable().describe('Null for an imported team'),
   createdAt: Time,
-  nationalRank: z.number().nullable(),
-  provinceRank: z.number().nullable(),
-  districtRank: z.number().nullable(),
+  contactUrl: z.string().nullable().describe('Null for all but the managers'),
+  ...Ranks.shape,
+  divisionRanks: Ranks.nullable().describe("Within the team's division, if it has one"),
   opponentsMet: z.number(),
+  matchesAgainstOtherProvinces: z.number(),
+  narrowRecord: NarrowRecord.nullable().describe('Null unless the record is narrow'),
+  recentChanges: z.array(TeamChange),
   lastPlayedAt: Time.nullable(),
   lateCancels: z.number(),
   lastResults: z.array(LedgerEntry),
@@ -92,8 +101,15 @@ export const NewTeam = z.object({
   districtCode: z.string(),
   intro: ruledText(TEAM_INTRO).optional(),
   division: z.enum(DIVISIONS).nullish(),
+  contactUrl: z
+    .string()
+    .nullable()
+    .superRefine(obeys(checkContactUrl))
+    .overwrite(cleanContactUrl)
+    .optional()
+    .describe("A web link that only the team's booked opponents see"),
 });
 export type NewTeam = z.infer<typeof NewTeam>;
 
-export const TeamEdit = NewTeam.partial();
+export const TeamEdit = withExpected(NewTeam.partial());
 export type TeamEdit = z.infer<typeof TeamEdit>;

@@ -1,7 +1,7 @@
 import { toIso } from '@/domain/koreaTime';
 
 import { inboxOf } from '../alerts/inbox';
-import type { Reader, Tx } from '../db/database';
+import type { Tx } from '../db/database';
 import type { ReviewItemRow } from '../db/tables/moderation';
 import { chunksOf, STATEMENT_ROWS } from '../util/chunks';
 import { newId } from '../util/ids';
@@ -12,16 +12,8 @@ const MAX_ALERTS_PER_WRITE = 3;
 export type NewReviewItem = Pick<ReviewItemRow, 'kind' | 'teamId'> &
   Partial<Pick<ReviewItemRow, 'matchId' | 'otherMatchId' | 'reporterId' | 'reason'>>;
 
-async function curatorIds({ db }: Reader): Promise<string[]> {
-  const curators = await db.selectFrom('users').select('id').where('role', '=', 'curator').execute();
-  return curators.map(({ id }) => id);
-}
-
 /** Tells curators' open lists to refresh. */
-export async function announceReviewList(tx: Tx): Promise<void> {
-  const userIds = await curatorIds(tx);
-  if (userIds.length > 0) tx.announce({ kind: 'stale', topics: ['disputes'], userIds });
-}
+export const announceReviewList = (tx: Tx): void => tx.announce({ kind: 'stale', topics: ['reports'] });
 
 /** Says that the list has something new about this team, to each curator who has no such alert unread. */
 export async function alertCurators(tx: Tx, teamId: string): Promise<void> {
@@ -48,7 +40,7 @@ export async function alertCurators(tx: Tx, teamId: string): Promise<void> {
     tx,
     unaware.map(({ id }) => id),
   ).notify({ kind: 'reviewNeeded', subject: team.name, targetId: teamId });
-  await announceReviewList(tx);
+  announceReviewList(tx);
 }
 
 /** Adds to the curators' list and alerts them. Gives the new items' ids, in order. */

@@ -91,7 +91,7 @@ export async function relistNarrowRecords(
   for (const batch of chunksOf(outdated, STATEMENT_ROWS))
     await tx.db.deleteFrom('reviewItems').where('id', 'in', idsOf(batch)).execute();
   for (const { teamId } of outdated) listed.delete(teamId);
-  if (outdated.length > 0) await announceReviewList(tx);
+  if (outdated.length > 0) announceReviewList(tx);
 
   const unlisted = [...narrow.keys()].filter((teamId) => !listed.has(teamId));
   const living: string[] = [];

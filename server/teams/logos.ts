@@ -2,6 +2,7 @@ import { serial } from '@/domain/serial';
 
 import type { Reader, Tx } from '../db/database';
 import { found, Refusal } from '../refusal';
+import { spendAllowance } from './allowance';
 import { announceTeam } from './roster';
 import { loadManagedTeam, updateTeam } from './teams';
 import { digest } from '../util/ids';
@@ -45,13 +46,19 @@ export async function prepareLogo(upload: Buffer): Promise<Buffer> {
   );
 }
 
-export async function saveLogo(tx: Tx, userId: string, teamId: string, image: Buffer): Promise<void> {
-  await loadManagedTeam(tx, userId, teamId);
-  const logoId = digest(image).slice(0, LOGO_ID_LENGTH);
+/** Null removes the logo. */
+export async function storeLogo(tx: Tx, teamId: string, image: Buffer | null): Promise<void> {
   await tx.db.deleteFrom('logos').where('teamId', '=', teamId).execute();
-  await tx.db.insertInto('logos').values({ teamId, logoId, image }).execute();
+  const logoId = image && digest(image).slice(0, LOGO_ID_LENGTH);
+  if (image && logoId) await tx.db.insertInto('logos').values({ teamId, logoId, image }).execute();
   await updateTeam(tx, teamId, { logoId });
   announceTeam(tx, teamId);
+}
+
+export async function saveLogo(tx: Tx, userId: string, teamId: string, image: Buffer | null): Promise<void> {
+  await loadManagedTeam(tx, userId, teamId);
+  await spendAllowance(tx, userId, 'teamEdits');
+  await storeLogo(tx, teamId, image);
 }
 
 export async function loadLogo({ db }: Reader, teamId: string, logoId: string): Promise<Buffer> {

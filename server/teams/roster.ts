@@ -1,6 +1,8 @@
+import type { AlertKind } from '@/domain/alerts';
 import { toIso } from '@/domain/koreaTime';
 import type { Membership } from '@/types/teams';
 
+import { inboxOf } from '../alerts/inbox';
 import type { Reader, Tx } from '../db/database';
 import type { MembershipRow } from '../db/schema';
 import { Refusal } from '../refusal';
@@ -76,6 +78,13 @@ export function announceTeam(tx: Tx, teamId: string, userIds: string[] = []): vo
   tx.announce({ kind: 'stale', topics: [`team:${teamId}`] });
   if (userIds.length > 0) tx.announce({ kind: 'stale', topics: ['me'], userIds });
 }
+
+export const alertAbout = (
+  tx: Tx,
+  userIds: string[],
+  kind: AlertKind,
+  team: { id: string; name: string },
+): Promise<void> => inboxOf(tx, userIds).notify({ kind, subject: team.name, targetId: team.id });
 
 export async function addMembership(
   tx: Tx,

@@ -2,27 +2,33 @@ import { NO_TOTALS } from '@/domain/elo';
 import { toIso } from '@/domain/koreaTime';
 import { checkDistrict } from '@/domain/regions';
 import { nameKey } from '@/domain/text';
-import type { NewTeam, TeamEdit } from '@/types/teams';
+import type { NewTeam } from '@/types/teams';
 
 import type { Reader, Tx } from '../db/database';
 import type { TeamRow } from '../db/schema';
-import { found, refuseIf } from '../refusal';
+import { found, Refusal, refuseIf } from '../refusal';
 import { requireFreeName } from './names';
-import { addMembership, announceTeam, memberIds, requireManager } from './roster';
+import { addMembership, requireManager } from './roster';
 import { chunksOf, STATEMENT_ROWS } from '../util/chunks';
 import { newId } from '../util/ids';
 
 /** Short, because every phone stores one for each team in the country. */
 const TEAM_ID_LENGTH = 6;
 
-export async function loadTeam({ db }: Reader, id: string): Promise<TeamRow> {
-  const team = await db
-    .selectFrom('teams')
-    .selectAll()
-    .where('id', '=', id)
-    .where('deletedAt', 'is', null)
-    .executeTakeFirst();
-  return found(team, { en: 'team', ko: '팀' });
+const TEAM = { en: 'team', ko: '팀' };
+
+/** Also one that was deleted, removed or merged away. */
+export const loadAnyTeam = async ({ db }: Reader, id: string): Promise<TeamRow> =>
+  found(await db.selectFrom('teams').selectAll().where('id', '=', id).executeTakeFirst(), TEAM);
+
+export async function loadTeam(reader: Reader, id: string): Promise<TeamRow> {
+  const team = await loadAnyTeam(reader, id);
+  if (team.deletedAt === null) return team;
+  throw new Refusal(404, {
+    code: 'not_found',
+    en: 'This team is no longer in the league.',
+    ko: '삭제되었거나 리그에서 제외된 팀입니다.',
+  });
 }
 
 export async function loadManagedTeam(reader: Reader, userId: string, id: string): Promise<TeamRow> {
@@ -56,7 +62,10 @@ export async function insertTeams(
   for (const batch of chunksOf(teams, STATEMENT_ROWS)) {
     const ids = await unusedTeamIds(tx, batch.length);
     const rows = batch.map(
-      ({ name, provinceCode, districtCode, division = null, intro = '' }, index): TeamRow => ({
+      (
+        { name, provinceCode, districtCode, division = null, intro = '', contactUrl = null },
+        index,
+      ): TeamRow => ({
         ...NO_TOTALS,
         id: ids[index] as string,
         name,
@@ -66,7 +75,7 @@ export async function insertTeams(
         districtCode,
         division,
         intro,
-        contactUrl: null,
+        contactUrl,
         opponentsMet: 0,
         playedUnderName: 0,
         playedFromHome: 0,
@@ -91,15 +100,10 @@ export async function createTeam(tx: Tx, userId: string, team: NewTeam): Promise
   return teamId;
 }
 
+/** What a team's row in the ranking shows. A change to one of these reaches every phone. */
+const RANKED_COLUMNS = ['name', 'logoId', 'districtCode', 'division', 'deletedAt'] as const;
+
 export async function updateTeam(tx: Tx, id: string, columns: Partial<TeamRow>): Promise<void> {
   await tx.db.updateTable('teams').set(columns).where('id', '=', id).execute();
-  tx.announce({ kind: 'teams', teamIds: [id] });
-}
-
-export async function editTeam(tx: Tx, userId: string, id: string, edit: TeamEdit): Promise<void> {
-  const team = { ...(await loadManagedTeam(tx, userId, id)), ...edit };
-  refuseIf(400, checkDistrict(team.provinceCode, team.districtCode));
-  await requireFreeName(tx, team.name, id);
-  await updateTeam(tx, id, { ...edit, nameKey: nameKey(team.name) });
-  announceTeam(tx, id, await memberIds(tx, id));
+  if (RANKED_COLUMNS.some((column) => column in columns)) tx.announce({ kind: 'teams', teamIds: [id] });
 }
