@@ -1,4 +1,5 @@
-import { countSets, swapSides, type SetCount, type SetScore } from './sets';
+import { countScore, swapScore, type MatchScore } from './matchScore';
+import type { SetCount } from './sets';
 
 export const STARTING_SCORE = 1000;
 /** A team is provisional, and its score moves faster, until it has played this many matches. */
@@ -89,8 +90,8 @@ function outcomeFor(team: Totals, opponent: Totals, count: SetCount): Outcome {
 export const playMatch = (
   host: Totals,
   guest: Totals,
-  sets: readonly SetScore[],
+  score: MatchScore,
 ): { host: Outcome; guest: Outcome } => ({
-  host: outcomeFor(host, guest, countSets(sets)),
-  guest: outcomeFor(guest, host, countSets(swapSides(sets))),
+  host: outcomeFor(host, guest, countScore(score)),
+  guest: outcomeFor(guest, host, countScore(swapScore(score))),
 });

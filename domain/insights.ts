@@ -1,4 +1,5 @@
 import { addMonths, koreaDay, startOfDay } from './koreaTime';
+import { hasPoints, type MatchScore } from './matchScore';
 import { countSets, type SetScore } from './sets';
 
 export const PERIODS = ['3m', '12m', 'all'] as const;
@@ -21,12 +22,12 @@ export type CueKind = (typeof CUE_KINDS)[number];
 /** Neither a report nor a cue rests on fewer matches than this. */
 export const MIN_MATCHES = 3;
 export const SIMILAR_WITHIN = 50;
-/** A fifth set is close when it is decided by at most this many points. */
-const CLOSE_MARGIN = 3;
+/** A fifth set is close when decided by at most a fifth of its length: 3 points of 15, 4 of 21, 5 of 25. */
+const CLOSE_SHARE = 1 / 5;
 
 /** A match from one team's side: that team is the `host` of every set. */
-export interface PlayedMatch {
-  sets: readonly SetScore[];
+export interface PlayedMatch extends MatchScore {
+  decidingSetPoints: number;
   scoreBefore: number;
   opponentScoreBefore: number;
 }
@@ -47,8 +48,10 @@ export interface Figures extends WinRecord {
   setsWon: number;
   setsLost: number;
   setDifference: number;
-  pointMarginPerSet: number;
-  pointMarginPerMatch: number;
+  /** The matches whose points are known. The two margins are about these alone, and null if there are none. */
+  matchesWithPoints: number;
+  pointMarginPerSet: number | null;
+  pointMarginPerMatch: number | null;
   tiers: Record<Tier, WinRecord>;
   cues: Cue[];
 }
@@ -64,7 +67,7 @@ function tierOf({ scoreBefore, opponentScoreBefore }: PlayedMatch): Tier {
 }
 
 const marginOf = (set: SetScore | undefined): number => (set ? set.host - set.guest : NaN);
-const wonMatch = (match: PlayedMatch): boolean => marginOf(match.sets.at(-1)) > 0;
+const wonMatch = (match: PlayedMatch): boolean => marginOf(match.tally) > 0;
 const wonFirstSet = (match: PlayedMatch): boolean => marginOf(match.sets[0]) > 0;
 
 function recordOf(matches: readonly PlayedMatch[], won = wonMatch): WinRecord {
@@ -80,20 +83,21 @@ interface CueRule {
   weak: number;
 }
 
-/** Even contests cut at thirds; the others allow for what is usual from that position. */
+/** Even contests cut at thirds; the others allow for what is usual from that position. A tally alone has no first set. */
 const CUE_RULES: Record<CueKind, CueRule> = {
   closeFifthSet: {
-    covers: ({ sets }) => Math.abs(marginOf(sets[4])) <= CLOSE_MARGIN,
+    covers: ({ sets, decidingSetPoints }) =>
+      Math.abs(marginOf(sets[4])) <= Math.round(decidingSetPoints * CLOSE_SHARE),
     strong: 2 / 3,
     weak: 1 / 3,
   },
   thirdSet: {
-    covers: ({ sets }) => sets.length === 3 && marginOf(sets[0]) * marginOf(sets[1]) < 0,
+    covers: ({ tally }) => tally.host + tally.guest === 3 && Math.abs(marginOf(tally)) === 1,
     strong: 2 / 3,
     weak: 1 / 3,
   },
-  firstSet: { covers: () => true, won: wonFirstSet, strong: 2 / 3, weak: 1 / 3 },
-  fromBehind: { covers: (match) => !wonFirstSet(match), strong: 1 / 2, weak: 1 / 10 },
+  firstSet: { covers: hasPoints, won: wonFirstSet, strong: 2 / 3, weak: 1 / 3 },
+  fromBehind: { covers: (match) => hasPoints(match) && !wonFirstSet(match), strong: 1 / 2, weak: 1 / 10 },
   fromAhead: { covers: wonFirstSet, strong: 9 / 10, weak: 1 / 2 },
   vsStronger: { covers: (match) => tierOf(match) === 'stronger', strong: 1 / 2, weak: 1 / 5 },
   vsWeaker: { covers: (match) => tierOf(match) === 'weaker', strong: 4 / 5, weak: 1 / 2 },
@@ -114,7 +118,13 @@ function cuesOf(matches: readonly PlayedMatch[]): Cue[] {
 export function analyse(matches: readonly PlayedMatch[]): Figures | null {
   if (matches.length < MIN_MATCHES) return null;
   const record = recordOf(matches);
-  const { setsWon, setsLost, pointsFor, pointsAgainst } = countSets(matches.flatMap((match) => match.sets));
+  const setsWon = matches.reduce((sum, { tally }) => sum + tally.host, 0);
+  const setsLost = matches.reduce((sum, { tally }) => sum + tally.guest, 0);
+  const knownSets = matches.flatMap((match) => match.sets);
+  const matchesWithPoints = matches.filter(hasPoints).length;
+  const { pointsFor, pointsAgainst } = countSets(knownSets);
+  const marginPer = (count: number): number | null =>
+    count > 0 ? (pointsFor - pointsAgainst) / count : null;
   const against = (tier: Tier): WinRecord => recordOf(matches.filter((match) => tierOf(match) === tier));
   return {
     ...record,
@@ -122,8 +132,9 @@ export function analyse(matches: readonly PlayedMatch[]): Figures | null {
     setsWon,
     setsLost,
     setDifference: setsWon - setsLost,
-    pointMarginPerSet: (pointsFor - pointsAgainst) / (setsWon + setsLost),
-    pointMarginPerMatch: (pointsFor - pointsAgainst) / matches.length,
+    matchesWithPoints,
+    pointMarginPerSet: marginPer(knownSets.length),
+    pointMarginPerMatch: marginPer(matchesWithPoints),
     tiers: { stronger: against('stronger'), similar: against('similar'), weaker: against('weaker') },
     cues: cuesOf(matches),
   };

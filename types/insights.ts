@@ -15,8 +15,9 @@ export const FullInsights = WinRecord.extend({
   setsWon: z.number(),
   setsLost: z.number(),
   setDifference: z.number(),
-  pointMarginPerSet: z.number(),
-  pointMarginPerMatch: z.number(),
+  matchesWithPoints: z.number().describe('The margins leave out matches known only by their tally'),
+  pointMarginPerSet: z.number().nullable(),
+  pointMarginPerMatch: z.number().nullable(),
   tiers: z.record(z.enum(TIERS), WinRecord),
   cues: z.array(WinRecord.extend({ kind: z.enum(CUE_KINDS), isStrength: z.boolean() })),
   scores: z

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { PERIODS, TIERS, type Period } from '@/domain/insights';
 import { percent, signed } from '@/domain/numbers';
 import { resources } from '@/lib/api/resources';
+import { useTable } from '@/lib/hooks/useRankings';
 import { useRead } from '@/lib/hooks/useRead';
 import { commonWords } from '@/lib/i18n/common';
 import { insightWords } from '@/lib/i18n/insights';
@@ -45,10 +46,15 @@ function Report({ insights }: { insights: FullInsights }): ReactNode {
         <Stats
           stats={margins.map(([label, value, decimals]) => ({
             label,
-            value: signed(value, decimals),
-            tone: toneOfChange(value),
+            value: value === null ? '–' : signed(value, decimals),
+            tone: toneOfChange(value ?? 0),
           }))}
         />
+        {insights.matchesWithPoints < insights.matches && (
+          <Text variant="meta" style={layout.centredText}>
+            {words.tallyOnly(insights.matches - insights.matchesWithPoints)}
+          </Text>
+        )}
       </Card>
       <Section title={words.chart}>
         <Card>
@@ -88,8 +94,12 @@ export function InsightReport({ teamId }: { teamId: string }): ReactNode {
   const words = useWords(insightWords);
   const [period, setPeriod] = useState<Period>('12m');
   const read = useRead(resources.insights(teamId, period));
+  const name = useTable()?.league.team(teamId)?.name;
   return (
     <Screen title={words.title}>
+      <Text variant="cardTitle" testID="insight-team">
+        {name}
+      </Text>
       <Chips
         label={words.period}
         options={optionsOf(PERIODS, words.periods)}

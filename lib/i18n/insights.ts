@@ -14,6 +14,8 @@ export const insightWords = defineWords(
     setDifference: 'Set difference',
     marginPerSet: 'Point margin per set',
     marginPerMatch: 'Point margin per match',
+    tallyOnly: (matches: number) =>
+      `Figures about points leave out ${matches === 1 ? '1 match that has' : `${matches} matches that have`} only a tally of sets.`,
     chart: 'Score over time',
     chartSummary: (first: number, last: number, low: number, high: number) =>
       `Score over time: from ${first} to ${last}, lowest ${low}, highest ${high}`,
@@ -46,6 +48,7 @@ export const insightWords = defineWords(
     setDifference: '세트 득실차',
     marginPerSet: '세트당 점수 차',
     marginPerMatch: '경기당 점수 차',
+    tallyOnly: (matches) => `세트 스코어만 있는 ${matches}경기는 점수 차 계산에서 제외했습니다.`,
     chart: '점수 추이',
     chartSummary: (first, last, low, high) =>
       `점수 추이: ${first}점에서 ${last}점, 최저 ${low}점, 최고 ${high}점`,

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { expectedChance, isProvisional, NO_TOTALS, playMatch, rate } from '@/domain/elo';
+import { scoreFromText, scoreOfSets } from '@/domain/matchScore';
 import { setsFromText, swapSides } from '@/domain/sets';
 
 import { anyMatch } from '../support/arbitraries';
@@ -12,13 +13,13 @@ const team = (score, matchesPlayed = 0) => ({ ...NO_TOTALS, score, matchesPlayed
 const anyTeam = fc.tuple(fc.integer({ min: -500, max: 3000 }), fc.nat(30)).map((pair) => team(...pair));
 
 function changes(host, guest, sets = SWEEP) {
-  const outcomes = playMatch(host, guest, sets);
+  const outcomes = playMatch(host, guest, scoreOfSets(sets));
   return [outcomes.host.change, outcomes.guest.change];
 }
 
 describe('exact changes', () => {
   it('acceptance check 2: a 2-0 between new teams makes them 1000+16+4 = 1020 and 980', () => {
-    const { host, guest } = playMatch(NO_TOTALS, NO_TOTALS, SWEEP);
+    const { host, guest } = playMatch(NO_TOTALS, NO_TOTALS, scoreOfSets(SWEEP));
     expect(host).toMatchObject({ expected: 0.5, k: 32, resultPoints: 16, setBonus: 4 });
     expect([host.after.score, guest.after.score]).toEqual([1020, 980]);
   });
@@ -60,7 +61,7 @@ describe('exact changes', () => {
   });
 
   it("adds the match to each side's totals", () => {
-    const { host, guest } = playMatch(NO_TOTALS, NO_TOTALS, setsFromText('25-20 23-25 13-15'));
+    const { host, guest } = playMatch(NO_TOTALS, NO_TOTALS, scoreFromText('25-20 23-25 13-15'));
     expect(host.after).toEqual({
       ...{ score: 983, matchesPlayed: 1, wins: 0, losses: 1 },
       ...{ setsWon: 1, setsLost: 2, pointsFor: 61, pointsAgainst: 60 },
@@ -81,7 +82,9 @@ describe('for any two teams and any match', () => {
 
   it('it makes no difference who hosts', () =>
     forAll((host, guest, { sets }) => {
-      expect(playMatch(guest, host, swapSides(sets)).guest).toEqual(playMatch(host, guest, sets).host);
+      expect(playMatch(guest, host, scoreOfSets(swapSides(sets))).guest).toEqual(
+        playMatch(host, guest, scoreOfSets(sets)).host,
+      );
     }));
 
   it('the changes cancel when both have the same K', () =>

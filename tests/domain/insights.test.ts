@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { analyse, periodStart } from '@/domain/insights';
 import { toIso } from '@/domain/koreaTime';
-import { setsFromText } from '@/domain/sets';
+import { scoreFromText } from '@/domain/matchScore';
 
 const WIN = '25-20 25-20';
 const LOSS = '20-25 20-25';
@@ -11,8 +11,9 @@ const COLLAPSE = '25-20 20-25 10-15';
 const fifthSet = (score) => `25-20 20-25 25-20 20-25 ${score}`;
 
 /** `lead` is how far the opponent's score was above the team's. */
-const match = (sets, lead = 0) => ({
-  sets: setsFromText(sets),
+const match = (sets, lead = 0, decidingSetPoints = 15) => ({
+  ...scoreFromText(sets),
+  decidingSetPoints,
   scoreBefore: 1000,
   opponentScoreBefore: 1000 + lead,
 });
@@ -43,7 +44,38 @@ describe('figures', () => {
   });
 });
 
+describe('a match known only by its tally', () => {
+  it('counts for wins and sets, and not for points', () => {
+    expect(analyse([match(WIN), match('1-2'), match('3-1')])).toMatchObject({
+      wins: 2,
+      setsWon: 6,
+      setsLost: 3,
+      matchesWithPoints: 1,
+      pointMarginPerSet: 5,
+      pointMarginPerMatch: 10,
+    });
+    expect(analyse(thrice('2-0'))).toMatchObject({ pointMarginPerSet: null, pointMarginPerMatch: null });
+  });
+
+  it('tells of a deciding third set, and not of a first set or a close fifth', () => {
+    expect(analyse(thrice('1-2')).cues).toEqual([
+      { kind: 'thirdSet', isStrength: false, wins: 0, losses: 3 },
+    ]);
+    expect(analyse(thrice('2-3')).cues).toEqual([]);
+  });
+});
+
 describe('cues', () => {
+  it.each([
+    [15, '15-12', '15-11'],
+    [21, '21-17', '21-16'],
+    [25, '25-20', '25-19'],
+  ])('call a fifth set to %i close at %s and not at %s', (points, close, clear) => {
+    const cueAt = (score) => cueOf('closeFifthSet', Array(3).fill(match(fifthSet(score), 0, points)));
+    expect(cueAt(close)).toMatchObject({ wins: 3 });
+    expect(cueAt(clear)).toBeUndefined();
+  });
+
   it.each([
     ['closeFifthSet', thrice(fifthSet('15-12')), thrice(fifthSet('14-16'))],
     ['thirdSet', thrice(COMEBACK), thrice(COLLAPSE)],

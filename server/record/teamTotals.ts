@@ -1,0 +1,82 @@
+import { toIso } from '@/domain/koreaTime';
+
+import type { ScoreMove } from './changes';
+import type { RecordEditor } from './editor';
+import { isSameTotals, totalsOf, type ReworkedTeam } from './ledgerRows';
+import { pacer } from './pace';
+import type { Tx } from '../db/database';
+import type { AdjustmentRow, Db } from '../db/schema';
+import { chunksOf, STATEMENT_ROWS } from '../util/chunks';
+
+export type Cause = Pick<AdjustmentRow, 'cause' | 'matchId' | 'reason'>;
+
+export const scoreMoves = (teams: ReadonlyMap<string, ReworkedTeam>): ScoreMove[] =>
+  [...teams]
+    .map(([teamId, { before, after }]) => ({ teamId, before: before.score, after: after.score }))
+    .filter(({ before, after }) => before !== after);
+
+/** Stores each team's totals, and when it last played. */
+export async function saveTeams(
+  editor: RecordEditor,
+  teams: ReadonlyMap<string, ReworkedTeam>,
+): Promise<void> {
+  const { db } = editor.tx;
+  const pace = pacer();
+  for (const [id, { before, after }] of teams) {
+    const playedAt = editor.playedAt.get(id);
+    const isRepaired = editor.repairedTeamIds.has(id);
+    if (!playedAt && !isRepaired && isSameTotals(before, after)) continue;
+
+    let update = db.updateTable('teams').set(totalsOf(after)).where('id', '=', id);
+    if (isRepaired) {
+      update = update.set('lastPlayedAt', (eb) =>
+        eb
+          .selectFrom('ledger')
+          .select((rows) => rows.fn.max('playedAt').as('last'))
+          .where('teamId', '=', id),
+      );
+    } else if (playedAt) {
+      update = update.set('lastPlayedAt', (eb) =>
+        eb.case().when('lastPlayedAt', '>', playedAt).then(eb.ref('lastPlayedAt')).else(playedAt).end(),
+      );
+    }
+    await update.execute();
+    await pace();
+  }
+}
+
+/** An open offer carries its host's score, which the board is sorted by. */
+export async function saveHostScores(db: Db, moves: readonly ScoreMove[]): Promise<void> {
+  for (const batch of chunksOf(moves, STATEMENT_ROWS)) {
+    await db
+      .updateTable('offers')
+      .set('hostScore', (eb) =>
+        eb.selectFrom('teams').select('score').whereRef('teams.id', '=', 'offers.hostTeamId'),
+      )
+      .where(
+        'hostTeamId',
+        'in',
+        batch.map((move) => move.teamId),
+      )
+      .where('status', '=', 'open')
+      .execute();
+  }
+}
+
+/** Leaves a line in the history of each team, saying how far its score moved and why. */
+export async function saveAdjustments(
+  { db, now }: Tx,
+  cause: Cause,
+  moves: readonly ScoreMove[],
+): Promise<void> {
+  if (moves.length === 0) return;
+  const last = await db
+    .selectFrom('adjustments')
+    .select((eb) => eb.fn.max<number | null>('number').as('number'))
+    .executeTakeFirst();
+  const shared = { ...cause, number: (last?.number ?? 0) + 1, at: toIso(now) };
+  for (const batch of chunksOf(moves, STATEMENT_ROWS)) {
+    const rows = batch.map(({ teamId, before, after }) => ({ ...shared, teamId, change: after - before }));
+    await db.insertInto('adjustments').values(rows).execute();
+  }
+}
