@@ -1,3 +1,4 @@
+import { forgetSignIns } from './signIn';
 import { BLANK_PROFILE, loadUser } from './users';
 import type { Tx } from '../db/database';
 import { holdContactIfUnderReview } from '../moderation/heldContacts';
@@ -15,9 +16,7 @@ export async function deleteAccount(tx: Tx, userId: string): Promise<void> {
   for (const table of ['sessions', 'idempotencyKeys', 'follows', 'alerts', 'dailyCounts'] as const) {
     await db.deleteFrom(table).where('userId', '=', userId).execute();
   }
-  for (const table of ['signInCodes', 'codeRequests'] as const) {
-    await db.deleteFrom(table).where('contact', '=', contact).execute();
-  }
+  if (contact) await forgetSignIns(tx, contact);
   await db
     .updateTable('users')
     .set({ ...BLANK_PROFILE, contact: null, deleted: 1 })

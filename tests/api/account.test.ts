@@ -71,7 +71,7 @@ describe('deleting an account', () => {
     await guest.manager.post(`/results/${result.id}/confirm`);
     await askForCode(world, player.contact);
     await player.patch('/me', { yearsPlayed: 3 }, { 'idempotency-key': 'one' });
-    expect(await tablesHolding(world, player.contact)).toEqual(['codeRequests', 'signInCodes', 'users']);
+    expect(await tablesHolding(world, player.contact)).toEqual(['codeRequests', 'users']);
 
     await player.delete('/me');
     for (const trace of [player.contact, '떠날선수', 'ISTJ'])
