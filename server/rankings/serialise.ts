@@ -1,13 +1,17 @@
+import { stringifyChunked } from '@discoveryjs/json-ext';
+
 import { findRegion, NATIONWIDE } from '@/domain/regions';
 import type { Entrant, Standings } from '@/domain/standings';
 import { encodeTeam, joinLines } from '@/domain/tableFormat';
-import type { RankingQuery, TableStamp } from '@/types/rankings';
+import type { Ranking, RankingQuery, TableStamp } from '@/types/rankings';
 
 import { Refusal } from '../refusal';
 import { rankingRow } from './rows';
 import { chunksOf, yieldToRequests } from '../util/chunks';
 
-const TEAMS_PER_CHUNK = 2000;
+/** Each step takes a few milliseconds, and other requests are served between steps. */
+const TEAMS_PER_STEP = 2000;
+const CHARACTERS_PER_STEP = 256 * 1024;
 
 export function scopeCodeOf({ scope, code }: RankingQuery): string {
   if (scope === 'national') return NATIONWIDE;
@@ -20,47 +24,39 @@ export function scopeCodeOf({ scope, code }: RankingQuery): string {
   });
 }
 
-/**
- * `JSON.stringify(head)`, whose last value is an empty list or string, with the teams written into
- * that value a chunk at a time, so that a country's worth of them holds up no other request.
- */
-async function fillJson(
-  head: object,
+async function mapInSteps<Result>(
   teams: readonly Entrant[],
-  separator: string,
-  toValue: (chunk: Entrant[]) => unknown,
-): Promise<Buffer> {
-  const shell = JSON.stringify(head);
-  const parts = [Buffer.from(shell.slice(0, -2))];
-  for (const chunk of chunksOf(teams, TEAMS_PER_CHUNK)) {
-    const isFirst = parts.length === 1;
-    if (!isFirst) await yieldToRequests();
-    parts.push(Buffer.from((isFirst ? '' : separator) + JSON.stringify(toValue(chunk)).slice(1, -1)));
+  convert: (team: Entrant) => Result,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (const step of chunksOf(teams, TEAMS_PER_STEP)) {
+    if (results.length > 0) await yieldToRequests();
+    results.push(...step.map(convert));
   }
-  return Buffer.concat([...parts, Buffer.from(shell.slice(-2))]);
+  return results;
 }
 
-/** A `Ranking` with the rows of these teams, as JSON. */
-export const rankingJson = (
+/** A `Ranking` with the rows of these teams, as JSON. `today` is a day number. */
+export async function rankingJson(
   stamp: TableStamp,
   standings: Standings,
   teams: readonly Entrant[],
   today: number,
-): Promise<Buffer> =>
-  fillJson({ ...stamp, total: standings.order.length, rows: [] }, teams, ',', (chunk) =>
-    chunk.map((team) => rankingRow(standings, team, today)),
-  );
+): Promise<Buffer> {
+  const rows = await mapInSteps(teams, (team) => rankingRow(standings, team, today));
+  const ranking: Ranking = { ...stamp, total: standings.order.length, rows };
+  const parts: Buffer[] = [];
+  for (const text of stringifyChunked(ranking, { highWaterMark: CHARACTERS_PER_STEP })) {
+    if (parts.length > 0) await yieldToRequests();
+    parts.push(Buffer.from(text));
+  }
+  return Buffer.concat(parts);
+}
+
+/** `encodeTeams`, with other requests served along the way. */
+export const encodeTeamsInSteps = async (teams: readonly Entrant[]): Promise<string> =>
+  joinLines(await mapInSteps(teams, encodeTeam));
 
 /** A `CompactTable`, as JSON. */
 export const compactTableJson = async (stamp: TableStamp, teams: readonly Entrant[]): Promise<Buffer> =>
   Buffer.from(JSON.stringify({ ...stamp, teams: await encodeTeamsInSteps(teams) }));
-
-/** `encodeTeams`, with other requests served along the way. */
-export async function encodeTeamsInSteps(teams: readonly Entrant[]): Promise<string> {
-  const lines: string[] = [];
-  for (const chunk of chunksOf(teams, TEAMS_PER_CHUNK)) {
-    if (lines.length > 0) await yieldToRequests();
-    lines.push(chunk.map(encodeTeam).join('\n'));
-  }
-  return joinLines(lines);
-}
