@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
+import { initialsOf } from '@/domain/initials';
 import { SERVER_ORIGIN } from '@/lib/platform/server';
 import { colors, LOGO_PASTELS, radius } from '@/lib/theme/tokens';
 
@@ -14,19 +15,22 @@ interface Props {
 const pastelIndex = (id: string): number =>
   [...id].reduce((sum, character) => sum + character.charCodeAt(0), 0) % LOGO_PASTELS.length;
 
-/** The initials lie under the image, so they also show while it loads or when it cannot. */
+/** The initials stand in for a logo that is missing or cannot be loaded, and never lie under a transparent one. */
 export function Logo({ team: { id, name, logoUrl }, size = 'row' }: Props): ReactNode {
+  const [failedUrl, setFailedUrl] = useState<string>();
   return (
     <Box aria-hidden style={[styles.disc, discSizes[size], pastels[pastelIndex(id)]]}>
-      <Line variant={size === 'row' ? 'label' : 'cardTitle'} maxScale={1} style={styles.initials}>
-        {[...name.replace(/\s/g, '')].slice(0, 2).join('').toUpperCase()}
-      </Line>
-      {logoUrl && (
+      {logoUrl && logoUrl !== failedUrl ? (
         <Image
           key={logoUrl}
           source={{ uri: SERVER_ORIGIN + logoUrl }}
+          onError={() => setFailedUrl(logoUrl)}
           style={[styles.image, discSizes[size]]}
         />
+      ) : (
+        <Line variant={size === 'row' ? 'label' : 'cardTitle'} maxScale={1} style={styles.initials}>
+          {initialsOf(name)}
+        </Line>
       )}
     </Box>
   );
@@ -44,6 +48,6 @@ const discSizes = StyleSheet.create({
 
 const styles = StyleSheet.create({
   disc: { borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
-  image: { position: 'absolute', borderRadius: radius.pill },
+  image: { borderRadius: radius.pill },
   initials: { color: colors.page },
 });
