@@ -1,9 +1,9 @@
 import {
   memo,
   startTransition,
+  useCallback,
   useEffect,
   useLayoutEffect,
-  useRef,
   useState,
   type ReactElement,
   type ReactNode,
@@ -21,6 +21,7 @@ import { space } from '@/lib/theme/tokens';
 
 import { Box } from './Lean';
 import { driftOf, rowsInView, type ListWindow, type RowRange } from './listWindow';
+import { Scroller } from './scroller';
 
 /** Rows drawn beyond each edge, so that a fling meets no blank. */
 const SPARE_ROWS = 10;
@@ -57,14 +58,14 @@ interface Props<Item> {
 }
 
 /**
- * A list of equal rows that draws only those near the view. Unlike FlatList it reaches any row in one
- * frame, and it keeps the reader's place when rows above come and go.
+ * A list of equal rows that draws only those near the view. Unlike FlatList it draws a far row in the
+ * frame that jumps to it, and it keeps the reader's place on the web too when rows above come and go.
  */
 export function LongList<Item>(props: Props<Item>): ReactNode {
   const { items, idOf, rowHeight, renderRow, start, whenEmpty, overlay, overlayHeight, refreshControl } =
     props;
-  const scroller = useRef<ScrollView>(null);
-  const offset = useRef(0);
+  const [scroller] = useState(() => new Scroller());
+  const attach = useCallback((scrollView: ScrollView | null) => scroller.attach(scrollView), [scroller]);
   const [height, setHeight] = useState(useWindowDimensions().height);
   const contentHeight = items.length * rowHeight + overlayHeight;
   const rangeAt = (top: number): RowRange => rowsInView(top, height, rowHeight);
@@ -85,10 +86,18 @@ export function LongList<Item>(props: Props<Item>): ReactNode {
   const [view, setView] = useState(() => startOver(0));
   const inView = rangeAt(view.top);
 
+  // Only a change in the rows in view is worth a render.
+  useLayoutEffect(() =>
+    scroller.listen((top) => {
+      const { first, last } = rangeAt(top);
+      if (first !== inView.first || last !== inView.last)
+        setView((current) => ({ ...current, top, isSettled: true }));
+    }),
+  );
+
   useLayoutEffect(() => {
-    const y = 'to' in view.move ? view.move.to : offset.current + view.move.by;
-    if (y !== offset.current) scroller.current?.scrollTo({ y: (offset.current = y), animated: false });
-  }, [view.move]);
+    scroller.moveTo('to' in view.move ? view.move.to : Math.max(0, scroller.top + view.move.by));
+  }, [scroller, view.move]);
 
   useEffect(() => {
     const settle = (): void =>
@@ -102,12 +111,14 @@ export function LongList<Item>(props: Props<Item>): ReactNode {
   function keepPlace(): ListWindow<Item> {
     const drift = inView.first === 0 ? 0 : driftOf(view.items, items, inView, idOf);
     const by = drift * rowHeight;
+    const top = clamp(view.top + by);
+    const isCutShort = top < view.top + by;
     return {
       ...view,
       items,
-      top: clamp(view.top + by),
+      top,
       keyShift: view.keyShift - drift,
-      move: by ? { by } : view.move,
+      move: isCutShort ? { to: top } : by ? { by } : view.move,
     };
   }
 
@@ -117,11 +128,9 @@ export function LongList<Item>(props: Props<Item>): ReactNode {
     return null;
   }
 
-  function follow(top: number): void {
-    offset.current = top;
-    const { first, last } = rangeAt(top);
-    if (first !== inView.first || last !== inView.last)
-      setView((current) => ({ ...current, top, isSettled: true }));
+  function measure(newHeight: number): void {
+    scroller.setHidden(newHeight === 0);
+    if (newHeight > 0) setHeight(newHeight);
   }
 
   const slots: ReactNode[] = [];
@@ -143,10 +152,10 @@ export function LongList<Item>(props: Props<Item>): ReactNode {
   return (
     <View style={styles.frame}>
       <ScrollView
-        ref={scroller}
+        ref={attach}
         testID="long-list"
-        onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && setHeight(nativeEvent.layout.height)}
-        onScroll={({ nativeEvent }) => follow(nativeEvent.contentOffset.y)}
+        onLayout={({ nativeEvent }) => measure(nativeEvent.layout.height)}
+        onScroll={({ nativeEvent }) => scroller.report(nativeEvent)}
         scrollEventThrottle={16}
         // The web takes any scroll for a drag, also the one that starts a search at the top.
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
