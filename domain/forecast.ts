@@ -1,6 +1,6 @@
 import { rate } from './elo';
 import { FORMATS, SETS_TO_WIN } from './sets';
-import { compareMerit, rankAmong, type Merit, type Standings } from './standings';
+import { compareMerit, indexOfTeam, rankAmong, type Entrant, type Merit, type Standings } from './standings';
 
 export interface Prospect {
   change: number;
@@ -22,16 +22,19 @@ const afterMatch = (team: Merit, opponent: Merit, setsWon: number, setsLost: num
   matchesPlayed: team.matchesPlayed + 1,
 });
 
-/** What each possible scoreline would do to `team`. Both teams must be in the list, and both move. */
-export function forecastMatch(standings: Standings, team: Merit, opponent: Merit): Forecast[] {
+/** What each possible scoreline would do to `team`, which is in the list. An opponent in the list moves too. */
+export function forecastMatch(standings: Standings, team: Entrant, opponent: Entrant): Forecast[] {
+  const isOpponentListed = standings.order[indexOfTeam(standings, opponent)]?.id === opponent.id;
+
   function prospect(setsWon: number, setsLost: number): Prospect {
     const after = afterMatch(team, opponent, setsWon, setsLost);
     const above = (other: Merit): number => Number(compareMerit(other, after) < 0);
     const opponentAfter = afterMatch(opponent, team, setsLost, setsWon);
+    const opponentsMove = isOpponentListed ? above(opponentAfter) - above(opponent) : 0;
     return {
       change: after.score - team.score,
       score: after.score,
-      rank: rankAmong(standings.order, after) - above(team) - above(opponent) + above(opponentAfter),
+      rank: rankAmong(standings.order, after) - above(team) + opponentsMove,
     };
   }
 

@@ -28,6 +28,15 @@ export interface ListChoice {
   division: Division | null;
 }
 
+/**
+ * The list that gives a team's place to a reader of `list`: that very list if the team is in it, and
+ * otherwise the national one, of the same division if the team plays in it.
+ */
+export function listShowing(team: Entrant, list: ListChoice): ListChoice {
+  if (isListedIn(team, list.scopeCode, list.division)) return list;
+  return { scopeCode: NATIONWIDE, division: team.division === list.division ? list.division : null };
+}
+
 interface List extends ListChoice {
   standings: Standings;
 }

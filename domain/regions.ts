@@ -42,9 +42,10 @@ export function soleDistrictOf(provinceCode: string): string | undefined {
 
 export const provinceOf = (code: string): string => code.slice(0, 2);
 
+const SOLE_DISTRICTS = new Set(PROVINCES.map(({ code }) => soleDistrictOf(code)));
+
 /** One code for each list: Sejong's only district has the same list as Sejong, and goes by its code. */
-export const scopeOf = (code: string): string =>
-  soleDistrictOf(provinceOf(code)) === code ? provinceOf(code) : code;
+export const scopeOf = (code: string): string => (SOLE_DISTRICTS.has(code) ? provinceOf(code) : code);
 
 /** The lists that a district's teams are in, widest first. */
 export const scopesAround = (districtCode: string): string[] => [

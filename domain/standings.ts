@@ -39,7 +39,8 @@ export interface Place {
   trend: number | null;
 }
 
-export type TieBreak = 'shared' | 'setDifference' | 'fewerMatches';
+/** The last figure needed to read a team's order among those on its score. Matches come after set difference. */
+export type TieBreak = 'setDifference' | 'matches';
 
 /** Clubs play weekly, so a one-day arrow would be flat six days in seven. */
 export const TREND_DAYS = 7;
@@ -154,14 +155,31 @@ export const indexOfTeam = (standings: Standings, team: Entrant): number =>
 export const nextAbove = (standings: Standings, team: Entrant): Entrant | undefined =>
   standings.order[rankAmong(standings.order, team) - 2];
 
-/** What stands between a team and its neighbours on the same score; null if it has none. */
+/** The best and the worst of the ranked teams that lie between two merits, both included. */
+function endsOfRun({ order }: Standings, best: Merit, worst: Merit): [first?: Entrant, last?: Entrant] {
+  const isNoWorse = (merit: Merit, limit: Merit): number => compareMerit(merit, limit) || -1;
+  return [order[countBefore(order, best, compareMerit)], order[countBefore(order, worst, isNoWorse) - 1]];
+}
+
+/** Whether another team in the list has the same rank. */
+export function sharesRank(standings: Standings, team: Entrant): boolean {
+  const [first, last] = endsOfRun(standings, team, team);
+  return isRanked(team) && first !== last;
+}
+
+/**
+ * Null for a team alone on its score. All the teams on one score and set difference get the same answer,
+ * so that the order of any two can be read from their rows.
+ */
 export function tieBreakOf(standings: Standings, team: Entrant): TieBreak | null {
-  if (!isRanked(team)) return null;
   const index = indexOfTeam(standings, team);
-  const level = [standings.order[index - 1], standings.order[index + 1]].filter(
-    (other): other is Entrant => other !== undefined && isRanked(other) && other.score === team.score,
+  const isLevel = (other?: Entrant): boolean => other?.score === team.score && isRanked(other);
+  if (!isRanked(team) || !(isLevel(standings.order[index - 1]) || isLevel(standings.order[index + 1])))
+    return null;
+  const [first, last] = endsOfRun(
+    standings,
+    { ...team, matchesPlayed: 1 },
+    { ...team, matchesPlayed: Infinity },
   );
-  if (level.length === 0) return null;
-  if (level.some((other) => compareMerit(other, team) === 0)) return 'shared';
-  return level.some((other) => other.setDifference === team.setDifference) ? 'fewerMatches' : 'setDifference';
+  return first?.matchesPlayed === last?.matchesPlayed ? 'setDifference' : 'matches';
 }

@@ -3,13 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { expectedChance } from '@/domain/elo';
 import { forecastMatch, type Prospect } from '@/domain/forecast';
+import { listShowing } from '@/domain/league';
 import { percent, signed } from '@/domain/numbers';
-import { NATIONWIDE } from '@/domain/regions';
+import { useListChoice } from '@/lib/hooks/useListChoice';
 import { useMyTeams } from '@/lib/hooks/useMe';
 import { useTable } from '@/lib/hooks/useRankings';
 import { rankingWords } from '@/lib/i18n/rankings';
-import { joined, useWords } from '@/lib/i18n/words';
+import { joined, useLanguage, useWords } from '@/lib/i18n/words';
 
+import { listName } from './listName';
 import { Card } from '../ui/Card';
 import { layout } from '../ui/layout';
 import { Section } from '../ui/Section';
@@ -27,14 +29,20 @@ function Cell({ change, score, rank }: Prospect): ReactNode {
   );
 }
 
-/** What each scoreline against this opponent would do to my team. Nothing, if I have none or this is it. */
+/**
+ * What each scoreline against this opponent would do to my team, in the list that Rankings shows.
+ * Nothing, if I have no team or this is it.
+ */
 export function Forecast({ opponentId }: { opponentId: string }): ReactNode {
-  const words = useWords(rankingWords);
+  const language = useLanguage();
+  const words = rankingWords[language];
   const league = useTable()?.league;
+  const choice = useListChoice(league);
   const { chosen } = useMyTeams();
   const mine = chosen && league?.team(chosen.teamId);
   const opponent = league?.team(opponentId);
   if (!league || !mine || !opponent || mine === opponent) return null;
+  const list = listShowing(mine, choice);
 
   return (
     <Section title={words.forecast}>
@@ -53,7 +61,7 @@ export function Forecast({ opponentId }: { opponentId: string }): ReactNode {
               </Text>
             ))}
           </View>
-          {forecastMatch(league.standings(NATIONWIDE), mine, opponent).map(
+          {forecastMatch(league.standings(list.scopeCode, list.division), mine, opponent).map(
             ({ winnerSets, loserSets, win, loss }) => (
               <View key={`${winnerSets}${loserSets}`} role="row" style={layout.row}>
                 <Text role="rowheader" variant="row" style={styles.sets}>
@@ -66,7 +74,11 @@ export function Forecast({ opponentId }: { opponentId: string }): ReactNode {
           )}
         </View>
         <Text variant="meta">
-          {words.forecastHint(mine.name, percent(expectedChance(mine.score, opponent.score)))}
+          {words.forecastHint(
+            mine.name,
+            percent(expectedChance(mine.score, opponent.score)),
+            listName(list, language),
+          )}
         </Text>
       </Card>
     </Section>

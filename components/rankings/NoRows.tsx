@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { divisionName, type Division } from '@/domain/division';
 import { NATIONWIDE, placeName } from '@/domain/regions';
 import { useAccount } from '@/lib/hooks/useAccount';
 import { rankingWords } from '@/lib/i18n/rankings';
@@ -20,23 +21,32 @@ export function NoTable(): ReactNode {
 
 interface Props {
   scopeCode: string;
+  division?: Division | null;
   query: string;
+  /** Turns to the list of everybody, nationwide. */
   onWiden?: () => void;
 }
 
-/** There is a table, and this search or region has nobody in it. */
-export function NoRows({ scopeCode, query, onWiden }: Props): ReactNode {
+/** There is a table, and this search or list has nobody in it. */
+export function NoRows({ scopeCode, division, query, onWiden }: Props): ReactNode {
   const language = useLanguage();
   const words = rankingWords[language];
   const isRegion = scopeCode !== NATIONWIDE;
+  const place = isRegion ? placeName(scopeCode, language) : undefined;
   return query.trim() ? (
     <Notice icon="search" title={words.noMatchTitle(query.trim())} hint={words.noMatchHint}>
-      {isRegion && onWiden && <Button look="outline" label={words.searchNationwide} onPress={onWiden} />}
+      {(isRegion || division) && onWiden && (
+        <Button
+          look="outline"
+          label={division ? words.searchEverybody : words.searchNationwide}
+          onPress={onWiden}
+        />
+      )}
     </Notice>
   ) : (
     <Notice
       icon="podium-outline"
-      title={isRegion ? words.emptyTitle(placeName(scopeCode, language)) : words.emptyCountry}
+      title={words.emptyTitle(place, division ? divisionName(division, language) : undefined)}
       hint={words.emptyHint}
     >
       <Button label={teamWords[language].create} onPress={() => router.push(`/team/new?code=${scopeCode}`)} />

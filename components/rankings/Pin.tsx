@@ -1,35 +1,45 @@
 import type { ReactNode } from 'react';
 
-import type { League } from '@/domain/league';
-import { isWithin, NATIONWIDE } from '@/domain/regions';
+import { divisionName } from '@/domain/division';
+import { listShowing, type League, type ListChoice } from '@/domain/league';
 import { isRanked, type Entrant } from '@/domain/standings';
+import { useToday } from '@/lib/hooks/useRankings';
 import { rankingWords } from '@/lib/i18n/rankings';
-import { useLanguage } from '@/lib/i18n/words';
+import { joined, useLanguage } from '@/lib/i18n/words';
 
 import { RankingRow } from './RankingRow';
 import { factsOf, gapText } from './rowFacts';
 
 interface Props {
   league: League;
-  scopeCode: string;
+  list: ListChoice;
   team: Entrant;
-  /** Called with the scope whose rank the pin shows. */
-  onPress: (scopeCode: string) => void;
+  /** Called with the list whose rank the pin shows. */
+  onPress: (list: ListChoice) => void;
 }
 
-/** My team's row for the bottom of the list: its place here, or nationwide if its home is elsewhere. */
-export function Pin({ league, scopeCode, team, onPress }: Props): ReactNode {
+/** My team's row for the bottom of the list: its place here, or nationwide if it is not in this list. */
+export function Pin({ league, list, team, onPress }: Props): ReactNode {
   const language = useLanguage();
   const words = rankingWords[language];
-  const isHere = isWithin(team.districtCode, scopeCode);
-  const shownScope = isHere ? scopeCode : NATIONWIDE;
-  const standings = league.standings(shownScope);
-  const note = isHere
-    ? gapText(standings, team, language)
-    : isRanked(team)
-      ? words.outside
-      : words.outsideUnranked;
+  const shown = listShowing(team, list);
+  const standings = league.standings(shown.scopeCode, shown.division);
+  const note =
+    shown === list
+      ? gapText(standings, team, language)
+      : joined(
+          shown.division === list.division ? words.otherRegion : words.otherDivision,
+          isRanked(team)
+            ? words.nationalRank(shown.division ? divisionName(shown.division, language) : undefined)
+            : words.notRanked,
+        );
   return (
-    <RankingRow {...factsOf(standings, team)} isMine pinNote={note} onPress={() => onPress(shownScope)} />
+    <RankingRow
+      {...factsOf(standings, team, useToday())}
+      isMine
+      namesDivision={shown.division === null}
+      pinNote={note}
+      onPress={() => onPress(shown)}
+    />
   );
 }

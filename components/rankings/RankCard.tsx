@@ -1,18 +1,20 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { isProvisional } from '@/domain/elo';
-import type { League, Ranks } from '@/domain/league';
-import { NATIONWIDE, placeName, provinceOf } from '@/domain/regions';
-import { placeOf } from '@/domain/standings';
-import { logoPath } from '@/domain/team';
-import { useTable } from '@/lib/hooks/useRankings';
+import { divisionName } from '@/domain/division';
+import { isDormant } from '@/domain/dormancy';
+import type { League } from '@/domain/league';
+import { NATIONWIDE, placeName } from '@/domain/regions';
+import { placeOf, type Entrant } from '@/domain/standings';
+import { useTable, useToday } from '@/lib/hooks/useRankings';
 import { commonWords } from '@/lib/i18n/common';
 import { rankingWords } from '@/lib/i18n/rankings';
 import { joined, useLanguage } from '@/lib/i18n/words';
-import type { Team, TeamBrief } from '@/types/teams';
+import type { Team } from '@/types/teams';
 
-import { gapText } from './rowFacts';
+import { listName } from './listName';
+import { cautionText, gapText } from './rowFacts';
+import { rankText, standingInReply, standingInTable } from './teamStanding';
 import { Trend } from './Trend';
 import { Card } from '../ui/Card';
 import { layout } from '../ui/layout';
@@ -20,13 +22,6 @@ import { Logo } from '../ui/Logo';
 import { scopeName } from '../ui/ScopePicker';
 import { Stats } from '../ui/Stats';
 import { Text } from '../ui/Text';
-
-type Figures = TeamBrief & Ranks & Pick<Team, 'districtCode' | 'wins' | 'matchesPlayed'>;
-
-function figuresIn(league: League | undefined, id: string): Figures | undefined {
-  const team = league?.team(id);
-  return league && team && { ...team, ...league.ranksOf(id), logoUrl: logoPath(id, team.logoId) };
-}
 
 interface Props {
   teamId: string;
@@ -36,22 +31,33 @@ interface Props {
   onPress?: () => void;
 }
 
-/** A team's score and its three ranks, from the same table as the list, so the two always agree. */
+/** How far my team is from the next place up, nationwide in its division. */
+function NextPlace({ league, team }: { league: League; team: Entrant }): ReactNode {
+  const language = useLanguage();
+  const standings = league.standings(NATIONWIDE, team.division);
+  const list = listName({ scopeCode: NATIONWIDE, division: team.division }, language);
+  return (
+    <View style={[layout.row, styles.centred]}>
+      <Trend {...placeOf(standings, team)} />
+      <Text variant="meta" style={layout.shrink}>
+        {joined(list, gapText(standings, team, language))}
+      </Text>
+    </View>
+  );
+}
+
+/** A team's score and its ranks, from the same table as the list, so the two always agree. */
 export function RankCard({ teamId, fallback, ...card }: Props): ReactNode {
   const language = useLanguage();
   const words = rankingWords[language];
   const league = useTable()?.league;
-  const team = figuresIn(league, teamId) ?? fallback;
+  const today = useToday();
+  const entrant = league?.team(teamId);
+  const team = league && entrant ? standingInTable(league, entrant) : fallback && standingInReply(fallback);
   if (!team) return null;
 
-  const entrant = league?.team(teamId);
-  const national = league?.standings(NATIONWIDE);
-  const ranks = [
-    [NATIONWIDE, team.nationalRank],
-    [provinceOf(team.districtCode), team.provinceRank],
-    [team.districtCode, team.districtRank],
-  ] as const;
-
+  const caution = cautionText({ team, isDormant: isDormant(team.lastPlayedDay, today) }, language);
+  const { division, overall } = team;
   return (
     <Card testID="rank-card" {...card}>
       <View style={layout.looseRow}>
@@ -60,30 +66,32 @@ export function RankCard({ teamId, fallback, ...card }: Props): ReactNode {
           <Text variant="cardTitle">{team.name}</Text>
           <Text variant="meta">{placeName(team.districtCode, language)}</Text>
           <Text variant="meta">
-            {joined(
-              commonWords[language].record(team.wins, team.matchesPlayed - team.wins),
-              isProvisional(team.matchesPlayed) && words.provisional,
-            )}
+            {joined(commonWords[language].record(team.wins, team.matchesPlayed - team.wins), caution)}
           </Text>
         </View>
         <Text variant="numeral" tone="accent" maxFontSizeMultiplier={1.2}>
           {team.score}
         </Text>
       </View>
+      {division && (
+        <Text variant="label" tone="accent" style={layout.centredText}>
+          {words.divisionRanks(divisionName(division, language))}
+        </Text>
+      )}
       <Stats
-        stats={ranks.map(([code, rank]) => ({
-          label: scopeName(code, language),
-          value: rank === null ? words.unranked : words.rank(rank),
+        stats={team.ranks.map((place) => ({
+          label: scopeName(place.scopeCode, language),
+          value: rankText(place, language),
         }))}
       />
-      {card.isMine && national && entrant && (
-        <View style={[layout.row, { justifyContent: 'center' }]}>
-          <Trend {...placeOf(national, entrant)} />
-          <Text variant="meta" style={layout.shrink}>
-            {joined(scopeName(NATIONWIDE, language), gapText(national, entrant, language))}
-          </Text>
-        </View>
+      {card.isMine && league && entrant && <NextPlace league={league} team={entrant} />}
+      {division && overall.rank !== null && (
+        <Text variant="meta" style={layout.centredText}>
+          {words.overall(rankText(overall, language))}
+        </Text>
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ centred: { justifyContent: 'center' } });

@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import type { Division } from '@/domain/division';
 import { koreaDay } from '@/domain/koreaTime';
-import { NATIONWIDE, provinceOf } from '@/domain/regions';
+import { NATIONWIDE, scopeOf, scopesAround } from '@/domain/regions';
 import { trendDay } from '@/domain/standings';
 import { useAccount } from '@/lib/hooks/useAccount';
 import { commonWords } from '@/lib/i18n/common';
@@ -14,9 +15,10 @@ import { rankingScope } from '@/store/choices';
 import { isOnline } from '@/store/connection';
 import { useSignal } from '@/store/signal';
 
+import { DivisionPicker } from './DivisionPicker';
 import { HowItWorks } from './HowItWorks';
 import { Chips } from '../ui/Chip';
-import { Columns } from '../ui/Columns';
+import { layout } from '../ui/layout';
 import { scopeName, ScopePicker } from '../ui/ScopePicker';
 import { SearchBox } from '../ui/SearchBox';
 import { Text } from '../ui/Text';
@@ -43,7 +45,7 @@ const Summary = memo(function Summary({ teamCount }: { teamCount: number }): Rea
 });
 
 function Picker(): ReactNode {
-  return <ScopePicker value={useSignal(rankingScope)} onChange={rankingScope.set} />;
+  return <ScopePicker isCompact value={scopeOf(useSignal(rankingScope))} onChange={rankingScope.set} />;
 }
 
 function ShortcutChips({ codes }: { codes: string[] }): ReactNode {
@@ -53,7 +55,7 @@ function ShortcutChips({ codes }: { codes: string[] }): ReactNode {
     <Chips
       label={rankingWords[language].shortcuts}
       options={options}
-      value={useSignal(rankingScope)}
+      value={scopeOf(useSignal(rankingScope))}
       onChange={rankingScope.set}
     />
   );
@@ -63,9 +65,7 @@ const Shortcuts = memo(function Shortcuts({ homeDistrict }: Pick<Props, 'homeDis
   return (
     <View style={styles.shortcuts}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-        <ShortcutChips
-          codes={homeDistrict ? [NATIONWIDE, provinceOf(homeDistrict), homeDistrict] : [NATIONWIDE]}
-        />
+        <ShortcutChips codes={homeDistrict ? scopesAround(homeDistrict) : [NATIONWIDE]} />
       </ScrollView>
       <HowItWorks />
     </View>
@@ -79,15 +79,27 @@ interface Props {
   onQueryChange: (query: string) => void;
   homeDistrict?: string | null;
   teamCount?: number;
+  /** Undefined in a league with no divisions, which has no control for them. */
+  division?: Division | null;
 }
 
-export function RankingControls({ query, onQueryChange, homeDistrict, teamCount }: Props): ReactNode {
+export function RankingControls({
+  query,
+  onQueryChange,
+  homeDistrict,
+  teamCount,
+  division,
+}: Props): ReactNode {
   return (
     <View style={styles.controls}>
-      <Columns>
+      <View style={layout.columns}>
         {PICKER}
-        <SearchBox label={useWords(rankingWords).search} value={query} onChange={onQueryChange} />
-      </Columns>
+        {division !== undefined && <DivisionPicker value={division} />}
+        <View style={styles.search}>
+          {' '}
+          <SearchBox label={useWords(rankingWords).search} value={query} onChange={onQueryChange} />
+        </View>
+      </View>
       <Shortcuts homeDistrict={homeDistrict} />
       {teamCount !== undefined && <Summary teamCount={teamCount} />}
     </View>
@@ -96,6 +108,7 @@ export function RankingControls({ query, onQueryChange, homeDistrict, teamCount 
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: space.gutter, paddingBottom: space.gap, gap: 2 },
+  search: { flex: 1, minWidth: 96 },
   shortcuts: { flexDirection: 'row', marginRight: -space.gap, marginTop: space.tight },
   summary: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.gap },
 });

@@ -6,6 +6,7 @@ import { isRanked, type Entrant, type Standings } from '@/domain/standings';
 import { resources } from '@/lib/api/resources';
 import { useAccount } from '@/lib/hooks/useAccount';
 import { useMyTeams } from '@/lib/hooks/useMe';
+import { useToday } from '@/lib/hooks/useRankings';
 import { rankingWords } from '@/lib/i18n/rankings';
 import { useWords } from '@/lib/i18n/words';
 import { colors, MAX_ROW_TEXT_SCALE, space } from '@/lib/theme/tokens';
@@ -39,6 +40,8 @@ interface Props {
   standings: Standings;
   /** The teams to list: all of `standings`, or those that a search found. */
   teams: readonly Entrant[];
+  /** Whether every team here plays in the same division, which the rows then leave unsaid. */
+  isOneDivision?: boolean;
   /** The list starts over when this changes. */
   viewKey: string;
   /** Shown at the bottom while its team's row is out of view. */
@@ -46,10 +49,11 @@ interface Props {
   whenEmpty: ReactNode;
 }
 
-export function RankingList({ standings, teams, viewKey, pin, whenEmpty }: Props): ReactNode {
+export function RankingList({ standings, teams, isOneDivision, viewKey, pin, whenEmpty }: Props): ReactNode {
   const words = useWords(rankingWords);
   const { reads } = useAccount();
   const { active } = useMyTeams();
+  const today = useToday();
   const rowHeight = Math.round(
     ROW_HEIGHT * Math.min(Math.max(1, useWindowDimensions().fontScale), MAX_ROW_TEXT_SCALE),
   );
@@ -67,7 +71,8 @@ export function RankingList({ standings, teams, viewKey, pin, whenEmpty }: Props
       </View>
     ) : (
       <RankingRow
-        {...factsOf(standings, item)}
+        {...factsOf(standings, item, today)}
+        namesDivision={!isOneDivision}
         isMine={active.some(({ teamId }) => teamId === item.id)}
         onPress={openTeam}
         onPressIn={prefetch}

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { isProvisional } from '@/domain/elo';
+import { divisionName } from '@/domain/division';
 import { placeName } from '@/domain/regions';
 import { logoPath } from '@/domain/team';
 import { commonWords } from '@/lib/i18n/common';
@@ -9,7 +9,7 @@ import { rankingWords } from '@/lib/i18n/rankings';
 import { joined, useLanguage } from '@/lib/i18n/words';
 import { colors, MEDALS, radius, space } from '@/lib/theme/tokens';
 
-import { rowSentence, tieBreakText, type RowFacts } from './rowFacts';
+import { cautionText, rowSentence, tieText, type RowFacts } from './rowFacts';
 import { Trend } from './Trend';
 import { highlight } from '../ui/Card';
 import { layout } from '../ui/layout';
@@ -17,8 +17,8 @@ import { Box, Line } from '../ui/Lean';
 import { Logo } from '../ui/Logo';
 import { Touchable } from '../ui/Touchable';
 
-function Rank({ rank, tieBreak }: RowFacts): ReactNode {
-  const text = rank === null ? '–' : `${tieBreak === 'shared' ? '=' : ''}${rank}`;
+function Rank({ rank, isShared }: RowFacts): ReactNode {
+  const text = rank === null ? '–' : `${isShared ? '=' : ''}${rank}`;
   const medal = rank === null ? undefined : MEDALS[rank - 1];
   return (
     <Line
@@ -33,14 +33,17 @@ function Rank({ rank, tieBreak }: RowFacts): ReactNode {
 
 interface Props extends RowFacts {
   isMine: boolean;
+  /** Left out in one division's list, where it would be on every row. */
+  namesDivision?: boolean;
   onPress: (teamId: string) => void;
   onPressIn?: (teamId: string) => void;
-  /** Makes it the pin, and takes the place of the region and tie-break lines. */
+  /** Makes it the pin, and takes the place of the tie's figures. */
   pinNote?: string;
 }
 
 export const RankingRow = memo(function RankingRow({
   isMine,
+  namesDivision,
   onPress,
   onPressIn,
   pinNote,
@@ -50,7 +53,13 @@ export const RankingRow = memo(function RankingRow({
   const words = rankingWords[language];
   const { team } = facts;
   const sentence = rowSentence(facts, isMine, language);
-  const note = pinNote ?? tieBreakText(facts, language);
+  const details = joined(
+    isMine && words.myTeam,
+    cautionText(facts, language),
+    namesDivision && team.division && divisionName(team.division, language),
+    placeName(team.districtCode, language),
+  );
+  const note = pinNote ?? tieText(facts, language);
 
   return (
     <Touchable
@@ -66,27 +75,25 @@ export const RankingRow = memo(function RankingRow({
       </Box>
       <Logo team={{ id: team.id, name: team.name, logoUrl: logoPath(team.id, team.logoId) }} />
       <Box style={layout.grow}>
-        <Line lines={1} variant="row" tone={isMine ? 'accent' : 'text'}>
-          {team.name}
-        </Line>
-        {!pinNote && (
-          <Line lines={1} variant="small">
-            {joined(
-              isMine && words.myTeam,
-              isProvisional(team.matchesPlayed) && words.provisional,
-              placeName(team.districtCode, language),
-            )}
+        <Box style={layout.row}>
+          <Line lines={1} variant="row" tone={isMine ? 'accent' : 'text'} style={layout.grow}>
+            {team.name}
           </Line>
-        )}
-        {note && (
-          <Line lines={pinNote ? 2 : 1} variant="small" tone="text">
+          <Line variant="figure">{team.score}</Line>
+        </Box>
+        <Box style={layout.row}>
+          <Line lines={1} variant="small" style={layout.grow}>
+            {details}
+          </Line>
+          <Line variant="small">
+            {commonWords[language].record(team.wins, team.matchesPlayed - team.wins)}
+          </Line>
+        </Box>
+        {note !== '' && (
+          <Line lines={1} variant="small" tone="text">
             {note}
           </Line>
         )}
-      </Box>
-      <Box style={layout.end}>
-        <Line variant="figure">{team.score}</Line>
-        <Line variant="small">{commonWords[language].record(team.wins, team.matchesPlayed - team.wins)}</Line>
       </Box>
     </Touchable>
   );

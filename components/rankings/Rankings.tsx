@@ -1,15 +1,16 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import type { ListChoice } from '@/domain/league';
 import { NATIONWIDE } from '@/domain/regions';
 import { findTeams } from '@/domain/search';
+import { hasDivisions, listPath, useListInAddress } from '@/lib/hooks/useListChoice';
 import { useMe, useMyTeams } from '@/lib/hooks/useMe';
 import { useTable } from '@/lib/hooks/useRankings';
-import { useScope } from '@/lib/hooks/useScope';
 import { commonWords } from '@/lib/i18n/common';
 import { useWords } from '@/lib/i18n/words';
 import { space } from '@/lib/theme/tokens';
-import { rankingScope } from '@/store/choices';
+import { rankingDivision, rankingScope } from '@/store/choices';
 
 import { NoRows, NoTable } from './NoRows';
 import { Pin } from './Pin';
@@ -19,30 +20,36 @@ import { Frame } from '../shell/Screen';
 
 function Ranking(): ReactNode {
   const league = useTable()?.league;
-  const scopeCode = useScope();
+  const list = useListInAddress(league);
+  const listKey = listPath(list);
   const me = useMe();
   const { chosen } = useMyTeams();
   const [query, setQuery] = useState('');
 
-  // A tap on the pin holds until the reader turns to another scope or a search.
-  const [jump, setJump] = useState<{ count: number; scopeCode?: string }>({ count: 0 });
-  if (jump.scopeCode !== undefined && (jump.scopeCode !== scopeCode || query)) setJump({ count: jump.count });
+  // A tap on the pin holds until the reader turns to another list or a search.
+  const [jump, setJump] = useState<{ count: number; listKey?: string }>({ count: 0 });
+  if (jump.listKey !== undefined && (jump.listKey !== listKey || query)) setJump({ count: jump.count });
 
-  const standings = league?.standings(scopeCode);
+  const standings = league?.standings(list.scopeCode, list.division);
   const teams = useMemo(() => findTeams(standings?.order ?? [], query), [standings, query]);
   const myTeam = chosen && league?.team(chosen.teamId);
 
-  function jumpToMyTeam(inScope: string): void {
-    rankingScope.set(inScope);
+  function turnTo({ scopeCode, division }: ListChoice): void {
+    rankingScope.set(scopeCode);
+    if (division !== list.division) rankingDivision.set(division ?? 'all');
+  }
+
+  function jumpToMyTeam(inList: ListChoice): void {
+    turnTo(inList);
     setQuery('');
-    setJump({ count: jump.count + 1, scopeCode: inScope });
+    setJump({ count: jump.count + 1, listKey: listPath(inList) });
   }
 
   const pin = league &&
     myTeam && {
       team: myTeam,
-      startsAtTeam: jump.scopeCode === scopeCode,
-      row: <Pin league={league} scopeCode={scopeCode} team={myTeam} onPress={jumpToMyTeam} />,
+      startsAtTeam: jump.listKey === listKey,
+      row: <Pin league={league} list={list} team={myTeam} onPress={jumpToMyTeam} />,
     };
 
   return (
@@ -52,15 +59,21 @@ function Ranking(): ReactNode {
         onQueryChange={setQuery}
         homeDistrict={myTeam?.districtCode ?? me?.districtCode}
         teamCount={standings?.order.length}
+        division={hasDivisions(league) ? list.division : undefined}
       />
       {standings ? (
         <RankingList
           standings={standings}
           teams={teams}
-          viewKey={`${scopeCode} ${jump.count} ${query}`}
+          isOneDivision={list.division !== null}
+          viewKey={`${listKey} ${jump.count} ${query}`}
           pin={pin}
           whenEmpty={
-            <NoRows scopeCode={scopeCode} query={query} onWiden={() => rankingScope.set(NATIONWIDE)} />
+            <NoRows
+              {...list}
+              query={query}
+              onWiden={() => turnTo({ scopeCode: NATIONWIDE, division: null })}
+            />
           }
         />
       ) : (

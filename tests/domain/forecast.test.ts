@@ -34,7 +34,7 @@ it('gives every scoreline between two new teams', () => {
   ]);
 });
 
-it('foretells the rank that playing the match gives', () => {
+it('foretells the rank that playing the match gives, whether or not the opponent is in the list', () => {
   const merit = fc.oneof(
     fc.constant(NEW),
     fc.record({
@@ -50,10 +50,11 @@ it('foretells the rank that playing the match gives', () => {
     matchesPlayed: team.matchesPlayed + 1,
   });
   fc.assert(
-    fc.property(fc.array(merit, { minLength: 2, maxLength: 30 }), (merits) => {
+    fc.property(fc.array(merit, { minLength: 2, maxLength: 30 }), fc.boolean(), (merits, isListed) => {
+      const listOf = (team, other, rest) => rankTeams([team, ...(isListed ? [other] : []), ...rest]);
       const [mine, opponent, ...rest] = merits.map(entrant);
       for (const { winnerSets, loserSets, win, loss } of forecastMatch(
-        rankTeams([mine, opponent, ...rest]),
+        listOf(mine, opponent, rest),
         mine,
         opponent,
       )) {
@@ -63,7 +64,7 @@ it('foretells the rank that playing the match gives', () => {
         ]) {
           const after = played(mine, opponent, won, lost);
           expect(prospect.rank).toBe(
-            placeOf(rankTeams([after, played(opponent, mine, lost, won), ...rest]), after).rank,
+            placeOf(listOf(after, played(opponent, mine, lost, won), rest), after).rank,
           );
         }
       }

@@ -7,6 +7,7 @@ import {
   isWithin,
   NATIONWIDE,
   placeName,
+  scopesAround,
   provinceOf,
   PROVINCES,
   REGIONS,
@@ -53,4 +54,11 @@ it.each([
 
 it('does not take a district for a province', () => {
   expect(checkProvince('11680').code).toBe('province_unknown');
+});
+
+it('gives a district three lists, and Sejong two', () => {
+  expect([scopesAround('11680'), scopesAround('36110')]).toEqual([
+    ['', '11', '11680'],
+    ['', '36'],
+  ]);
 });

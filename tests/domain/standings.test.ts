@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { League } from '@/domain/league';
+import { League, listShowing } from '@/domain/league';
 import { NATIONWIDE } from '@/domain/regions';
 import {
   indexOfTeam,
@@ -9,6 +9,7 @@ import {
   nextAbove,
   placeOf,
   rankTeams,
+  sharesRank,
   tieBreakOf,
   trendDay,
 } from '@/domain/standings';
@@ -17,8 +18,10 @@ import { anyEntrants, DISTRICTS } from '../support/arbitraries';
 
 const SCOPES = [NATIONWIDE, '11', '41', ...DISTRICTS];
 
+const DIVISIONS = [null, 'men', 'women', 'mixed'];
+
 const team = (name, score, setDifference = 0, matchesPlayed = 1, fields = {}) => ({
-  ...{ id: name, name, logoId: null, districtCode: '11680', wins: 0, earlier: null },
+  ...{ id: name, name, logoId: null, districtCode: '11680', division: null, wins: 0, earlier: null },
   ...{ score, setDifference, matchesPlayed, ...fields },
 });
 
@@ -55,13 +58,33 @@ describe('order', () => {
   it('says what separated neighbours on the same score', () => {
     expect(Object.fromEntries(listed(teams, tieBreakOf))).toEqual({
       'better sets': 'setDifference',
-      'fewer matches': 'fewerMatches',
-      'more matches': 'fewerMatches',
-      'twin a': 'shared',
-      'twin b': 'shared',
+      'fewer matches': 'matches',
+      'more matches': 'matches',
+      'twin a': 'setDifference',
+      'twin b': 'setDifference',
       last: null,
       unplayed: null,
     });
+  });
+
+  it('gives the figures from which the order of any two teams on one score can be read', () => {
+    fc.assert(
+      fc.property(anyEntrants(), (all) => {
+        const standings = rankTeams(all);
+        const ranked = standings.order.filter((one) => one.matchesPlayed > 0);
+        for (const one of ranked) {
+          const level = ranked.filter((other) => other !== one && other.score === one.score);
+          const sameSets = level.filter((other) => other.setDifference === one.setDifference);
+          const matchesDecide = sameSets.some((other) => other.matchesPlayed !== one.matchesPlayed);
+          expect(tieBreakOf(standings, one)).toBe(
+            matchesDecide ? 'matches' : level[0] ? 'setDifference' : null,
+          );
+        }
+        const isShared = (one) =>
+          ranked.some((other) => other !== one && rankOf(standings, other) === rankOf(standings, one));
+        expect(all.map((one) => sharesRank(standings, one))).toEqual(all.map(isShared));
+      }),
+    );
   });
 
   it('sees no tie between a ranked team on 1000 and an unranked one', () => {
@@ -94,7 +117,7 @@ describe('order', () => {
   });
 });
 
-describe('every scope', () => {
+describe('every scope and division', () => {
   const beats = (a, b) =>
     a.score !== b.score
       ? a.score > b.score
@@ -113,15 +136,26 @@ describe('every scope', () => {
 
   it('is the national list filtered, with ranks and trends counted among its own teams', () => {
     fc.assert(
-      fc.property(anyEntrants(), fc.constantFrom(...SCOPES), (teams, scope) => {
-        const league = new League(teams);
-        const here = league.standings(NATIONWIDE).order.filter((one) => one.districtCode.startsWith(scope));
-        const standings = league.standings(scope);
+      fc.property(
+        anyEntrants(),
+        fc.constantFrom(...SCOPES),
+        fc.constantFrom(...DIVISIONS),
+        (teams, scope, division) => {
+          const league = new League(teams);
+          const here = league
+            .standings(NATIONWIDE)
+            .order.filter(
+              (one) => one.districtCode.startsWith(scope) && (!division || one.division === division),
+            );
+          const standings = league.standings(scope, division);
 
-        expect(standings.order).toEqual(here);
-        expect(here.map((one) => placeOf(standings, one))).toEqual(here.map((one) => naivePlace(here, one)));
-        expect(here.map((one) => indexOfTeam(standings, one))).toEqual([...here.keys()]);
-      }),
+          expect(standings.order).toEqual(here);
+          expect(here.map((one) => placeOf(standings, one))).toEqual(
+            here.map((one) => naivePlace(here, one)),
+          );
+          expect(here.map((one) => indexOfTeam(standings, one))).toEqual([...here.keys()]);
+        },
+      ),
     );
   });
 
@@ -131,7 +165,10 @@ describe('every scope', () => {
 });
 
 describe('a league', () => {
-  const allLists = (league) => SCOPES.map((scope) => league.standings(scope));
+  const allLists = (league) => [
+    league.divisions(),
+    SCOPES.map((scope) => DIVISIONS.map((division) => league.standings(scope, division))),
+  ];
 
   /** Each batch's first teams are added or changed, and the rest removed. */
   function expectSameAsAfresh(teams, batches) {
@@ -168,6 +205,31 @@ describe('a league', () => {
   it("gives a team's national, province and district rank", () => {
     expect(threeTeams().ranksOf('t0')).toEqual({ nationalRank: 3, provinceRank: 2, districtRank: 1 });
     expect(threeTeams().ranksOf('gone').nationalRank).toBeNull();
+  });
+
+  it('ranks a team within its division, and in no other', () => {
+    const league = threeTeams();
+    expect(league.divisions()).toEqual([]);
+    league.apply({ changed: [team('t0', 1000, 0, 1, { division: 'women' })], removedIds: [] });
+    expect(league.divisions()).toEqual(['women']);
+    expect(league.ranksOf('t0', 'women')).toEqual({ nationalRank: 1, provinceRank: 1, districtRank: 1 });
+    expect(league.ranksOf('t0', 'men').nationalRank).toBeNull();
+  });
+
+  it('places a team that is outside a list in the national one, of that division if it can', () => {
+    const women = team('t0', 1000, 0, 1, { division: 'women' });
+    const shownFor = (scopeCode, division) => Object.values(listShowing(women, { scopeCode, division }));
+    expect([
+      shownFor('11', 'women'),
+      shownFor('41', 'women'),
+      shownFor('41', null),
+      shownFor('11', 'men'),
+    ]).toEqual([
+      ['11', 'women'],
+      [NATIONWIDE, 'women'],
+      [NATIONWIDE, null],
+      [NATIONWIDE, null],
+    ]);
   });
 
   it('keeps the very same list where a change does not reach', () => {
