@@ -48,7 +48,7 @@ async function reworkLedger(
   const { db } = editor.tx;
   const edits = editor.edits && [...editor.edits.values()];
   const ripple = edits && (await planRipple(db, edits, MAX_RIPPLE_MATCHES));
-  if (!edits || !ripple) {
+  if (!edits || !ripple?.isWhole) {
     const teams = await replayLedger(db, from, onProgress);
     return { teams, touchedIds: [...teams.keys()] };
   }

@@ -30,6 +30,8 @@ export interface Rewrite {
 export interface Ripple {
   teams: Map<string, ReworkedTeam>;
   rewrites: Rewrite[];
+  /** False if it spread too far to be followed to its end. */
+  isWhole: boolean;
 }
 
 interface Step {
@@ -100,7 +102,7 @@ const isUnchanged = (row: LedgerRow, stored: LedgerRow): boolean =>
   row.opponentScoreBefore === stored.opponentScoreBefore;
 
 /** Plays matches again in order, taking in a team's later matches only once its totals differ from the ledger's. */
-class Rework implements Ripple {
+class Rework {
   readonly teams = new Map<string, ReworkedTeam>();
   readonly rewrites: Rewrite[] = [];
   /** The matches that are waiting or done. */
@@ -161,13 +163,9 @@ class Rework implements Ripple {
 
 /**
  * Works out what some edits do to the ledger, and writes nothing. Only matches that a changed team goes on to play
- * are read, and rounding soon stops the spread. Null if it reaches more than `maxMatches`.
+ * are read, and rounding soon stops the spread. It gives up once it reaches more than `maxMatches`.
  */
-export async function planRipple(
-  db: Db,
-  edits: readonly Edit[],
-  maxMatches = Infinity,
-): Promise<Ripple | null> {
+export async function planRipple(db: Db, edits: readonly Edit[], maxMatches = Infinity): Promise<Ripple> {
   const steps = edits.flatMap(({ before, after }): Step[] => [
     ...(before && !before.isVoid ? [{ match: before, stored: null, isRemoval: true }] : []),
     ...(after.isVoid ? [] : [{ match: after, stored: null, isRemoval: false }]),
@@ -177,10 +175,9 @@ export async function planRipple(
   for (const step of steps) rework.enqueue(step);
 
   const pace = pacer();
-  for (let step = rework.waiting.pop(); step; step = rework.waiting.pop()) {
-    if (rework.seen.size > maxMatches) return null;
-    await rework.take(step);
+  while (rework.waiting.length > 0 && rework.seen.size <= maxMatches) {
+    await rework.take(rework.waiting.pop() as Step);
     await pace();
   }
-  return rework;
+  return { teams: rework.teams, rewrites: rework.rewrites, isWhole: rework.waiting.length === 0 };
 }
