@@ -6,17 +6,20 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { commonWords } from '@/lib/i18n/common';
 import { useWords } from '@/lib/i18n/words';
+import { takeLink } from '@/lib/links';
 import { currentAccount } from '@/lib/session';
 
 export default function NotFoundRoute(): ReactNode {
   const words = useWords(commonWords);
+  async function goHome(): Promise<void> {
+    // Or signing in would lead back here.
+    await takeLink();
+    router.replace(currentAccount.get() ? '/' : '/sign-in');
+  }
   return (
     <FormPage>
       <Notice icon="compass-outline" title={words.noPageTitle}>
-        <Button
-          label={words.goHome}
-          onPress={() => router.replace(currentAccount.get() ? '/' : '/sign-in')}
-        />
+        <Button label={words.goHome} onPress={() => void goHome()} />
       </Notice>
     </FormPage>
   );

@@ -1,4 +1,4 @@
-import { CallError, type Send } from './api/client';
+import { CallError, newIdempotencyKey, type Send } from './api/client';
 import { commonWords } from './i18n/common';
 import { matchWords } from './i18n/matches';
 import { outboxWords } from './i18n/outbox';
@@ -15,8 +15,6 @@ interface Doubt {
   /** Doing it again would add a second record, where any other write would only set what is already set. */
   wouldAdd: boolean;
 }
-
-const randomPart = (): string => Math.random().toString(36).slice(2);
 
 /** An account's writes: those that need the server's answer now, and the outbox of those that can wait. */
 export class Writes {
@@ -60,7 +58,7 @@ export class Writes {
 
   private async sendWithKey<Reply>(method: Method, url: string, data?: object): Promise<Reply> {
     const wouldAdd = method === 'POST' && data !== undefined && !(data instanceof FormData);
-    const key = this.doubts.get(url)?.key ?? randomPart() + randomPart();
+    const key = this.doubts.get(url)?.key ?? newIdempotencyKey();
     try {
       const reply = await this.request<Reply>({ method, url, data, headers: { 'Idempotency-Key': key } });
       // This write may have undone one of the others, which must then be done afresh.

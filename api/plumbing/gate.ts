@@ -13,6 +13,7 @@ import { digest } from '@/server/util/ids';
 import { RateLimit } from '@/server/util/rateLimit';
 
 import type { Caller } from './context';
+import { FirstApps } from './firstApps';
 
 const BEARER = /^bearer /i;
 
@@ -27,6 +28,7 @@ export const isFromOldApp = ({ headers }: IncomingMessage): boolean =>
 /** Lets in signed-in people, each up to their account's rate limit. */
 export class Gate {
   private readonly limit: RateLimit;
+  private readonly firstApps = new FirstApps();
 
   constructor(
     private readonly core: Core,
@@ -58,6 +60,7 @@ export class Gate {
 
   async admit(request: FastifyRequest): Promise<Caller> {
     const session = await this.sessionFor(tokenOf(request.raw));
+    this.firstApps.refuseReads(request, session.tokenHash);
     return {
       ...session,
       read: () => this.core.database.reader(),

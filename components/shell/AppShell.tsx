@@ -4,24 +4,31 @@ import { KeyboardAvoidingView, StatusBar, StyleSheet, View } from 'react-native'
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '@/lib/announce';
 import { commonWords } from '@/lib/i18n/common';
 import { useWords } from '@/lib/i18n/words';
 import { paperTheme, routerTheme } from '@/lib/theme/themes';
 import { colors, space, MAX_PAGE_WIDTH } from '@/lib/theme/tokens';
 import { isOnline } from '@/store/connection';
+import { needsUpdate } from '@/store/session';
 import { useSignal } from '@/store/signal';
 
 import { Overlays } from './Overlays';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 
-function OfflineStrip(): ReactNode {
+/** Says why the server cannot be used just now. */
+function Strip(): ReactNode {
   const words = useWords(commonWords);
-  if (useSignal(isOnline)) return null;
+  const isOutdated = useSignal(needsUpdate);
+  const isReachable = useSignal(isOnline);
+  const text = isOutdated ? words.outdated : isReachable ? undefined : words.offline;
+  useAnnouncement(text);
+  if (!text) return null;
   return (
-    <View testID="offline-strip" role="alert" style={styles.strip}>
+    <View testID={isOutdated ? 'update-strip' : 'offline-strip'} role="alert" style={styles.strip}>
       <Text variant="label" style={layout.centredText}>
-        {words.offline}
+        {text}
       </Text>
     </View>
   );
@@ -35,7 +42,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
       <ThemeProvider value={routerTheme}>
         <StatusBar barStyle="light-content" />
         <View style={[styles.page, { paddingTop: top }]}>
-          <OfflineStrip />
+          <Strip />
           <KeyboardAvoidingView behavior="padding" style={styles.column}>
             {children}
           </KeyboardAvoidingView>

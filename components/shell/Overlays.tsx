@@ -13,6 +13,7 @@ import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Sheet } from '../ui/Sheet';
+import { TapShield } from '../ui/TapShield';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -31,7 +32,7 @@ function toastCard({ type, text1, isVisible, onPress }: ToastConfigParams<unknow
 
 const TOASTS = { info: toastCard, error: toastCard, success: toastCard };
 
-/** What can appear over any screen: a question and a toast. */
+/** What can appear over any screen: a question, a toast, and the shield against a second tap. */
 export function Overlays(): ReactNode {
   const words = useWords(commonWords);
   const question = useSignal(openQuestion);
@@ -52,6 +53,7 @@ export function Overlays(): ReactNode {
       )}
       {/* Over the title, and clear of the buttons on either side of it. */}
       <Toast config={TOASTS} topOffset={top + space.tight} />
+      <TapShield />
     </>
   );
 }

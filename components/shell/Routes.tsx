@@ -4,6 +4,7 @@ import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import type { Account } from '@/lib/account';
 import { resources } from '@/lib/api/resources';
 import { AccountContext } from '@/lib/hooks/useAccount';
+import { useHeldLink } from '@/lib/hooks/useHeldLink';
 import { device } from '@/lib/notifier/device';
 import { createSignal } from '@/store/signal';
 
@@ -25,7 +26,8 @@ function useMemberRoutes(): string[] {
   return [...new Set(['(tabs)', ...names])].filter((name) => !OPEN_ROUTES.includes(name));
 }
 
-const NOBODY = createSignal({ data: undefined });
+const NOBODY = createSignal({ data: undefined, fetchedAt: undefined });
+const STARTED_AT = Date.now();
 
 /** Sign-in, then Profile Setup, then the app: each is the only way in until it is done. */
 export function Routes({ account }: { account: Account | null }): ReactNode {
@@ -33,6 +35,10 @@ export function Routes({ account }: { account: Account | null }): ReactNode {
   const needsProfile = useSyncExternalStore(me.subscribe, () => me.get().data?.nickname === null);
   const isMember = account !== null && !needsProfile;
   const memberRoutes = useMemberRoutes();
+  useHeldLink(
+    isMember,
+    useSyncExternalStore(me.subscribe, () => (me.get().fetchedAt ?? 0) >= STARTED_AT),
+  );
 
   useEffect(() => (isMember ? device.onOpen((link) => router.push(link)) : undefined), [isMember]);
 

@@ -29,6 +29,8 @@ interface FrameProps {
   title: string;
   /** A tab has the mark and the bell; a screen above the tabs has a back arrow. */
   isTab?: boolean;
+  /** One `IconButton` at the right of the header. */
+  action?: ReactNode;
   children: ReactNode;
 }
 
@@ -38,14 +40,17 @@ function WhileInFront({ children }: { children: ReactNode }): ReactNode {
 }
 
 /** The header, over content that does its own scrolling. */
-export function Frame({ title, isTab, children }: FrameProps): ReactNode {
+export function Frame({ title, isTab, action, children }: FrameProps): ReactNode {
   const words = useWords(commonWords);
+  const corner = [styles.corner, Boolean(isTab && action) && styles.wideCorner];
   const frame = (
     <View style={layout.fill}>
       <View style={styles.header}>
-        <View style={styles.corner}>
+        <View style={corner}>
           {isTab ? (
-            <Mark size={28} />
+            <View style={styles.mark}>
+              <Mark size={28} />
+            </View>
           ) : (
             <IconButton icon="chevron-back" label={words.back} onPress={() => goBack()} />
           )}
@@ -53,7 +58,10 @@ export function Frame({ title, isTab, children }: FrameProps): ReactNode {
         <Text variant="heading" role="heading" numberOfLines={1} style={[layout.grow, layout.centredText]}>
           {title}
         </Text>
-        <View style={styles.corner}>{isTab && <AlertsBell />}</View>
+        <View style={corner}>
+          {action}
+          {isTab && <AlertsBell />}
+        </View>
       </View>
       {children}
     </View>
@@ -100,6 +108,8 @@ export function Screen({ children, floating, ...frame }: FrameProps & { floating
 
 const styles = StyleSheet.create({
   header: { height: 50, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.gap },
-  corner: { width: TOUCH_TARGET, alignItems: 'center' },
+  corner: { width: TOUCH_TARGET, flexDirection: 'row' },
+  wideCorner: { width: 2 * TOUCH_TARGET },
+  mark: { width: TOUCH_TARGET, alignItems: 'center' },
   away: Platform.select({ web: { visibility: 'hidden' }, default: {} }) as object,
 });

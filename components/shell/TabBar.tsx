@@ -32,6 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             role="tab"
             aria-selected={isActive}
             testID={testID}
+            isRepeatable
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >

@@ -6,6 +6,7 @@ import { fonts } from '@/lib/theme/fonts';
 import { colors, CONTROL_HEIGHT, radius, space, TOUCH_TARGET } from '@/lib/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
+import { shielded } from './TapShield';
 import { Touchable } from './Touchable';
 
 const LOOKS = {
@@ -37,7 +38,7 @@ export function Button({
   return (
     <PaperButton
       {...LOOKS[look]}
-      onPress={onPress}
+      onPress={shielded(onPress)}
       disabled={isDisabled || isBusy}
       testID={testID}
       style={[styles.button, style]}
@@ -58,12 +59,13 @@ interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress: () => void;
+  isRepeatable?: boolean;
   children?: ReactNode;
 }
 
-export function IconButton({ icon, label, onPress, children }: IconButtonProps): ReactNode {
+export function IconButton({ icon, label, children, ...touchable }: IconButtonProps): ReactNode {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.icon}>
+    <Touchable {...touchable} aria-label={label} style={styles.icon}>
       <Icon name={icon} size={22} tone="text" />
       {children}
     </Touchable>

@@ -22,6 +22,8 @@ interface Props {
   onSelect: (day: Day) => void;
   earliest?: Day;
   latest?: Day;
+  /** Leaves room for six weeks in every month. In a sheet, the arrows would otherwise move under the thumb. */
+  hasFixedHeight?: boolean;
   /** Days to put a dot on, and what the dot means. */
   marks?: { days: readonly Day[]; label: string };
 }
@@ -33,6 +35,7 @@ export function Calendar({
   onSelect,
   earliest = '',
   latest = '',
+  hasFixedHeight,
   marks,
 }: Props): ReactNode {
   const language = useLanguage();
@@ -46,6 +49,7 @@ export function Calendar({
         <IconButton
           icon="chevron-back"
           label={words.previousMonth}
+          isRepeatable
           onPress={() => onMonthChange(addMonths(month, -1))}
         />
         <Text variant="cardTitle" aria-live="polite" style={[layout.grow, layout.centredText]}>
@@ -54,6 +58,7 @@ export function Calendar({
         <IconButton
           icon="chevron-forward"
           label={words.nextMonth}
+          isRepeatable
           onPress={() => onMonthChange(addMonths(month, 1))}
         />
       </View>
@@ -63,6 +68,8 @@ export function Calendar({
             {weekday}
           </Text>
         ))}
+      </View>
+      <View style={[styles.grid, hasFixedHeight && styles.sixWeeks]}>
         <View style={{ width: `${wallClock(startOfDay(month)).weekday * COLUMN}%` }} />
         {days.map((day, index) => {
           const isMarked = marks?.days.includes(day);
@@ -100,6 +107,7 @@ const COLUMN = 14.28;
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  sixWeeks: { height: 6 * TOUCH_TARGET },
   weekday: { width: `${COLUMN}%`, textAlign: 'center', paddingVertical: 6 },
   day: {
     width: `${COLUMN}%`,

@@ -53,6 +53,7 @@ export function DayPicker({ label, value, onChange, earliest, latest, near, when
             onSelect={choose}
             earliest={earliest}
             latest={latest}
+            hasFixedHeight
           />
           {whenEmpty && <Button look="outline" label={words.clear} onPress={() => choose('')} />}
         </Sheet>

@@ -1,22 +1,28 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { useAnnouncement } from '@/lib/announce';
 import type { FieldState } from '@/lib/hooks/useForm';
 import { commonWords } from '@/lib/i18n/common';
 import { useWords } from '@/lib/i18n/words';
 import { fonts } from '@/lib/theme/fonts';
 import { colors, CONTROL_HEIGHT, radius, space } from '@/lib/theme/tokens';
 
+import { PageErrorsContext } from './errorsInView';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export function ErrorText({ children }: { children?: string }): ReactNode {
+  const errors = useContext(PageErrorsContext);
+  useAnnouncement(children);
   return children ? (
-    <Text role="alert" tone="down">
-      {children}
-    </Text>
+    <View ref={errors?.track} collapsable={false}>
+      <Text role="alert" tone="down">
+        {children}
+      </Text>
+    </View>
   ) : null;
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/lib/announce';
 import type { CallError } from '@/lib/api/client';
 import { useAction } from '@/lib/hooks/useAction';
 import type { PagedRead } from '@/lib/hooks/useRead';
@@ -14,7 +15,7 @@ import { useSignal } from '@/store/signal';
 import { Button } from './Button';
 import { Card } from './Card';
 import { layout } from './layout';
-import { Notice } from './Notice';
+import { Notice, type NoticeProps } from './Notice';
 import { Text } from './Text';
 
 function Placeholders(): ReactNode {
@@ -30,7 +31,17 @@ function Placeholders(): ReactNode {
   );
 }
 
-/** What stands in for data that the device does not have: loading, offline or failed. */
+function noticeFor({ status, body, message }: CallError, words: (typeof commonWords)['en']): NoticeProps {
+  if (body.code === 'unreachable')
+    return { icon: 'cloud-offline-outline', title: words.notSavedTitle, hint: words.notSavedHint };
+  // An id that is not even well formed came from a broken link.
+  if (status === 404 || body.code === 'invalid_request')
+    return { icon: 'compass-outline', title: words.goneTitle, hint: words.goneHint };
+  if (status === 403) return { icon: 'lock-closed-outline', title: words.notAllowedTitle, hint: message };
+  return { icon: 'alert-circle-outline', title: words.failedTitle, hint: message };
+}
+
+/** What stands in for data that the device does not have: loading, offline, gone or failed. */
 export function NotLoaded({
   error,
   refresh,
@@ -40,18 +51,14 @@ export function NotLoaded({
 }): ReactNode {
   const words = useWords(commonWords);
   const { run, isBusy } = useAction();
-  if (!error) return <Placeholders />;
-
-  const retry = !error.isRefusal && (
-    <Button look="outline" label={words.retry} isBusy={isBusy} onPress={() => run(refresh)} />
-  );
-  return error.body.code === 'unreachable' ? (
-    <Notice icon="cloud-offline-outline" title={words.notSavedTitle} hint={words.notSavedHint}>
-      {retry}
-    </Notice>
-  ) : (
-    <Notice icon="alert-circle-outline" title={words.failedTitle} hint={error.message}>
-      {retry}
+  const notice = error && noticeFor(error, words);
+  useAnnouncement(notice?.title);
+  if (!notice) return <Placeholders />;
+  return (
+    <Notice {...notice}>
+      {!error.isRefusal && (
+        <Button look="outline" label={words.retry} isBusy={isBusy} onPress={() => run(refresh)} />
+      )}
     </Notice>
   );
 }

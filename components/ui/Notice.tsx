@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
 import { Text } from './Text';
 
-interface Props {
+export interface NoticeProps {
   icon: IconName;
   title: string;
   hint?: string;
@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** The card for an empty list or a failed read. */
-export function Notice({ icon, title, hint, children }: Props): ReactNode {
+export function Notice({ icon, title, hint, children }: NoticeProps): ReactNode {
   return (
     <View style={styles.notice}>
       <Icon name={icon} size={32} tone="accent" />

@@ -8,6 +8,7 @@ import { colors, space, MAX_PAGE_WIDTH } from '@/lib/theme/tokens';
 
 import { IconButton } from './Button';
 import { layout } from './layout';
+import { shielded, TapShield } from './TapShield';
 import { Text } from './Text';
 
 interface Props {
@@ -29,7 +30,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
       onRequestClose={onClose}
     >
       <View style={styles.backdrop}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable aria-hidden tabIndex={-1} onPress={shielded(onClose)} style={StyleSheet.absoluteFill} />
         <View style={styles.sheet}>
           <View style={styles.header}>
             <Text variant="cardTitle" role="heading" style={layout.grow}>
@@ -44,6 +45,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
             {children}
           </ScrollView>
         </View>
+        <TapShield />
       </View>
     </Modal>
   );

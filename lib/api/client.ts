@@ -94,6 +94,10 @@ export async function call<Reply>({ onHeaders, ...config }: ApiRequest, token?: 
   return (response.data || null) as Reply;
 }
 
+const randomPart = (): string => Math.random().toString(36).slice(2);
+
+export const newIdempotencyKey = (): string => randomPart() + randomPart();
+
 /** A path with its query, leaving out what is unset. */
 export function withQuery(path: string, query: Record<string, string | number | undefined>): string {
   const pairs = Object.entries(query).flatMap(([name, value]) =>

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
+import { wasSignedOut } from '@/store/session';
 import { useSignal } from '@/store/signal';
 
 import { outboxWords } from '../i18n/outbox';
@@ -41,6 +42,7 @@ export function useSendOrQueue(): (write: Write, sentMessage: string, replacedKe
   return async (write, sentMessage, replacedKey) => {
     const waiting = await outbox.submit(write, reopened?.key ?? replacedKey);
     const words = wordsNow(outboxWords);
+    if (waiting && wasSignedOut.get()) return showToast(words.afterSignIn);
     showToast(
       waiting ? (waiting.delay ? words.willRetry(waiting.delay.message) : words.willSend) : sentMessage,
     );

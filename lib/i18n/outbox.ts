@@ -4,6 +4,7 @@ export const outboxWords = defineWords(
   {
     title: 'Not sent yet',
     willSend: 'Will send when online',
+    afterSignIn: 'It is kept, and will be sent when you sign in again.',
     sending: 'Sending…',
     willRetry: (why: string) => `${why} It is kept, and will be tried again.`,
     refused: 'Not accepted',
@@ -22,6 +23,7 @@ export const outboxWords = defineWords(
   {
     title: '보내지 않은 내용',
     willSend: '온라인이 되면 전송합니다',
+    afterSignIn: '내용은 보관되며, 다시 로그인하면 전송합니다.',
     sending: '전송 중…',
     willRetry: (why) => `${why} 내용은 보관되며 자동으로 다시 전송합니다.`,
     refused: '전송 실패',

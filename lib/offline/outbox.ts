@@ -3,7 +3,7 @@ import { createSignal } from '@/store/signal';
 import type { RefusalBody } from '@/types/common';
 
 import { READ_KEYS, TABLE_KEYS, type DeviceStorage } from './storage';
-import type { CallError, Send } from '../api/client';
+import { newIdempotencyKey, type CallError, type Send } from '../api/client';
 import { commonWords } from '../i18n/common';
 import type { matchWords } from '../i18n/matches';
 import { wordsNow } from '../i18n/words';
@@ -113,7 +113,7 @@ export class Outbox {
   /** Never earlier than the last key, even if the device's clock is put back. */
   private nextKey(): string {
     this.lastOrder = Math.max(Date.now(), this.lastOrder + 1);
-    return `${this.lastOrder}-${Math.random().toString(36).slice(2)}`;
+    return `${this.lastOrder}-${newIdempotencyKey()}`;
   }
 
   private find(key?: string): WaitingWrite | undefined {

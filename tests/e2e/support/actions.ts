@@ -59,3 +59,51 @@ export async function goOnline(page) {
   await page.context().setOffline(false);
   await expect(page.getByTestId('offline-strip')).toBeHidden();
 }
+
+/** Taps twice on one spot, 220 ms apart, whatever is there by the second time. */
+export async function doubleTap(target) {
+  await target.click({ trial: true });
+  const { x, y, width, height } = await target.boundingBox();
+  const page = target.page();
+  // The second tap is timed inside the page, so that a busy machine cannot turn it into a deliberate one.
+  await page.evaluate(
+    ([left, top]) => {
+      window.secondTap = new Promise((resolve) => {
+        const tap = () => {
+          const element = document.elementFromPoint(left, top);
+          const at = { bubbles: true, cancelable: true, clientX: left, clientY: top };
+          for (const type of ['mousedown', 'mouseup', 'click'])
+            element.dispatchEvent(new MouseEvent(type, at));
+          resolve();
+        };
+        window.addEventListener('click', () => setTimeout(tap, 220), { once: true, capture: true });
+      });
+    },
+    [x + width / 2, y + height / 2],
+  );
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await page.evaluate(() => window.secondTap);
+}
+
+/** Ends every session of a person on the server, as 90 days of absence would. */
+export const endSessions = (world, person) =>
+  world.write(async (tx) => {
+    await tx.db.deleteFrom('sessions').where('userId', '=', person.id).execute();
+    tx.announce({ kind: 'sessions', userId: person.id });
+  });
+
+/** Holds the page's calls to a URL. `next()` gives each one's route, to continue, abort or answer. */
+export async function holdCalls(page, url, method = 'POST') {
+  const routes = [];
+  await page.route(url, (route) =>
+    route.request().method() === method ? routes.push(route) : route.fallback(),
+  );
+  return {
+    async next() {
+      await expect.poll(() => routes.length).toBeGreaterThan(0);
+      return routes.shift();
+    },
+  };
+}
+
+export const SERVER_FAULT = { status: 500, json: { code: 'internal', message: 'The server has a fault.' } };
