@@ -5,7 +5,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import type { Core } from '@/server/core';
-import { Refusal } from '@/server/refusal';
+import { Refusal, updateRequired } from '@/server/refusal';
 import type { Settings } from '@/server/settings';
 
 import { authRoutes } from './auth';
@@ -17,7 +17,7 @@ import { notificationRoutes } from './notifications';
 import { offerRoutes } from './offers';
 import { acceptJson, acceptUploads } from './plumbing/bodies';
 import type { Api } from './plumbing/context';
-import { Gate } from './plumbing/gate';
+import { Gate, isFromOldApp } from './plumbing/gate';
 import { describeApi } from './plumbing/openapi';
 import { PageCache, sendPage } from './plumbing/pageCache';
 import { errorHandler, NO_SUCH_ROUTE } from './plumbing/refusals';
@@ -35,7 +35,13 @@ const REQUEST_TIMEOUT_MS = 60_000;
 /** Longer than the minute for which proxies usually keep a connection, so they close first. */
 const KEEP_ALIVE_MS = 72_000;
 
-async function registerApi(api: Api, core: Core, gate: Gate, pages: PageCache): Promise<void> {
+async function registerApi(
+  api: Api,
+  core: Core,
+  settings: Settings,
+  gate: Gate,
+  pages: PageCache,
+): Promise<void> {
   api.setValidatorCompiler(validatorCompiler);
   // Replies are parsed by their schemas, which drops every field that a schema does not name.
   api.setSerializerCompiler(serializerCompiler);
@@ -46,11 +52,12 @@ async function registerApi(api: Api, core: Core, gate: Gate, pages: PageCache): 
   api.decorateRequest('caller');
   api.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
+    if (isFromOldApp(request.raw)) throw updateRequired();
     if (!request.routeOptions.config.public) request.caller = await gate.admit(request);
   });
 
   healthRoutes(api, core);
-  authRoutes(api, core);
+  authRoutes(api, core, settings);
   meRoutes(api);
   rankingRoutes(api, core, gate, pages);
   teamRoutes(api, core);
@@ -95,9 +102,12 @@ export async function createApp(core: Core, settings: Settings, webRoot?: string
   app.setErrorHandler(errorHandler(core));
   app.setNotFoundHandler(refuseUnknownRoute);
   await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
-  await app.register((api) => registerApi(api.withTypeProvider<ZodTypeProvider>(), core, gate, pages), {
-    prefix: '/api',
-  });
+  await app.register(
+    (api) => registerApi(api.withTypeProvider<ZodTypeProvider>(), core, settings, gate, pages),
+    {
+      prefix: '/api',
+    },
+  );
   if (webRoot) await app.register((web) => serveWebApp(web, webRoot));
   return app;
 }
