@@ -8,6 +8,11 @@ import type { Reader, Tx } from '../db/database';
 import { chunksOf, STATEMENT_ROWS } from '../util/chunks';
 
 const INBOX_LENGTH = 100;
+const IDS_START = Date.UTC(2026, 0);
+
+/** Ids keep pace with the seconds, so they rise past any that a phone has seen even after an inbox is pruned empty. */
+const nextId = (lastId: number, now: number): number =>
+  Math.max(lastId + 1, Math.floor((now - IDS_START) / 1000));
 
 /** The server's side of the `Notifier`: it stores an alert for each person and wakes their sockets. */
 export const inboxOf = (tx: Tx, userIds: string[]): Pick<Notifier, 'notify'> => ({
@@ -23,7 +28,7 @@ export const inboxOf = (tx: Tx, userIds: string[]): Pick<Notifier, 'notify'> => 
       const rows = batch.map((userId) => ({
         ...message,
         userId,
-        id: (lastIds.get(userId) ?? 0) + 1,
+        id: nextId(lastIds.get(userId) ?? 0, tx.now),
         createdAt: toIso(tx.now),
         read: 0 as const,
       }));

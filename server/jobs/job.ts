@@ -9,7 +9,9 @@ export interface Job {
   step(tx: Tx): Promise<void>;
 }
 
-const ITEMS_PER_STEP = 5;
+/** A commit costs as much as several items, so a step takes as many as fit in the time that requests may wait. */
+const STEP_MS = 15;
+const ITEMS_PER_READ = 50;
 
 export function eachDue<Item>(
   name: string,
@@ -20,7 +22,11 @@ export function eachDue<Item>(
     name,
     isDue: async (reader) => (await findDue(reader, 1)).length > 0,
     async step(tx) {
-      for (const item of await findDue(tx, ITEMS_PER_STEP)) await handle(tx, item);
+      const stopAt = performance.now() + STEP_MS;
+      for (const item of await findDue(tx, ITEMS_PER_READ)) {
+        await handle(tx, item);
+        if (performance.now() >= stopAt) return;
+      }
     },
   };
 }

@@ -3,29 +3,31 @@ import { sql, type RawBuilder } from 'kysely';
 import { DAY, toIso } from '@/domain/koreaTime';
 
 import type { Job } from './job';
+import { CODE_REQUEST_LIFE } from '../accounts/codeCaps';
 import { SESSION_LIFE } from '../accounts/sessions';
-import { CODE_WINDOW } from '../accounts/signIn';
+import { KEY_LIFE } from '../db/idempotency';
 import type { Schema } from '../db/schema';
 
 const ROWS_PER_STEP = 500;
+const TABLE_HISTORY = 30 * DAY;
 
 interface Retention<Table extends keyof Schema> {
   key: (keyof Schema[Table] & string)[];
   time: keyof Schema[Table] & string;
   keepFor: number;
-  /** Old rows that stay all the same. */
-  unless?: (now: number) => RawBuilder<unknown>;
+  /** Which old rows go, if not all. Every step walks past the others, unless a partial index leaves them out. */
+  only?: RawBuilder<unknown>;
 }
 
 function pruning<Table extends keyof Schema>(
   table: Table,
-  { key, time, keepFor, unless }: Retention<Table>,
+  { key, time, keepFor, only = sql`true` }: Retention<Table>,
 ): Job {
   const columns = sql.join(key.map((column) => sql.ref(column)));
-  // Newest first, so that only the last step walks past the rows that have stayed from earlier times.
+  // Newest first, past as few as possible of the rows that have stayed from earlier times.
   const old = (now: number, limit: number): RawBuilder<unknown> =>
     sql`select ${columns} from ${sql.table(table)}
-        where ${sql.ref(time)} < ${toIso(now - keepFor)} and not (${unless?.(now) ?? sql`false`})
+        where ${sql.ref(time)} < ${toIso(now - keepFor)} and ${only}
         order by ${sql.ref(time)} desc limit ${limit}`;
   return {
     name: `Pruning ${table}`,
@@ -37,29 +39,34 @@ function pruning<Table extends keyof Schema>(
   };
 }
 
+const isNewestOfItsKind = sql`seq = (select max(seq) from changes same where same.kind = changes.kind)`;
+
+/** The privacy page states these periods, so change it with them. */
 export const PRUNING_JOBS: readonly Job[] = [
-  pruning('signInCodes', {
-    key: ['contact'],
-    time: 'expiresAt',
-    keepFor: DAY,
-    unless: (now) => sql`coalesce("lockedUntil", '') > ${toIso(now)}`,
-  }),
-  pruning('codeRequests', { key: ['id'], time: 'requestedAt', keepFor: CODE_WINDOW }),
+  pruning('wrongTries', { key: ['contact'], time: 'resetsAt', keepFor: 0 }),
+  pruning('codeRequests', { key: ['id'], time: 'requestedAt', keepFor: CODE_REQUEST_LIFE }),
   pruning('sessions', { key: ['tokenHash'], time: 'lastUsedAt', keepFor: SESSION_LIFE }),
-  // As long as a session, which is as long as a phone can hold a queued write without signing in again.
-  pruning('idempotencyKeys', { key: ['userId', 'key'], time: 'createdAt', keepFor: SESSION_LIFE }),
-  // Each person's newest alert stays, so that their next id is higher than any their phone has seen.
-  pruning('alerts', {
-    key: ['userId', 'id'],
-    time: 'createdAt',
+  pruning('idempotencyKeys', { key: ['userId', 'key'], time: 'createdAt', keepFor: KEY_LIFE }),
+  pruning('alerts', { key: ['userId', 'id'], time: 'createdAt', keepFor: 90 * DAY }),
+  pruning('heldContacts', {
+    key: ['userId'],
+    time: 'heldAt',
     keepFor: 90 * DAY,
-    unless: () => sql`id = (select max(id) from alerts own where own."userId" = alerts."userId")`,
+    only: sql`"blockedAt" is null`,
   }),
+  // A dismissed narrow record stays, or it would be raised again.
+  pruning('reviewItems', { key: ['id'], time: 'closedAt', keepFor: 365 * DAY, only: sql`kind != 'narrow'` }),
   // The newest of each kind stays: the next number and the table's version follow from them.
   pruning('changes', {
     key: ['seq'],
     time: 'at',
     keepFor: DAY,
-    unless: () => sql`seq = (select max(seq) from changes same where same.kind = changes.kind)`,
+    only: sql`kind != 'teams' and not ${isNewestOfItsKind}`,
+  }),
+  pruning('changes', {
+    key: ['seq'],
+    time: 'at',
+    keepFor: TABLE_HISTORY,
+    only: sql`not ${isNewestOfItsKind}`,
   }),
 ];

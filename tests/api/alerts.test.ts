@@ -92,7 +92,7 @@ describe('alerts', () => {
     await member.post('/notifications/read', { upTo: seen.id });
 
     expect((await member.get('/notifications', undefined, { 'accept-language': 'ko' })).items).toMatchObject([
-      { message: '마포배구 팀과의 경기가 예약되었습니다.', targetId: id, read: false },
+      { message: '마포배구 팀과의 9월 1일 경기가 예약되었습니다.', targetId: id, read: false },
       { message: '강남배구 팀 가입이 승인되었습니다.', targetId: host.id, read: true },
     ]);
     expect((await host.manager.get('/notifications')).items.filter((alert) => alert.read)).toEqual([]);

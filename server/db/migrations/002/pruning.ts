@@ -1,0 +1,4 @@
+import { runStatements, type Migration } from '../migration';
+
+export const pruning: Migration = (db) =>
+  runStatements(db, `create index changes_short_lived on changes (at) where kind != 'teams'`);
