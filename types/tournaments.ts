@@ -12,7 +12,7 @@ import {
   TOURNAMENT_NAME,
 } from '@/domain/tournament';
 
-import { Day, Id, ListLimit, obeys, RegionCode, ruledText } from './common';
+import { Day, Id, ListLimit, obeys, RegionCode, ruledText, withExpected } from './common';
 
 export const TournamentBrief = z.object({
   id: Id,
@@ -54,7 +54,7 @@ export const NewTournament = z.object({
 });
 export type NewTournament = z.infer<typeof NewTournament>;
 
-export const TournamentEdit = NewTournament.partial();
+export const TournamentEdit = withExpected(NewTournament.partial());
 export type TournamentEdit = z.infer<typeof TournamentEdit>;
 
 export const TournamentQuery = z.object({

@@ -1,12 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { koreaDay } from '@/domain/koreaTime';
 import { regionName } from '@/domain/regions';
-import { resources, tournamentPath } from '@/lib/api/resources';
-import { useAccount } from '@/lib/hooks/useAccount';
+import { checkFollowing, entryStatus } from '@/domain/tournament';
+import { resources } from '@/lib/api/resources';
 import { useAction } from '@/lib/hooks/useAction';
 import { useMe } from '@/lib/hooks/useMe';
+import { useNow } from '@/lib/hooks/useNow';
 import { useRead } from '@/lib/hooks/useRead';
+import { useTournamentWrites } from '@/lib/hooks/useTournamentWrites';
 import { commonWords } from '@/lib/i18n/common';
 import { formatDayRange } from '@/lib/i18n/dates';
 import { tournamentWords } from '@/lib/i18n/tournaments';
@@ -24,19 +27,36 @@ import { Section } from '../ui/Section';
 import { Facts } from '../ui/Stats';
 import { Text } from '../ui/Text';
 
+function Following({ tournament }: { tournament: Tournament }): ReactNode {
+  const language = useLanguage();
+  const words = tournamentWords[language];
+  const writes = useTournamentWrites();
+  const { run, isBusy } = useAction();
+  const today = koreaDay(useNow());
+  const over = checkFollowing(tournament, today)?.[language];
+  const { following } = tournament;
+  return (
+    <>
+      {(following || !over) && (
+        <Button
+          look={following ? 'outline' : 'filled'}
+          label={following ? words.unfollow : words.follow}
+          isBusy={isBusy}
+          onPress={() => run(() => writes.setFollowing(tournament, !following))}
+        />
+      )}
+      <Text variant="meta" style={layout.centredText}>
+        {over ?? (entryStatus(tournament, today) === 'closed' ? words.followHintClosed : words.followHint)}
+      </Text>
+    </>
+  );
+}
+
 function Details({ tournament }: { tournament: Tournament }): ReactNode {
   const language = useLanguage();
   const words = tournamentWords[language];
-  const account = useAccount();
   const isCurator = useMe()?.role === 'curator';
-  const { run, isBusy } = useAction();
-  const { id, following, rulesText } = tournament;
-
-  async function toggleFollowing(): Promise<void> {
-    await account.writes.send(following ? 'DELETE' : 'PUT', `${tournamentPath(id)}/follow`);
-    account.reads.put(resources.tournament(id), { ...tournament, following: !following });
-    if (!following) account.alerts.askPermission();
-  }
+  const { id, rulesText } = tournament;
 
   return (
     <>
@@ -55,15 +75,7 @@ function Details({ tournament }: { tournament: Tournament }): ReactNode {
           ]}
         />
       </Card>
-      <Button
-        look={following ? 'outline' : 'filled'}
-        label={following ? words.unfollow : words.follow}
-        isBusy={isBusy}
-        onPress={() => run(toggleFollowing)}
-      />
-      <Text variant="meta" style={layout.centredText}>
-        {words.followHint}
-      </Text>
+      <Following tournament={tournament} />
       {isCurator && (
         <Button
           look="outline"

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { resources, tournamentPath } from '@/lib/api/resources';
-import { useAccount } from '@/lib/hooks/useAccount';
+import { resources } from '@/lib/api/resources';
 import { useForm } from '@/lib/hooks/useForm';
 import { useMe } from '@/lib/hooks/useMe';
 import { useRead } from '@/lib/hooks/useRead';
+import { useTournamentWrites } from '@/lib/hooks/useTournamentWrites';
 import { commonWords } from '@/lib/i18n/common';
 import { tournamentWords } from '@/lib/i18n/tournaments';
 import { useLanguage, useWords } from '@/lib/i18n/words';
@@ -29,18 +29,16 @@ function Fields({ tournament }: { tournament?: Tournament }): ReactNode {
   const language = useLanguage();
   const words = tournamentWords[language];
   const common = commonWords[language];
-  const account = useAccount();
-  const form = useForm(tournament ? toValues(tournament) : BLANK_VALUES, checkValues);
+  const writes = useTournamentWrites();
+  const form = useForm(tournament ? toValues(tournament) : BLANK_VALUES, checkValues, {
+    toFields: fromValues,
+  });
 
   const save = (): void =>
-    form.submit(async (values) => {
-      const saved = await account.writes.send<Tournament>(
-        tournament ? 'PATCH' : 'POST',
-        tournament ? tournamentPath(tournament.id) : '/tournaments',
-        fromValues(values),
-      );
-      account.reads.put(resources.tournament(saved.id), saved);
-      (tournament ? goBack : router.replace)(`/tournament/${saved.id}`);
+    form.submit(async (values, { changes, expected }) => {
+      if (!tournament) return router.replace(`/tournament/${(await writes.create(fromValues(values))).id}`);
+      await writes.edit(tournament.id, { ...changes, expected });
+      goBack(`/tournament/${tournament.id}`);
     });
 
   return (

@@ -37,7 +37,13 @@ export const BLANK_VALUES: TournamentValues = {
   ...{ entryStart: '', entryEnd: '', eventStart: '', eventEnd: '' },
 };
 
-export const toValues = (tournament: Tournament): TournamentValues => ({
+export const toValues = ({
+  id,
+  status,
+  following,
+  updatedBy,
+  ...tournament
+}: Tournament): TournamentValues => ({
   ...tournament,
   fee: String(tournament.fee ?? ''),
   divisions: tournament.divisions.join('\n'),

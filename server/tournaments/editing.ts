@@ -5,6 +5,7 @@ import type { NewTournament, Tournament, TournamentEdit } from '@/types/tourname
 import { requireCurator } from '../accounts/users';
 import { inboxOf } from '../alerts/inbox';
 import { audit } from '../audit';
+import { requireUnchanged } from '../conflicts';
 import { followerIds } from './follows';
 import { viewTournament } from './listing';
 import type { Tx } from '../db/database';
@@ -66,10 +67,11 @@ export async function editTournament(
   tx: Tx,
   userId: string,
   id: string,
-  edit: TournamentEdit,
+  { expected, ...edit }: TournamentEdit,
 ): Promise<void> {
   await requireCurator(tx, userId);
   const before = await viewTournament(tx, userId, id);
+  requireUnchanged(before, edit, expected);
   const after = { ...before, ...edit };
   await save(tx, userId, id, after);
   await alertFollowers(tx, before, after);

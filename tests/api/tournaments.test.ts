@@ -24,6 +24,25 @@ async function calendar(options?) {
 }
 
 describe('editing', () => {
+  it('refuses to overwrite a field that another curator changed, and takes one that they did not', async () => {
+    const { world, curator, add } = await calendar();
+    const path = `/tournaments/${(await add(10, { fee: 1000 })).id}`;
+    await (await world.curator()).patch(path, { fee: 2000, divisions: ['남자부'] });
+
+    expect(await curator.call('PATCH', path, { fee: 3000, expected: { fee: 1000 } })).toMatchObject({
+      status: 409,
+      body: { code: 'edit_conflict', current: { fee: 2000 } },
+    });
+    expect(
+      await curator.patch(path, { name: '가을 축제', expected: { name: '가을 배구 축제' } }),
+    ).toMatchObject({
+      name: '가을 축제',
+      fee: 2000,
+      divisions: ['남자부'],
+      published: true,
+    });
+  });
+
   it('says in words that 31 divisions are too many', async () => {
     const { world, curator } = await calendar();
     const divisions = Array.from({ length: 31 }, (_, index) => `${index}부`);
