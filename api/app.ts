@@ -30,7 +30,7 @@ import { teamRoutes } from './teams';
 import { tournamentRoutes } from './tournaments';
 
 const MAX_BODY_BYTES = 256 * 1024;
-const MAX_SOCKET_MESSAGE_BYTES = 1024;
+const MAX_SOCKET_MESSAGE_BYTES = 8 * 1024;
 const REQUEST_TIMEOUT_MS = 60_000;
 /** Longer than the minute for which proxies usually keep a connection, so they close first. */
 const KEEP_ALIVE_MS = 72_000;

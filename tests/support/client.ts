@@ -34,13 +34,13 @@ export function apiClient(baseUrl, token?) {
   };
 
   /** A signed-in socket, with every message it has had and a promise of its close code. */
-  async function socket() {
+  async function socket(hello = {}) {
     const ws = new WebSocket(`${baseUrl().replace('http', 'ws')}/api/live`);
     const messages = [];
     ws.on('message', (data) => messages.push(JSON.parse(String(data))));
     const closed = new Promise((resolve) => ws.once('close', resolve));
     await once(ws, 'open');
-    ws.send(JSON.stringify({ token }));
+    ws.send(JSON.stringify({ token, ...hello }));
     await Promise.race([once(ws, 'message'), closed]);
     return { ws, messages, closed };
   }
