@@ -3,11 +3,12 @@ import type { FastifyRequest } from 'fastify';
 import { LOGO_TOO_LARGE } from '@/domain/team';
 import type { Core } from '@/server/core';
 import { Refusal } from '@/server/refusal';
-import { loadLogo, LOGO_TYPE, prepareLogo, saveLogo } from '@/server/teams/logos';
+import { requireAllowance } from '@/server/teams/allowance';
+import { loadLogo, LOGO_TYPE, prepareLogo, removeLogo, saveLogo } from '@/server/teams/logos';
 import { viewTeam } from '@/server/teams/teamPage';
 import { loadManagedTeam } from '@/server/teams/teams';
 import { Id, IdParams } from '@/types/common';
-import { Team } from '@/types/teams';
+import { LogoRemoval, Team } from '@/types/teams';
 
 import type { Api } from './plumbing/context';
 import { malformed } from './plumbing/refusals';
@@ -34,8 +35,9 @@ export function logoRoutes(api: Api, core: Core): void {
     },
     async (request) => {
       const { caller, params } = request;
-      // Checked here as well as in the write, so that no stranger's image is ever decoded.
+      // Checked here as well as in the write, so that no image is decoded only to be refused.
       await loadManagedTeam(caller.read(), caller.userId, params.id);
+      await requireAllowance(caller.read(), caller.userId, 'teamEdits');
       const image = await prepareLogo(await readUpload(request));
       await caller.write((tx) => saveLogo(tx, caller.userId, params.id, image), image);
       return viewTeam(caller.read(), core.table.league, caller.userId, params.id);
@@ -44,9 +46,9 @@ export function logoRoutes(api: Api, core: Core): void {
 
   api.delete(
     '/teams/:id/logo',
-    { schema: { summary: 'Remove the logo', params: IdParams, response: { 200: Team } } },
-    async ({ caller, params }) => {
-      await caller.write((tx) => saveLogo(tx, caller.userId, params.id, null));
+    { schema: { summary: 'Remove the logo', params: IdParams, body: LogoRemoval, response: { 200: Team } } },
+    async ({ caller, params, body }) => {
+      await caller.write((tx) => removeLogo(tx, caller.userId, params.id, body));
       return viewTeam(caller.read(), core.table.league, caller.userId, params.id);
     },
   );

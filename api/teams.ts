@@ -11,10 +11,13 @@ import { LedgerEntry } from '@/types/rankings';
 import { Membership, MembershipEdit, NewTeam, Team, TeamEdit } from '@/types/teams';
 
 import type { Api, Caller } from './plumbing/context';
+import { reportRoutes } from './reports';
 
 export function teamRoutes(api: Api, core: Core): void {
   const view = (caller: Caller, id: string): Promise<Team> =>
     viewTeam(caller.read(), core.table.league, caller.userId, id);
+
+  reportRoutes(api);
 
   api.post(
     '/teams',

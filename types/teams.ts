@@ -4,7 +4,7 @@ import { DIVISIONS } from '@/domain/division';
 import { POSITIONS } from '@/domain/profile';
 import { checkContactUrl, cleanContactUrl, TEAM_INTRO, TEAM_NAME } from '@/domain/team';
 
-import { Id, obeys, ruledText, Time, withExpected } from './common';
+import { expectedOf, Id, obeys, ruledText, Time, withExpected } from './common';
 import { LedgerEntry } from './rankings';
 
 const MemberRole = z.enum(['manager', 'member']);
@@ -113,3 +113,6 @@ export type NewTeam = z.infer<typeof NewTeam>;
 
 export const TeamEdit = withExpected(NewTeam.partial());
 export type TeamEdit = z.infer<typeof TeamEdit>;
+
+export const LogoRemoval = z.object({ expected: expectedOf(['logoUrl']) }).nullish();
+export type LogoRemoval = z.infer<typeof LogoRemoval>;

@@ -1,6 +1,6 @@
 import { DAY, koreaDay, startOfDay } from '@/domain/koreaTime';
 
-import type { Tx } from '../db/database';
+import type { Reader, Tx } from '../db/database';
 import { Refusal } from '../refusal';
 
 /** What one account may do in a Korean day. Each is far above a club's need, and stops a loop. */
@@ -13,12 +13,10 @@ export const MAX_PER_DAY = {
   reports: { max: 20, en: 'reports', ko: '신고는' },
 } as const;
 
-/** Counts one use, or refuses until midnight. A write that is refused for another reason undoes its count. */
-export async function spendAllowance(
-  { db, now }: Tx,
-  userId: string,
-  action: keyof typeof MAX_PER_DAY,
-): Promise<void> {
+type Action = keyof typeof MAX_PER_DAY;
+
+/** Refuses until midnight if one more use would be too many. Gives the count with that use. */
+export async function requireAllowance({ db, now }: Reader, userId: string, action: Action): Promise<number> {
   const day = koreaDay(now);
   const last = await db
     .selectFrom('dailyCounts')
@@ -40,7 +38,14 @@ export async function spendAllowance(
       { retryAfterMs: startOfDay(day) + DAY - now },
     );
   }
-  await db
+  return used;
+}
+
+/** Counts one use. A write that is refused for another reason undoes its count. */
+export async function spendAllowance(tx: Tx, userId: string, action: Action): Promise<void> {
+  const used = await requireAllowance(tx, userId, action);
+  const day = koreaDay(tx.now);
+  await tx.db
     .insertInto('dailyCounts')
     .values({ userId, action, day, used })
     .onConflict((conflict) => conflict.columns(['userId', 'action']).doUpdateSet({ day, used }))

@@ -1,5 +1,8 @@
 import { serial } from '@/domain/serial';
+import { logoPath } from '@/domain/team';
+import type { LogoRemoval } from '@/types/teams';
 
+import { requireUnchanged } from '../conflicts';
 import type { Reader, Tx } from '../db/database';
 import { found, Refusal } from '../refusal';
 import { spendAllowance } from './allowance';
@@ -9,6 +12,8 @@ import { digest } from '../util/ids';
 
 const LOGO_SIDE = 256;
 const MAX_MEGAPIXELS = 30;
+/** A camera's kind of JPEG is shrunk as it is read, so its size costs little. Phones go up to 200 megapixels. */
+const MAX_PHOTO_MEGAPIXELS = 200;
 const LOGO_ID_LENGTH = 6;
 
 export const LOGO_TYPE = 'image/webp';
@@ -33,12 +38,13 @@ export async function prepareLogo(upload: Buffer): Promise<Buffer> {
   if (upload.length === 0) unreadable();
 
   const image = sharp(upload, { autoOrient: true, failOn: 'error', limitInputPixels: false });
-  const { width, height } = await image.metadata().catch(unreadable);
-  if (width * height > MAX_MEGAPIXELS * 1e6) {
+  const { width, height, format, isProgressive } = await image.metadata().catch(unreadable);
+  const megapixels = format === 'jpeg' && !isProgressive ? MAX_PHOTO_MEGAPIXELS : MAX_MEGAPIXELS;
+  if (width * height > megapixels * 1e6) {
     throw new Refusal(400, {
       code: 'logo_too_many_pixels',
-      en: `A logo can have at most ${MAX_MEGAPIXELS} megapixels.`,
-      ko: `로고는 ${MAX_MEGAPIXELS * 100}만 화소까지 올릴 수 있습니다.`,
+      en: `A logo of this kind can have at most ${megapixels} megapixels.`,
+      ko: `이 형식의 로고는 ${megapixels * 100}만 화소까지 올릴 수 있습니다.`,
     });
   }
   return inTurn(() =>
@@ -55,10 +61,22 @@ export async function storeLogo(tx: Tx, teamId: string, image: Buffer | null): P
   announceTeam(tx, teamId);
 }
 
-export async function saveLogo(tx: Tx, userId: string, teamId: string, image: Buffer | null): Promise<void> {
+export async function saveLogo(tx: Tx, userId: string, teamId: string, image: Buffer): Promise<void> {
   await loadManagedTeam(tx, userId, teamId);
   await spendAllowance(tx, userId, 'teamEdits');
   await storeLogo(tx, teamId, image);
+}
+
+export async function removeLogo(
+  tx: Tx,
+  userId: string,
+  teamId: string,
+  removal: LogoRemoval,
+): Promise<void> {
+  const { logoId } = await loadManagedTeam(tx, userId, teamId);
+  if (logoId === null) return;
+  requireUnchanged({ logoUrl: logoPath(teamId, logoId) }, {}, removal?.expected);
+  await storeLogo(tx, teamId, null);
 }
 
 export async function loadLogo({ db }: Reader, teamId: string, logoId: string): Promise<Buffer> {
