@@ -1,1 +1,1 @@
-export { ReviewList as default } from '@/components/matches/ReviewList';
+export { ReviewList as default } from '@/components/curator/ReviewList';

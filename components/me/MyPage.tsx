@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { contactAsWritten } from '@/domain/profile';
 import { placeName } from '@/domain/regions';
 import { resources } from '@/lib/api/resources';
 import { useMyTeams, type MyMembership } from '@/lib/hooks/useMe';
@@ -8,7 +9,7 @@ import { usePagedRead, useRead } from '@/lib/hooks/useRead';
 import { accountWords } from '@/lib/i18n/account';
 import { commonWords } from '@/lib/i18n/common';
 import { formatDate } from '@/lib/i18n/dates';
-import { matchWords } from '@/lib/i18n/matches';
+import { moderationWords } from '@/lib/i18n/moderation';
 import { teamWords } from '@/lib/i18n/teams';
 import { joined, useLanguage, useWords } from '@/lib/i18n/words';
 import type { Me } from '@/types/accounts';
@@ -16,6 +17,7 @@ import type { Me } from '@/types/accounts';
 import { DeleteAccountButton, SignOutButton } from './AccountActions';
 import { TeamSwitcher } from './TeamSwitcher';
 import { LanguageChips } from '../auth/LanguageChips';
+import { PrivacyLink } from '../auth/PrivacyLink';
 import { OfferRow } from '../matches/OfferRow';
 import { Screen } from '../shell/Screen';
 import { TeamButtons } from '../team/NoTeam';
@@ -42,13 +44,13 @@ function ProfileCard({ me }: { me: Me }): ReactNode {
           me.vbti,
         )}
       </Text>
-      <Text variant="meta">{words.contactPrivate(me.contact ?? '')}</Text>
+      <Text variant="meta">{words.contactPrivate(contactAsWritten(me.contact ?? ''))}</Text>
       <Button look="outline" label={words.editProfile} onPress={() => router.push('/profile')} />
     </Card>
   );
 }
 
-function MembershipItem({ teamId, teamName, role, joinedAt, leftAt }: MyMembership): ReactNode {
+function MembershipItem({ teamId, teamName, teamGone, role, joinedAt, leftAt }: MyMembership): ReactNode {
   const language = useLanguage();
   const words = accountWords[language];
   const team = teamWords[language];
@@ -60,6 +62,7 @@ function MembershipItem({ teamId, teamName, role, joinedAt, leftAt }: MyMembersh
           ? joined(
               words.joined(formatDate(joinedAt, language)),
               leftAt && words.left(formatDate(leftAt, language)),
+              teamGone && words.teamGone,
             )
           : team.pending
       }
@@ -68,10 +71,14 @@ function MembershipItem({ teamId, teamName, role, joinedAt, leftAt }: MyMembersh
           <Pill label={team[role]} tone={role === 'manager' ? 'accent' : 'secondary'} />
         ) : undefined
       }
-      onPress={() => router.push(`/team/${teamId}`)}
+      onPress={teamGone ? undefined : () => router.push(`/team/${teamId}`)}
     />
   );
 }
+
+/** Newest first within each half. */
+const currentFirst = (memberships: MyMembership[]): MyMembership[] =>
+  [...memberships].reverse().sort((a, b) => Number(a.leftAt !== null) - Number(b.leftAt !== null));
 
 export function MyPage(): ReactNode {
   const language = useLanguage();
@@ -87,7 +94,7 @@ export function MyPage(): ReactNode {
       {me?.role === 'curator' && (
         <ListItem
           icon="shield-checkmark-outline"
-          title={matchWords[language].reviewList}
+          title={moderationWords[language].reviewList}
           onPress={() => router.push('/curator/disputes')}
         />
       )}
@@ -101,16 +108,12 @@ export function MyPage(): ReactNode {
       </Section>
       {me && (
         <Section title={words.memberships} whenEmpty={words.noMemberships}>
-          {me.memberships
-            .map((membership) => <MembershipItem key={membership.id} {...membership} />)
-            .reverse()}
+          {currentFirst(me.memberships).map((membership) => (
+            <MembershipItem key={membership.id} {...membership} />
+          ))}
         </Section>
       )}
       <TeamButtons look="outline" />
-      <Section title={words.account}>
-        <SignOutButton />
-        <DeleteAccountButton />
-      </Section>
       <Section title={words.matchesPlayed}>
         <Loaded read={matches}>
           {({ items }) =>
@@ -121,6 +124,11 @@ export function MyPage(): ReactNode {
             )
           }
         </Loaded>
+      </Section>
+      <Section title={words.account}>
+        <SignOutButton />
+        <DeleteAccountButton />
+        <PrivacyLink />
       </Section>
     </Screen>
   );

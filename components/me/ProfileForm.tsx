@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 
 import { readWholeNumber } from '@/domain/numbers';
-import { checkVbti, checkYearsPlayed, NICKNAME, POSITIONS } from '@/domain/profile';
+import { checkVbti, checkYearsPlayed, cleanVbti, NICKNAME, POSITIONS } from '@/domain/profile';
 import { checkDistrict } from '@/domain/regions';
 import { checkText } from '@/domain/text';
-import { resources } from '@/lib/api/resources';
-import { useAccount } from '@/lib/hooks/useAccount';
 import { useForm } from '@/lib/hooks/useForm';
+import { useProfileWrites } from '@/lib/hooks/useProfileWrites';
 import { accountWords } from '@/lib/i18n/account';
 import { commonWords } from '@/lib/i18n/common';
 import { useWords } from '@/lib/i18n/words';
-import type { Me, ProfileEdit } from '@/types/accounts';
+import type { Me } from '@/types/accounts';
 
 import { Submit } from '../shell/FormBody';
 import { optionsOf } from '../ui/Chip';
@@ -21,7 +20,7 @@ import { SelectField } from '../ui/Select';
 export function ProfileForm({ me, onSaved }: { me: Me; onSaved?: () => void }): ReactNode {
   const words = useWords(accountWords);
   const common = useWords(commonWords);
-  const account = useAccount();
+  const profile = useProfileWrites();
   const form = useForm(
     {
       nickname: me.nickname ?? '',
@@ -37,12 +36,18 @@ export function ProfileForm({ me, onSaved }: { me: Me; onSaved?: () => void }): 
       districtCode: checkDistrict(values.provinceCode, values.districtCode),
       vbti: checkVbti(values.vbti),
     }),
+    {
+      toFields: (values) => ({
+        ...values,
+        yearsPlayed: readWholeNumber(values.yearsPlayed),
+        vbti: cleanVbti(values.vbti),
+      }),
+    },
   );
 
   const save = (): void =>
-    form.submit(async (values) => {
-      const edit: ProfileEdit = { ...values, yearsPlayed: readWholeNumber(values.yearsPlayed) };
-      account.reads.put(resources.me(), await account.writes.send<Me>('PATCH', '/me', edit));
+    form.submit(async (_values, { changes, expected }) => {
+      await profile.edit({ ...changes, expected });
       onSaved?.();
     });
 

@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { findRegion, provinceOf } from '@/domain/regions';
-import { resources } from '@/lib/api/resources';
 import { useAccount } from '@/lib/hooks/useAccount';
 import { useMe } from '@/lib/hooks/useMe';
+import { useTeamWrites } from '@/lib/hooks/useTeamWrites';
 import { teamWords } from '@/lib/i18n/teams';
 import { useWords } from '@/lib/i18n/words';
 import { showToast } from '@/lib/toast';
 import { chosenTeamId } from '@/store/choices';
-import type { NewTeam, Team } from '@/types/teams';
+import type { NewTeam } from '@/types/teams';
 
 import { TeamForm } from './TeamForm';
 import { FormPage } from '../shell/FormBody';
@@ -19,12 +19,12 @@ import { Frame } from '../shell/Screen';
 export function CreateTeam({ regionCode = '' }: { regionCode?: string }): ReactNode {
   const words = useWords(teamWords);
   const account = useAccount();
+  const teams = useTeamWrites();
   const myDistrict = useMe()?.districtCode ?? '';
   const region = findRegion(regionCode) ?? findRegion(myDistrict);
 
   async function create(fields: NewTeam): Promise<void> {
-    const team = await account.writes.send<Team>('POST', '/teams', fields);
-    account.reads.put(resources.team(team.id), team);
+    const team = await teams.create(fields);
     chosenTeamId.set(team.id);
     account.alerts.askPermission();
     showToast(words.created);

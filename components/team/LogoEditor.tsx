@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { Linking, View } from 'react-native';
 
 import { LOGO_TOO_LARGE, MAX_LOGO_BYTES } from '@/domain/team';
-import { teamPath } from '@/lib/api/resources';
-import { useAccount } from '@/lib/hooks/useAccount';
 import { useAction } from '@/lib/hooks/useAction';
+import { useTeamWrites } from '@/lib/hooks/useTeamWrites';
 import { teamWords } from '@/lib/i18n/teams';
 import { useLanguage } from '@/lib/i18n/words';
 import { pickLogo } from '@/lib/platform/logoPicker';
@@ -19,7 +18,7 @@ import { Text } from '../ui/Text';
 export function LogoEditor({ team }: { team: Team }): ReactNode {
   const language = useLanguage();
   const words = teamWords[language];
-  const account = useAccount();
+  const { setLogo, removeLogo } = useTeamWrites();
   const { run, isBusy } = useAction();
 
   async function change(): Promise<void> {
@@ -29,9 +28,16 @@ export function LogoEditor({ team }: { team: Team }): ReactNode {
         await Linking.openSettings();
     } else if (picked.outcome === 'picked') {
       if (picked.bytes > MAX_LOGO_BYTES) throw new Error(LOGO_TOO_LARGE[language]);
-      await account.writes.send('POST', `${teamPath(team.id)}/logo`, picked.form);
+      await setLogo(team.id, picked.form);
     }
   }
+  const question = {
+    title: words.removeLogoTitle,
+    hint: words.removeLogoHint,
+    action: words.removeLogo,
+    isDestructive: true,
+  };
+  const remove = (): void => run(() => removeLogo(team), { question });
 
   return (
     <View style={layout.looseRow}>
@@ -39,6 +45,7 @@ export function LogoEditor({ team }: { team: Team }): ReactNode {
       <View style={[layout.grow, layout.tight]}>
         <Button look="outline" label={words.changeLogo} isBusy={isBusy} onPress={() => run(change)} />
         <Text variant="meta">{words.logoHint}</Text>
+        {team.logoUrl && <Button look="text" label={words.removeLogo} isDisabled={isBusy} onPress={remove} />}
       </View>
     </View>
   );

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { teamPath } from '@/lib/api/resources';
 import { useAccount } from '@/lib/hooks/useAccount';
 import { useAction } from '@/lib/hooks/useAction';
 import { useMe, useMyTeams, type MyMembership } from '@/lib/hooks/useMe';
+import { useMemberWrites } from '@/lib/hooks/useMemberWrites';
 import { homeWords } from '@/lib/i18n/home';
 import { insightWords } from '@/lib/i18n/insights';
 import { matchWords } from '@/lib/i18n/matches';
@@ -16,6 +16,7 @@ import type { Team } from '@/types/teams';
 
 import { Button } from '../ui/Button';
 import { ListItem } from '../ui/ListItem';
+import { Text } from '../ui/Text';
 
 const useMembership = (teamId: string): MyMembership | undefined =>
   useMe()?.memberships.find((membership) => membership.teamId === teamId && membership.leftAt === null);
@@ -51,38 +52,52 @@ export function TeamActions({ team }: { team: Team }): ReactNode {
   const account = useAccount();
   const { acting } = useMyTeams();
   const membership = useMembership(team.id);
+  const members = useMemberWrites();
   const { run, isBusy } = useAction();
   if (membership?.role === 'manager' && membership.status === 'active') return <ManagerLinks team={team} />;
 
+  const hasManager = team.roster.some((player) => player.role === 'manager');
   async function requestToJoin(): Promise<void> {
-    await account.writes.send('POST', `${teamPath(team.id)}/members`);
+    await members.requestToJoin(team.id);
     account.alerts.askPermission();
-    showToast(words.requested);
+    showToast(hasManager ? words.requested : words.requestedOfNobody);
   }
-  const withdraw = (): Promise<void> =>
-    account.writes.send('PATCH', `/members/${membership?.id}`, { status: 'left' });
+  async function withdraw(request: MyMembership): Promise<void> {
+    await members.withdraw(request);
+    showToast(words.withdrawn);
+  }
 
+  // A proposal to a team with no manager could never be answered.
+  const canPropose = acting !== undefined && hasManager;
   return (
     <>
-      {acting && <Button label={words.propose} onPress={() => router.push(`/match/new?invite=${team.id}`)} />}
+      {canPropose && (
+        <Button label={words.propose} onPress={() => router.push(`/match/new?invite=${team.id}`)} />
+      )}
       {!membership && (
         <Button
-          look={acting ? 'outline' : 'filled'}
+          look={canPropose ? 'outline' : 'filled'}
           label={words.requestToJoin}
           isBusy={isBusy}
           onPress={() => run(requestToJoin)}
         />
       )}
       {membership?.status === 'pending' && (
-        <Button look="outline" label={words.withdraw} isBusy={isBusy} onPress={() => run(withdraw)} />
+        <Button
+          look="outline"
+          label={words.withdraw}
+          isBusy={isBusy}
+          onPress={() => run(() => withdraw(membership))}
+        />
       )}
+      {!hasManager && <Text variant="meta">{words.noManager}</Text>}
     </>
   );
 }
 
 export function LeaveButton({ team }: { team: Team }): ReactNode {
   const words = useWords(teamWords);
-  const account = useAccount();
+  const members = useMemberWrites();
   const membership = useMembership(team.id);
   const { run, isBusy } = useAction();
   if (membership?.status !== 'active') return null;
@@ -93,7 +108,6 @@ export function LeaveButton({ team }: { team: Team }): ReactNode {
     action: words.leave,
     isDestructive: true,
   };
-  const leave = (): Promise<void> =>
-    account.writes.send('PATCH', `/members/${membership.id}`, { status: 'left' });
+  const leave = (): Promise<unknown> => members.leave(membership);
   return <Button look="text" label={words.leave} isBusy={isBusy} onPress={() => run(leave, { question })} />;
 }

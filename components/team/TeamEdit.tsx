@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { resources, teamPath } from '@/lib/api/resources';
-import { useAccount } from '@/lib/hooks/useAccount';
+import { resources } from '@/lib/api/resources';
 import { useAction } from '@/lib/hooks/useAction';
+import type { Edit } from '@/lib/hooks/useForm';
 import { useMyTeams } from '@/lib/hooks/useMe';
 import { useRead } from '@/lib/hooks/useRead';
+import { useTeamWrites } from '@/lib/hooks/useTeamWrites';
 import { commonWords } from '@/lib/i18n/common';
 import { teamWords } from '@/lib/i18n/teams';
 import { useWords } from '@/lib/i18n/words';
@@ -26,15 +27,15 @@ import { Text } from '../ui/Text';
 function Editor({ team }: { team: Team }): ReactNode {
   const words = useWords(teamWords);
   const common = useWords(commonWords);
-  const account = useAccount();
+  const teams = useTeamWrites();
   const { run, isBusy } = useAction();
 
-  async function save(fields: NewTeam): Promise<void> {
-    await account.writes.send('PATCH', teamPath(team.id), fields);
+  async function save(_fields: NewTeam, { changes, expected }: Edit<NewTeam>): Promise<void> {
+    await teams.edit(team.id, { ...changes, expected });
     showToast(common.saved);
   }
   async function deleteTeam(): Promise<void> {
-    await account.writes.send('DELETE', teamPath(team.id));
+    await teams.delete(team.id);
     router.dismissTo('/');
   }
   const question = {

@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { resources } from '@/lib/api/resources';
-import { useMyTeams } from '@/lib/hooks/useMe';
+import { useMe, useMyTeams } from '@/lib/hooks/useMe';
 import { useRead } from '@/lib/hooks/useRead';
 import { formatDate } from '@/lib/i18n/dates';
+import { moderationWords } from '@/lib/i18n/moderation';
 import { rankingWords } from '@/lib/i18n/rankings';
 import { teamWords } from '@/lib/i18n/teams';
 import { useLanguage, useWords } from '@/lib/i18n/words';
@@ -12,6 +13,8 @@ import type { Team } from '@/types/teams';
 
 import { PlayerLine } from './PlayerLine';
 import { LeaveButton, TeamActions } from './TeamActions';
+import { TrustSigns } from './TrustSigns';
+import { ReportButton } from '../curator/ReportButton';
 import { Forecast } from '../rankings/Forecast';
 import { LedgerRow } from '../rankings/LedgerRow';
 import { RankCard } from '../rankings/RankCard';
@@ -44,6 +47,7 @@ function About({ team }: { team: Team }): ReactNode {
             },
           ]}
         />
+        <TrustSigns team={team} />
         {team.intro ? <Text selectable>{team.intro}</Text> : null}
       </Card>
       <TeamActions team={team} />
@@ -60,6 +64,8 @@ export function TeamPage({ teamId }: { teamId: string }): ReactNode {
   const words = useWords(teamWords);
   const read = useRead(resources.team(teamId));
   const isMine = useMyTeams().active.some((membership) => membership.teamId === teamId);
+  const isCurator = useMe()?.role === 'curator';
+  const { tools } = useWords(moderationWords);
   const team = read.data;
 
   // The card and the forecast come from the table, so they show for a team that was never opened online.
@@ -67,6 +73,13 @@ export function TeamPage({ teamId }: { teamId: string }): ReactNode {
     <Screen title={words.team}>
       <RankCard teamId={teamId} fallback={team} isMine={isMine} />
       <Loaded read={read}>{(loaded) => <About team={loaded} />}</Loaded>
+      {isCurator && (
+        <ListItem
+          icon="shield-checkmark-outline"
+          title={tools}
+          onPress={() => router.push(`/curator/team/${encodeURIComponent(teamId)}`)}
+        />
+      )}
       <Forecast opponentId={teamId} />
       {team && (
         <>
@@ -81,6 +94,7 @@ export function TeamPage({ teamId }: { teamId: string }): ReactNode {
             ))}
           </Section>
           <LeaveButton team={team} />
+          <ReportButton teamId={teamId} />
         </>
       )}
     </Screen>

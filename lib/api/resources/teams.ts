@@ -1,5 +1,5 @@
 import type { Page } from '@/types/common';
-import type { Offer } from '@/types/matches';
+import type { ReviewItem, TeamCase } from '@/types/moderation';
 import type { Team } from '@/types/teams';
 
 import { withQuery } from '../client';
@@ -10,8 +10,12 @@ export const teamPath = (id: string): string => `/teams/${encodeURIComponent(id)
 
 export const teamResources = {
   team: (id: string): Resource<Team> => ({ path: teamPath(id), topics: [`team:${id}`] }),
-  disputes: (limit: number): Resource<Page<Offer>> => ({
-    path: withQuery('/disputes', { limit }),
-    topics: ['disputes'],
+  reviewList: (limit: number): Resource<Page<ReviewItem>> => ({
+    path: withQuery('/reports', { limit }),
+    topics: ['reports', 'disputes'],
+  }),
+  teamCase: (id: string): Resource<TeamCase> => ({
+    path: `${teamPath(id)}/case`,
+    topics: ['reports', `team:${id}`],
   }),
 };
