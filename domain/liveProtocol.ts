@@ -9,3 +9,13 @@ export const CLOSE = {
 
 /** What the app sends as a heartbeat, after its token. The server answers with its version. */
 export const PING = 'ping';
+
+/** Every signed-in reply names the log position that it is at least as new as. */
+export const POSITION_HEADER = 'log-position';
+
+/** These keep a watch within one socket message. */
+export const MAX_WATCHED_TOPICS = 60;
+export const MAX_TOPIC_LENGTH = 32;
+export const MAX_WATCHED_OFFERS = 80;
+export const MAX_WATCHED_REACHES = 6;
+export const MAX_SOCKET_MESSAGE_BYTES = 8 * 1024;

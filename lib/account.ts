@@ -1,15 +1,16 @@
-import type { AxiosRequestConfig } from 'axios';
-
+import { MINUTE } from '@/domain/koreaTime';
 import { NATIONWIDE } from '@/domain/regions';
-import { decodeTeams } from '@/domain/tableFormat';
-import { chosenTeamId, rankingScope } from '@/store/choices';
+import { TABLE_FORMAT } from '@/domain/tableFormat';
+import { chosenTeamId, rankingDivision, rankingScope } from '@/store/choices';
 import { isOnline } from '@/store/connection';
 import type { Session } from '@/store/session';
 import type { LiveMessage } from '@/types/live';
 
-import { call, CallError, type Send } from './api/client';
+import { call, CallError, type ApiRequest, type Send } from './api/client';
+import { Fetches } from './api/fetches';
 import { LiveSocket } from './api/liveSocket';
 import { resources } from './api/resources';
+import { watchOf, WatchSender } from './api/watchSender';
 import { AlertFeed } from './notifier/alertFeed';
 import { RankingTable } from './offline/rankingTable';
 import { Reads } from './offline/reads';
@@ -18,6 +19,9 @@ import { SavedTable } from './offline/savedTable';
 import { accountStorage, type DeviceStorage } from './offline/storage';
 import { onWake } from './platform/host';
 import { Writes } from './writes';
+
+/** Time alone changes some reads, as when a match starts. After a longer sleep they are fetched again. */
+const MAX_AGE_ON_WAKING = 5 * MINUTE;
 
 /**
  * Everything that belongs to the person signed in: their cache, outbox, socket and alerts. It is made
@@ -30,6 +34,8 @@ export class Account {
   readonly alerts: AlertFeed;
   private readonly storage: DeviceStorage;
   private readonly live: LiveSocket;
+  private readonly fetches: Fetches;
+  private readonly watches: WatchSender;
   private stops: (() => void)[] = [];
 
   constructor(
@@ -37,20 +43,31 @@ export class Account {
     private readonly onSignedOut: () => void,
   ) {
     this.storage = accountStorage(session.userId);
-    this.reads = new Reads(this.storage, this.send);
-    this.rankings = new RankingTable(new SavedTable(this.storage), this.send);
+    this.fetches = new Fetches(this.send);
+    this.reads = new Reads(this.storage, this.fetches.send);
+    this.rankings = new RankingTable(new SavedTable(this.storage), this.fetches.send);
     this.alerts = new AlertFeed(this.storage, this.reads);
     this.writes = new Writes(this.storage, this.send, () => this.refreshAfterWrite());
-    this.live = new LiveSocket(session.token, {
-      onConnect: () => this.catchUp(),
+    this.watches = new WatchSender(
+      () => watchOf(this.reads.watched(), this.rankings.watchers.get() > 0),
+      (watch) => this.live.send(watch),
+    );
+    this.live = new LiveSocket({
+      hello: () => ({
+        token: session.token,
+        tableFormat: TABLE_FORMAT,
+        version: this.rankings.versionToResume,
+        watch: this.watches.take(),
+      }),
+      onConnect: () => this.resume(),
       onMessage: (message) => this.receive(message),
       // One cheap call tells a lost network from a socket that alone is blocked.
-      onDisconnect: () => void this.rankings.refresh(),
+      onUnreachable: () => void this.rankings.refresh(),
       onSignedOut,
     });
   }
 
-  readonly send: Send = async <Reply>(request: AxiosRequestConfig) => {
+  readonly send: Send = async <Reply>(request: ApiRequest) => {
     try {
       return await call<Reply>(request, this.session.token);
     } catch (error) {
@@ -65,6 +82,7 @@ export class Account {
       Promise.all([
         remember(this.storage, 'team', chosenTeamId, null),
         remember(this.storage, 'scope', rankingScope, NATIONWIDE),
+        remember(this.storage, 'division', rankingDivision, null),
       ]),
       this.reads.restore(),
       this.writes.restore(),
@@ -72,10 +90,10 @@ export class Account {
     this.stops = [
       ...remembering,
       this.reads.watch(resources.me()),
-      onWake(() => this.live.connect()),
-      isOnline.subscribe(() => {
-        if (isOnline.get() && !this.live.isConnected) this.catchUp();
-      }),
+      this.reads.watchCount.subscribe(() => this.watches.changed()),
+      this.rankings.watchers.subscribe(() => this.watches.changed()),
+      onWake(() => this.wake()),
+      isOnline.subscribe(() => isOnline.get() && this.comeOnline()),
     ];
     this.alerts.start();
     this.live.connect();
@@ -85,7 +103,7 @@ export class Account {
 
   async close(): Promise<void> {
     for (const stop of this.stops) stop();
-    for (const part of [this.live, this.writes, this.rankings]) part.close();
+    for (const part of [this.live, this.watches, this.writes, this.reads, this.rankings]) part.close();
     await this.alerts.stop();
     this.storage.close();
   }
@@ -100,15 +118,36 @@ export class Account {
     this.refreshTableIfCutOff();
   }
 
-  private catchUp(): void {
+  /** The old socket may have died in silence, and a new one says what was missed. */
+  private wake(): void {
+    this.live.connect();
+    this.fetches.resendStalled();
+    this.reads.refreshUnsure(MAX_AGE_ON_WAKING);
+  }
+
+  /** Picks up what a lost link cut short. What changed meanwhile comes by socket. */
+  private resume(): void {
+    this.reads.refreshUnsure();
+    void this.writes.flush();
+  }
+
+  private comeOnline(): void {
+    this.fetches.resendStalled();
+    if (this.live.isConnected) return this.resume();
+    // The socket may be blocked for good, so nothing waits for it.
+    this.live.connect();
     void this.reads.invalidate();
+    void this.rankings.refresh();
     void this.writes.flush();
   }
 
   private receive(message: LiveMessage): void {
-    if (message.type === 'version') return this.rankings.receiveVersion(message);
-    if (message.type === 'stale') return void this.reads.invalidate(message.topics);
-    this.rankings.receive(message);
-    void this.reads.invalidate(decodeTeams(message.teams).map(({ id }) => `team:${id}` as const));
+    if (message.type === 'table') this.rankings.receive(message);
+    else if (message.type === 'version') this.rankings.receiveVersion(message, message.spreadMs);
+    else {
+      if (message.answer) this.watches.answered();
+      this.reads.receiveStale(message, message.spreadMs);
+    }
+    this.reads.receivePosition(message.position, this.watches.isSettled);
   }
 }

@@ -1,26 +1,43 @@
 import { EventEmitter } from 'node:events';
 
-import type { TeamChanges } from '@/domain/league';
+import { koreaDay, type Day } from '@/domain/koreaTime';
 import { serial } from '@/domain/serial';
 
 import type { Senders } from './accounts/senders';
 import { SessionCache } from './accounts/sessions';
-import { changesAfter, lastChange, type Change } from './db/changes';
+import { changesAfter } from './db/changes';
 import type { Database, Work } from './db/database';
+import { loadRecentNews, newsOf, type News } from './live/news';
+import type { Trail } from './live/trail';
 import type { Log } from './log';
 import { LiveTable } from './rankings/liveTable';
+import { isDayToLog, loggedDay, logNewDay } from './rankings/newDay';
 
 /** How soon this process hears of another's writes, and of midnight. */
 const POLL_MS = 40;
 const CHANGES_PER_READ = 500;
+/** Short, so that the log is still followed while an import holds the write lock over midnight. */
+const NEW_DAY_LOCK_WAIT_MS = 100;
 
 interface CoreEvents {
-  /** The table has moved on from version `from`. */
-  table: [from: number, changes: TeamChanges];
+  /** The table has a new version. */
+  table: [];
   sessions: [userId: string];
-  stale: [change: Extract<Change, { kind: 'stale' }>];
+  /** Some reads are out of date. */
+  stale: [news: News];
   /** Changes were missed, so nothing that was cached or connected can be trusted. */
   reset: [];
+}
+
+interface Memory {
+  seq: number;
+  recent: Trail<News>;
+  table: LiveTable;
+}
+
+async function loadMemory(database: Database): Promise<Memory> {
+  const { seq, recent } = await loadRecentNews(database.db);
+  return { seq, recent, table: await LiveTable.load(database.reader(), seq) };
 }
 
 /**
@@ -31,6 +48,7 @@ export class Core extends EventEmitter<CoreEvents> {
   readonly sessions: SessionCache;
   private readonly inTurn = serial();
   private timer: NodeJS.Timeout | undefined;
+  private checkedDay: Day | undefined;
   private isFailing = false;
   private isStopped = false;
 
@@ -38,8 +56,7 @@ export class Core extends EventEmitter<CoreEvents> {
     readonly database: Database,
     readonly senders: Senders,
     readonly log: Log,
-    private seq: number,
-    public table: LiveTable,
+    private memory: Memory,
   ) {
     super();
     this.sessions = new SessionCache(database);
@@ -47,9 +64,18 @@ export class Core extends EventEmitter<CoreEvents> {
   }
 
   static async start(database: Database, senders: Senders, log: Log): Promise<Core> {
-    // Read before the table, so a write that lands during the load is followed afterwards.
-    const { seq } = await lastChange(database.db);
-    return new Core(database, senders, log, seq, await LiveTable.load(database.reader()));
+    const core = new Core(database, senders, log, await loadMemory(database));
+    await core.catchUp();
+    return core;
+  }
+
+  get table(): LiveTable {
+    return this.memory.table;
+  }
+
+  /** The newest changes that this process has followed. */
+  get recent(): Trail<News> {
+    return this.memory.recent;
   }
 
   /** Writes and then catches up, so the writer's next read shows what it wrote. */
@@ -63,6 +89,8 @@ export class Core extends EventEmitter<CoreEvents> {
   catchUp(): Promise<void> {
     return this.inTurn(async () => {
       try {
+        // A day that cannot be logged yet, as on a full disk, is tried again next time.
+        if (!this.isStopped) await this.checkDay().catch(() => undefined);
         while (!this.isStopped && (await this.follow()));
         this.isFailing = false;
       } catch (error) {
@@ -72,9 +100,15 @@ export class Core extends EventEmitter<CoreEvents> {
     });
   }
 
+  /** For a position that a phone has from another server, which may be ahead of this one. */
+  async catchUpTo(position = 0): Promise<void> {
+    if (position > this.recent.end) await this.catchUp();
+  }
+
   stop(): Promise<void> {
     this.isStopped = true;
     clearTimeout(this.timer);
+    this.sessions.saveUses();
     return this.inTurn(() => this.database.close());
   }
 
@@ -82,25 +116,31 @@ export class Core extends EventEmitter<CoreEvents> {
     this.timer = setTimeout(() => void this.catchUp().then(() => this.isStopped || this.poll()), POLL_MS);
   }
 
+  /** Once for each day on this process's clock, so servers whose clocks differ do not undo each other. */
+  private async checkDay(): Promise<void> {
+    const today = koreaDay(this.database.clock());
+    if (today === this.checkedDay) return;
+    if (isDayToLog(await loggedDay(this.database.db), today))
+      await this.database.write((tx) => logNewDay(tx, this.table.today), NEW_DAY_LOCK_WAIT_MS);
+    this.checkedDay = today;
+  }
+
   /** Applies the next stretch of the log, and says whether more may be waiting. */
   private async follow(): Promise<boolean> {
-    const reader = this.database.reader();
-    const changes = await changesAfter(reader.db, this.seq, CHANGES_PER_READ);
-    if (changes.some((change, index) => change.seq !== this.seq + index + 1)) {
+    const { memory } = this;
+    const changes = await changesAfter(this.database.db, memory.seq, CHANGES_PER_READ);
+    if (changes.some((change, index) => change.seq !== memory.seq + index + 1)) {
       await this.reload();
       return true;
     }
 
-    const from = this.table.stamp.version;
-    const teamChanges = await this.table.advance(
-      reader,
-      changes.filter((change) => change.kind === 'teams'),
-    );
-    this.seq += changes.length;
-    if (teamChanges) this.emit('table', from, teamChanges);
+    const hasMoved = await memory.table.advance(this.database.db, changes);
+    memory.seq += changes.length;
+    if (hasMoved) this.emit('table');
     for (const change of changes) {
-      if (change.kind === 'stale') this.emit('stale', change);
-      if (change.kind === 'board') this.emit('stale', { kind: 'stale', topics: ['board'] });
+      const news = newsOf(change);
+      memory.recent.add(news);
+      if (news.topics.size > 0) this.emit('stale', news);
       if (change.kind === 'sessions') {
         this.sessions.forget((session) => session.userId === change.userId);
         this.emit('sessions', change.userId);
@@ -111,9 +151,7 @@ export class Core extends EventEmitter<CoreEvents> {
 
   /** For a process that was cut off for so long that the changes it missed have been pruned. */
   private async reload(): Promise<void> {
-    const { seq } = await lastChange(this.database.db);
-    this.table = await LiveTable.load(this.database.reader());
-    this.seq = seq;
+    this.memory = await loadMemory(this.database);
     this.sessions.forget(() => true);
     this.emit('reset');
   }

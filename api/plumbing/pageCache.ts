@@ -10,6 +10,9 @@ const MAX_BYTES = 32 * 1024 * 1024;
 /** Counted against the budget for each page, so that tiny pages cannot pile up without end. */
 const PAGE_OVERHEAD = 1024;
 
+/** Building a page counts as a request for each so many rows, which bounds the work and memory one account can take. */
+export const ROWS_PER_REQUEST = 1000;
+
 const compress = promisify(gzip);
 
 interface Page {
@@ -59,10 +62,13 @@ export class PageCache {
     return this.slotsFor(request).get(request.url ?? '')?.page;
   }
 
-  /** `serialise` must take what it needs from the table before it first yields. */
-  build(request: IncomingMessage, serialise: (stamp: TableStamp) => Promise<Buffer>): Promise<Page> {
+  /** `serialise` must take what it needs from the table before it first yields. Requests that get the same page share a `url`. */
+  build(
+    request: IncomingMessage,
+    serialise: (stamp: TableStamp) => Promise<Buffer>,
+    url = request.url ?? '',
+  ): Promise<Page> {
     const slots = this.slotsFor(request);
-    const url = request.url ?? '';
     const known = slots.get(url);
     if (known) return known.building;
 

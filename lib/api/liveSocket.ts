@@ -1,6 +1,6 @@
 import { CLOSE, PING } from '@/domain/liveProtocol';
 import { isOnline } from '@/store/connection';
-import type { LiveMessage } from '@/types/live';
+import type { Hello, LiveMessage, Watch } from '@/types/live';
 
 import { SERVER_ORIGIN } from '../platform/server';
 
@@ -10,10 +10,12 @@ const FIRST_RETRY_MS = 500;
 const MAX_RETRY_MS = 20_000;
 
 export interface LiveListener {
-  /** Connected, for the first time or again: anything may have been missed. */
+  /** The first message on each new socket. */
+  hello(): Hello;
   onConnect(): void;
   onMessage(message: LiveMessage): void;
-  onDisconnect(): void;
+  /** An attempt to connect has failed. */
+  onUnreachable(): void;
   onSignedOut(): void;
 }
 
@@ -24,20 +26,23 @@ export class LiveSocket {
   /** One timer serves in turn for the retry, the next ping and the wait for an answer. */
   private timer: ReturnType<typeof setTimeout> | undefined;
   private failures = 0;
+  /** Grows with the number of phones that the server holds. */
+  private reconnectMs = 0;
 
-  constructor(
-    private readonly token: string,
-    private readonly listener: LiveListener,
-  ) {}
+  constructor(private readonly listener: LiveListener) {}
 
   connect(): void {
     this.close();
     const socket = new WebSocket(`${SERVER_ORIGIN.replace(/^http/, 'ws')}/api/live`);
-    socket.onopen = () => socket.send(JSON.stringify({ token: this.token }));
+    socket.onopen = () => socket.send(JSON.stringify(this.listener.hello()));
     socket.onmessage = ({ data }) => this.receive(JSON.parse(data as string) as LiveMessage);
     socket.onclose = ({ code }) => (code === CLOSE.signedOut ? this.listener.onSignedOut() : this.retry());
     this.socket = socket;
     this.after(ANSWER_WITHIN_MS, () => this.retry());
+  }
+
+  send(watch: Watch): void {
+    if (this.isConnected) this.socket?.send(JSON.stringify(watch));
   }
 
   close(): void {
@@ -53,6 +58,7 @@ export class LiveSocket {
     const isFirst = !this.isConnected;
     this.isConnected = true;
     this.failures = 0;
+    this.reconnectMs = message.reconnectMs ?? 0;
     isOnline.set(true);
     this.after(PING_AFTER_MS, () => this.ping());
     if (isFirst) this.listener.onConnect();
@@ -70,11 +76,12 @@ export class LiveSocket {
 
   /** Backs off with jitter, so that a restarted server is not met by every phone at once. */
   private retry(): void {
+    const wasConnected = this.isConnected;
     this.close();
     const ceiling = Math.min(MAX_RETRY_MS, FIRST_RETRY_MS * 2 ** this.failures);
     this.failures += 1;
-    this.after(ceiling * (0.5 + Math.random() / 2), () => this.connect());
-    this.listener.onDisconnect();
+    this.after(ceiling / 2 + (ceiling / 2 + this.reconnectMs) * Math.random(), () => this.connect());
+    if (!wasConnected) this.listener.onUnreachable();
   }
 
   private after(delayMs: number, action: () => void): void {

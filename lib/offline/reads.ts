@@ -1,15 +1,21 @@
+import { POSITION_HEADER } from '@/domain/liveProtocol';
 import { createSignal, type Signal } from '@/store/signal';
-import type { Topic } from '@/types/live';
+import type { StaleTopics } from '@/types/live';
 
-import { READ_KEYS, type DeviceStorage } from './storage';
+import { SavedReads } from './savedReads';
+import type { DeviceStorage } from './storage';
 import type { CallError, Send } from '../api/client';
 import type { Resource } from '../api/resources';
 
-const MAX_KEPT = 80;
 /** A read this young is not fetched again on focus: a press has just prefetched it. */
 const FRESH_MS = 1500;
-/** Kept apart from the other reads, and never dropped: it says whose app this is. */
-const ME = { path: '/me', key: 'me' };
+/** However busy the board is, a list of its offers is fetched for it this often at most, and is never older. */
+const BOARD_PAUSE_MS = 10_000;
+const MAX_BOARD_SPREAD_MS = 8000;
+/** For a read that the server failed, while it stays on screen. */
+const RETRY_MS = 10_000;
+/** Before every real position, so any fetch has it. */
+const UNKNOWN_CHANGE = 1;
 
 export interface ReadState<Data> {
   data?: Data;
@@ -18,44 +24,53 @@ export interface ReadState<Data> {
   error?: CallError;
 }
 
-interface StoredRead {
-  path: string;
+/** A read that is being kept up to date. */
+export interface WatchedRead {
+  resource: Resource<unknown>;
   data: unknown;
-  fetchedAt: number;
+  /** It has, or is about to fetch, every change up to this log position. */
+  position: number;
 }
 
 interface Entry {
+  resource: Resource<unknown>;
   state: Signal<ReadState<unknown>>;
-  topics: readonly Topic[];
   watchers: number;
   freshUntil: number;
+  /** The data has every change up to this log position. Unknown until it has been fetched. */
+  position?: number;
+  /** The position of the newest change that is known to concern it. */
+  changedAt: number;
   fetching?: Promise<void>;
-  /** Something changed after the fetch under way began, so its reply may already be old. */
+  /** A write was answered after the fetch under way began, so its reply may already be old. */
   isOvertaken?: boolean;
+  /** A fetch that is waiting for its time. */
+  due?: { at: number; timer: ReturnType<typeof setTimeout> };
+  /** When it was last fetched for a change to the board, or is next to be. */
+  boardFetchAt: number;
 }
 
-const keyOf = (path: string): string => (path === ME.path ? ME.key : READ_KEYS + path);
+const isBehind = ({ position = 0, changedAt }: Entry): boolean => position < changedAt;
 
 /** Every read but the ranking table: shown at once from the device, and refreshed behind. */
 export class Reads {
+  /** Rises whenever the server has to be told again what is watched. */
+  readonly watchCount = createSignal(0);
   private readonly entries = new Map<string, Entry>();
-  /** The stored paths, least recently fetched first. */
-  private readonly kept = new Set<string>();
+  private readonly saved: SavedReads;
+  /** The position of the socket's last message. */
+  private lastHeard = 0;
+  private isClosed = false;
 
   constructor(
-    private readonly storage: DeviceStorage,
+    storage: DeviceStorage,
     private readonly send: Send,
-  ) {}
+  ) {
+    this.saved = new SavedReads(storage);
+  }
 
   async restore(): Promise<void> {
-    const stored = [
-      ...(await this.storage.readAll<StoredRead>(READ_KEYS)),
-      ...(await this.storage.readAll<StoredRead>(ME.key)),
-    ];
-    for (const { path, ...state } of stored.sort((a, b) => a.fetchedAt - b.fetchedAt)) {
-      this.entry(path).state.set(state);
-      if (path !== ME.path) this.kept.add(path);
-    }
+    for (const { path, ...state } of await this.saved.load()) this.entry(path).state.set(state);
   }
 
   signal<Data>({ path }: Resource<Data>): Signal<ReadState<Data>> {
@@ -65,85 +80,189 @@ export class Reads {
   /** Keeps a read up to date until the returned function is called. */
   watch(resource: Resource<unknown>): () => void {
     const entry = this.entry(resource.path);
-    entry.topics = resource.topics;
     entry.watchers += 1;
+    // Nothing has kept it up to date, so the server is asked for no changes until it has been fetched.
+    if (entry.watchers === 1 && Date.now() >= entry.freshUntil) entry.position = undefined;
     this.prefetch(resource);
-    return () => void (entry.watchers -= 1);
+    if (entry.watchers === 1 && !entry.fetching) this.watchAgain();
+    return () => {
+      entry.watchers -= 1;
+      if (entry.watchers === 0) this.watchAgain();
+    };
   }
 
-  prefetch({ path }: Resource<unknown>): void {
-    if (Date.now() >= this.entry(path).freshUntil) void this.refresh(path);
+  prefetch(resource: Resource<unknown>): void {
+    const entry = this.entry(resource.path);
+    entry.resource = resource;
+    if (Date.now() >= entry.freshUntil) void this.refresh(resource.path);
   }
 
   refresh(path: string): Promise<void> {
     const entry = this.entry(path);
-    entry.fetching ??= this.fetch(path, entry).finally(() => (entry.fetching = undefined));
+    entry.fetching ??= this.fetch(entry).finally(() => (entry.fetching = undefined));
     return entry.fetching;
   }
 
-  /** Refreshes what is on screen and depends on these topics, or on any when none are given. */
-  async invalidate(topics?: readonly Topic[]): Promise<void> {
-    const refreshes: Promise<void>[] = [];
-    for (const [path, entry] of this.entries) {
-      if (topics && !entry.topics.some((topic) => topics.includes(topic))) continue;
-      entry.freshUntil = 0;
-      entry.isOvertaken = true;
-      if (entry.watchers > 0) refreshes.push(this.refresh(path));
+  /** Takes every read for out of date, and refreshes those that are watched. */
+  async invalidate(): Promise<void> {
+    for (const entry of this.entries.values()) this.outdate(entry);
+    await Promise.all(this.watchedEntries().map((entry) => this.refresh(entry.resource.path)));
+  }
+
+  /** Refreshes the watched reads that failed, or were fetched over `maxAgeMs` ago. */
+  refreshUnsure(maxAgeMs = Infinity): void {
+    for (const entry of this.watchedEntries()) {
+      const { error, fetchedAt = 0 } = entry.state.get();
+      if (error ? !error.isRefusal : Date.now() - fetchedAt > maxAgeMs)
+        void this.refresh(entry.resource.path);
     }
-    await Promise.all(refreshes);
   }
 
   /** Stands in until the read is fetched, with data of unknown age such as a row of a list. */
   seed<Data>({ path }: Resource<Data>, data: Data): void {
     const entry = this.entry(path);
-    entry.freshUntil = 0;
-    entry.isOvertaken = true;
+    this.outdate(entry);
     entry.state.set({ data });
   }
 
   /** Stores the reply to a write. */
   put<Data>({ path }: Resource<Data>, data: Data): void {
-    this.entry(path).isOvertaken = true;
-    this.store(path, data);
+    const entry = this.entry(path);
+    entry.isOvertaken = true;
+    this.store(entry, data);
+  }
+
+  watched(): WatchedRead[] {
+    return this.watchedEntries().flatMap(({ resource, state, position, changedAt }) =>
+      position === undefined
+        ? []
+        : { resource, data: state.get().data, position: Math.max(position, changedAt) },
+    );
+  }
+
+  /** Fetches the watched reads that lack these changes. One that was fetched after them is left alone. */
+  receiveStale({ changedAt, answer }: StaleTopics, spreadMs = 0): void {
+    for (const entry of this.entries.values()) {
+      if (answer === 'missed') {
+        // Positions from before a restore mean nothing now.
+        entry.position = undefined;
+        entry.changedAt = UNKNOWN_CHANGE;
+        this.outdate(entry);
+        this.fetchIn(entry, Math.random() * spreadMs);
+        continue;
+      }
+      const topics = entry.resource.topics.filter((topic) => (changedAt[topic] ?? 0) > (entry.position ?? 0));
+      if (topics.length === 0) continue;
+      entry.changedAt = Math.max(entry.changedAt, ...topics.map((topic) => changedAt[topic] ?? 0));
+      entry.freshUntil = 0;
+      if (topics.some((topic) => topic !== 'board')) this.fetchIn(entry, Math.random() * spreadMs);
+      else this.fetchForBoard(entry, Math.random() * Math.min(spreadMs, MAX_BOARD_SPREAD_MS));
+    }
+    // Having told of the board, the server says no more of it until the next watch.
+    if (changedAt.board && !this.watchedEntries().some((entry) => entry.resource.onBoard && isBehind(entry)))
+      this.watchAgain();
+  }
+
+  /** The socket has told of every change up to here. `isWatching`: it did so knowing all that is watched. */
+  receivePosition(position: number, isWatching: boolean): void {
+    this.lastHeard = position;
+    if (!isWatching) return;
+    for (const entry of this.watchedEntries())
+      if (entry.position !== undefined && !entry.fetching && !isBehind(entry))
+        entry.position = Math.max(entry.position, position);
+  }
+
+  close(): void {
+    this.isClosed = true;
+    for (const entry of this.entries.values()) clearTimeout(entry.due?.timer);
   }
 
   private entry(path: string): Entry {
     const entry = this.entries.get(path) ?? {
+      resource: { path, topics: [] },
       state: createSignal({}),
-      topics: [],
       watchers: 0,
       freshUntil: 0,
+      changedAt: 0,
+      boardFetchAt: 0,
     };
     this.entries.set(path, entry);
     return entry;
   }
 
-  private async fetch(path: string, entry: Entry): Promise<void> {
+  private watchedEntries(): Entry[] {
+    return [...this.entries.values()].filter((entry) => entry.watchers > 0);
+  }
+
+  private watchAgain(): void {
+    this.watchCount.set(this.watchCount.get() + 1);
+  }
+
+  private outdate(entry: Entry): void {
+    entry.freshUntil = 0;
+    entry.isOvertaken = true;
+  }
+
+  private fetchForBoard(entry: Entry, delayMs: number): void {
+    const now = Date.now();
+    const earliest =
+      entry.boardFetchAt > now
+        ? entry.boardFetchAt
+        : Math.max(now + delayMs, entry.boardFetchAt + BOARD_PAUSE_MS);
+    entry.boardFetchAt = Math.min(earliest, now + BOARD_PAUSE_MS);
+    this.fetchIn(entry, entry.boardFetchAt - now);
+  }
+
+  /** Unless by then it has left the screen, or another fetch has brought the change. */
+  private fetchIn(entry: Entry, delayMs: number): void {
+    const at = Date.now() + delayMs;
+    if (this.isClosed || entry.watchers === 0 || (entry.due && entry.due.at <= at)) return;
+    clearTimeout(entry.due?.timer);
+    const timer = setTimeout(async () => {
+      entry.due = undefined;
+      await entry.fetching;
+      const isOwed = isBehind(entry) || entry.state.get().error?.isRefusal === false;
+      if (entry.watchers > 0 && isOwed && !this.isClosed) void this.refresh(entry.resource.path);
+    }, delayMs);
+    entry.due = { at, timer };
+  }
+
+  private async fetch(entry: Entry): Promise<void> {
+    const { path } = entry.resource;
+    let position = 0;
     try {
       do {
         entry.isOvertaken = false;
+        position = Math.max(this.lastHeard, entry.changedAt);
         const before = entry.state.get();
-        const data = await this.send({ url: path });
-        if (entry.state.get() === before) this.store(path, data);
+        const data = await this.send({
+          url: path,
+          onHeaders: (headers) => (position = Math.max(position, Number(headers[POSITION_HEADER] ?? 0))),
+        });
+        if (entry.state.get() === before) this.store(entry, data);
       } while (entry.isOvertaken);
-      entry.freshUntil = Date.now() + FRESH_MS;
+      this.settle(entry, position);
+      if (!isBehind(entry)) entry.freshUntil = Date.now() + FRESH_MS;
     } catch (failure) {
       const error = failure as CallError;
       entry.state.set(error.isRefusal ? { error } : { ...entry.state.get(), error });
-      if (error.isRefusal) await this.storage.remove([keyOf(path)]);
+      if (error.isRefusal) {
+        this.settle(entry, position);
+        await this.saved.remove([path]);
+      } else if (error.status === 429 || error.status >= 500) {
+        this.fetchIn(entry, RETRY_MS * (1 + Math.random()));
+      }
     }
   }
 
-  private store(path: string, data: unknown): void {
-    const state = { data, fetchedAt: Date.now() };
-    this.entry(path).state.set(state);
-    void this.storage.write(keyOf(path), { path, ...state }, [READ_KEYS]);
-    if (path === ME.path) return;
+  private settle(entry: Entry, position: number): void {
+    entry.position = position;
+    if (entry.watchers > 0) this.watchAgain();
+  }
 
-    this.kept.delete(path);
-    this.kept.add(path);
-    const oldest = [...this.kept].slice(0, -MAX_KEPT);
-    for (const old of oldest) this.kept.delete(old);
-    void this.storage.remove(oldest.map(keyOf));
+  private store(entry: Entry, data: unknown): void {
+    const state = { data, fetchedAt: Date.now() };
+    entry.state.set(state);
+    this.saved.save({ path: entry.resource.path, ...state });
   }
 }

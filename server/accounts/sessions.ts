@@ -2,11 +2,13 @@ import { DAY, HOUR, toIso } from '@/domain/koreaTime';
 
 import type { Reader, Database, Tx } from '../db/database';
 import { Refusal } from '../refusal';
+import { chunksOf, STATEMENT_ROWS } from '../util/chunks';
 import { digest, newToken } from '../util/ids';
 
 export const SESSION_LIFE = 90 * DAY;
 /** How long a token is trusted from memory, and so how exact "last used" is. */
 const RECHECK_AFTER = HOUR;
+const SAVE_USES_EVERY_MS = 2000;
 
 export interface Session {
   userId: string;
@@ -47,6 +49,9 @@ export function storedSession(
 export class SessionCache {
   private readonly byToken = new Map<string, Session>();
   private timesForgotten = 0;
+  private readonly unsavedUses = new Set<string>();
+  private savedAt = -Infinity;
+  private saveTimer: NodeJS.Timeout | undefined;
 
   constructor(private readonly database: Database) {}
 
@@ -69,7 +74,7 @@ export class SessionCache {
     const session = { userId: stored.userId, tokenHash, checkedAt: reader.now };
     // A sign-out that was heard during the query may be this session's.
     if (timesForgotten === this.timesForgotten) this.byToken.set(token, session);
-    if (reader.now - Date.parse(stored.lastUsedAt) >= RECHECK_AFTER) this.markUsed(tokenHash);
+    if (reader.now - Date.parse(stored.lastUsedAt) >= RECHECK_AFTER) this.markUsed(tokenHash, reader.now);
     return session;
   }
 
@@ -83,15 +88,29 @@ export class SessionCache {
   }
 
   /** Not awaited, so reads go on during an import or on a full disk; the next recheck tries again. */
-  private markUsed(tokenHash: string): void {
+  saveUses(): void {
+    clearTimeout(this.saveTimer);
+    this.saveTimer = undefined;
+    const tokenHashes = [...this.unsavedUses];
+    if (tokenHashes.length === 0) return;
+    this.unsavedUses.clear();
+    this.savedAt = this.database.clock();
     this.database
-      .write(({ db, now }) =>
-        db
-          .updateTable('sessions')
-          .set({ lastUsedAt: toIso(now) })
-          .where('tokenHash', '=', tokenHash)
-          .execute(),
-      )
+      .write(async ({ db, now }) => {
+        for (const batch of chunksOf(tokenHashes, STATEMENT_ROWS))
+          await db
+            .updateTable('sessions')
+            .set({ lastUsedAt: toIso(now) })
+            .where('tokenHash', 'in', batch)
+            .execute();
+      })
       .catch(() => undefined);
+  }
+
+  /** Gathered, so that a crowd opening the app does not sync the disk once for each phone. */
+  private markUsed(tokenHash: string, now: number): void {
+    this.unsavedUses.add(tokenHash);
+    if (now - this.savedAt >= SAVE_USES_EVERY_MS) this.saveUses();
+    else this.saveTimer ??= setTimeout(() => this.saveUses(), SAVE_USES_EVERY_MS).unref();
   }
 }

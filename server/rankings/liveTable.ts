@@ -1,17 +1,36 @@
-import { daysBetween, koreaDay, type Day } from '@/domain/koreaTime';
+import { HOUR, koreaDay, toIso, type Day } from '@/domain/koreaTime';
 import { League, type TeamChanges } from '@/domain/league';
 import { NATIONWIDE } from '@/domain/regions';
 import { trendDay } from '@/domain/standings';
 import type { TableStamp } from '@/types/rankings';
 
-import { loadAllEntrants, loadTeamChanges, teamsConfirmedBetween } from './entrants';
-import { lastChange, type ChangeMark } from '../db/changes';
+import { loadAllEntrants, loadTeamChanges } from './entrants';
+import { loggedDay } from './newDay';
+import {
+  latestChanges,
+  LOG_START,
+  TABLE_HISTORY,
+  TABLE_KINDS,
+  type ChangeMark,
+  type LoggedChange,
+} from '../db/changes';
 import type { Reader } from '../db/database';
+import type { Db } from '../db/schema';
+import { Trail } from '../live/trail';
 import { chunksOf, yieldToRequests } from '../util/chunks';
 
-/** Each day's versions lie above the day before's. The log's numbers stay below this. */
-const VERSIONS_PER_DAY = 10 ** 10;
 const TEAMS_PER_STEP = 2000;
+/** How far back "changes since my version" reaches. A phone that is further behind gets the whole table. */
+const MAX_PAST_VERSIONS = 10_000;
+const MAX_PAST_TEAM_IDS = 100_000;
+
+type TableChange = LoggedChange<(typeof TABLE_KINDS)[number]>;
+type Version = Pick<TableChange, 'position' | 'teamIds'>;
+
+const isTableChange = (change: LoggedChange): change is TableChange =>
+  change.kind === 'teams' || change.kind === 'day';
+
+const stampOf = ({ position, at }: ChangeMark): TableStamp => ({ version: position, updatedAt: at });
 
 /** For midnight or a big import: requests are served meanwhile from the old league, which stays whole. */
 async function changedInSteps(league: League, { changed, removedIds }: TeamChanges): Promise<League> {
@@ -24,55 +43,71 @@ async function changedInSteps(league: League, { changed, removedIds }: TeamChang
   return next;
 }
 
+/** The newest changes to the table, from a point after which none can have been pruned. */
+async function unbrokenChanges({ db, now }: Reader, upTo: number): Promise<TableChange[]> {
+  const changes: TableChange[] = [];
+  for (const kind of TABLE_KINDS)
+    changes.push(...(await latestChanges(db, { kind, upTo, limit: MAX_PAST_VERSIONS })));
+  const newest = changes.sort((a, b) => a.seq - b.seq).slice(-MAX_PAST_VERSIONS);
+  const keptSince = toIso(now - TABLE_HISTORY + HOUR);
+  return newest.slice(Math.min(newest.length - 1, newest.findLastIndex(({ at }) => at < keptSince) + 1));
+}
+
 /**
- * The standings that this process answers from. Their version follows from the day and the last
- * logged change to a team, so every process gives the same table the same version.
+ * The standings that this process answers from. Their version is the position of the last logged change to
+ * them, so every process gives the same table the same version.
  */
 export class LiveTable {
-  stamp: TableStamp;
-
   private constructor(
     public league: League,
-    private today: Day,
-    private mark: ChangeMark,
-  ) {
-    this.stamp = this.currentStamp();
-  }
+    public today: Day,
+    public stamp: TableStamp,
+    private readonly past: Trail<Version>,
+  ) {}
 
-  static async load({ db, now }: Reader): Promise<LiveTable> {
-    const today = koreaDay(now);
-    const mark = await lastChange(db, 'teams');
-    const league = new League(await loadAllEntrants(db, trendDay(today)));
+  /** As of change number `seq`. A write that lands during the load is followed afterwards. */
+  static async load(reader: Reader, seq: number): Promise<LiveTable> {
+    const changes = await unbrokenChanges(reader, seq);
+    const past = new Trail<Version>((changes[0] ?? LOG_START).position, MAX_PAST_TEAM_IDS, ({ teamIds }) =>
+      Math.max(teamIds.length, MAX_PAST_TEAM_IDS / MAX_PAST_VERSIONS),
+    );
+    for (const { position, teamIds } of changes.slice(1)) past.add({ position, teamIds });
+
+    const today = (await loggedDay(reader.db, seq)) ?? koreaDay(reader.now);
+    const league = new League(await loadAllEntrants(reader.db, trendDay(today)));
     league.standings(NATIONWIDE);
-    return new LiveTable(league, today, mark);
+    return new LiveTable(league, today, stampOf(changes.at(-1) ?? LOG_START), past);
   }
 
-  /** Reloads the named teams, and after midnight those whose trend moved on. Null if nothing is due. */
-  async advance(
-    { db, now }: Reader,
-    changes: readonly (ChangeMark & { teamIds: string[] })[],
-  ): Promise<TeamChanges | null> {
-    const today = koreaDay(now);
-    if (changes.length === 0 && today === this.today) return null;
+  /** Reloads the teams that these changes name, and says whether the table has a new version. */
+  async advance(db: Db, logged: readonly LoggedChange[]): Promise<boolean> {
+    const changes = logged.filter(isTableChange);
+    const last = changes.at(-1);
+    if (!last) return false;
 
-    const rolledOver =
-      today === this.today ? [] : await teamsConfirmedBetween(db, trendDay(this.today), trendDay(today));
-    const teamIds = new Set(changes.flatMap((change) => change.teamIds).concat(rolledOver));
+    const today = changes.findLast((change) => change.kind === 'day')?.day ?? this.today;
+    const teamIds = new Set(changes.flatMap((change) => change.teamIds));
     const teamChanges = await loadTeamChanges(db, trendDay(today), [...teamIds]);
 
     if (teamChanges.changed.length > TEAMS_PER_STEP)
       this.league = await changedInSteps(this.league, teamChanges);
     else this.league.apply(teamChanges);
     this.today = today;
-    this.mark = changes.at(-1) ?? this.mark;
-    this.stamp = this.currentStamp();
-    return teamChanges;
+    this.stamp = stampOf(last);
+    for (const change of changes) this.past.add({ position: change.position, teamIds: change.teamIds });
+    return true;
   }
 
-  private currentStamp(): TableStamp {
+  /** Undefined if the version is too old or was never this database's, or if over `maxTeams` have changed. */
+  changesSince(version: number, maxTeams = Infinity): TeamChanges | undefined {
+    const later = this.past.after(version);
+    if (!later) return undefined;
+    const teamIds = new Set<string>();
+    for (const change of later)
+      for (const id of change.teamIds) if (teamIds.add(id).size > maxTeams) return undefined;
     return {
-      version: daysBetween('1970-01-01', this.today) * VERSIONS_PER_DAY + this.mark.seq,
-      updatedAt: this.mark.at,
+      changed: [...teamIds].flatMap((id) => this.league.team(id) ?? []),
+      removedIds: [...teamIds].filter((id) => !this.league.team(id)),
     };
   }
 }

@@ -13,9 +13,9 @@ export class RateLimit {
 
   /** Gives 0 and counts `cost` uses if any are left; else gives the milliseconds until some will be. */
   take(key: string, now: number, cost = 1): number {
-    if (now >= this.nextSweep) this.sweep(now);
+    if (this.isOver(this.nextSweep, now)) this.sweep(now);
     const count = this.counts.get(key);
-    if (!count || now >= count.endsAt) {
+    if (!count || this.isOver(count.endsAt, now)) {
       this.counts.set(key, { used: cost, endsAt: now + this.windowMs });
       return 0;
     }
@@ -24,8 +24,13 @@ export class RateLimit {
     return 0;
   }
 
+  /** A window that has not begun is over too: the clock has stepped back, and nobody waits for it to return. */
+  private isOver(endsAt: number, now: number): boolean {
+    return now >= endsAt || now < endsAt - this.windowMs;
+  }
+
   private sweep(now: number): void {
-    for (const [key, { endsAt }] of this.counts) if (now >= endsAt) this.counts.delete(key);
+    for (const [key, { endsAt }] of this.counts) if (this.isOver(endsAt, now)) this.counts.delete(key);
     this.nextSweep = now + this.windowMs;
   }
 }

@@ -1,7 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 
 import { DAY } from '@/domain/koreaTime';
-import { decodeTeams } from '@/domain/tableFormat';
+import { decodeTeams, TABLE_FORMAT } from '@/domain/tableFormat';
 
 import { openWorld, refused } from '../support/openWorld';
 import { fourTeams } from '../support/scenes';
@@ -71,7 +71,7 @@ describe('the socket', () => {
       teams: [a, b],
     } = await fourTeams();
     const doomed = await world.team('곧삭제');
-    const { messages } = await reader.socket();
+    const { messages } = await reader.socket({ tableFormat: TABLE_FORMAT });
     await world.record([a, b]);
     await doomed.manager.delete(`/teams/${doomed.id}`);
     await world.pass(7 * DAY);

@@ -9,7 +9,7 @@ import { regionOf, SUWON } from '../support/world';
 function countDownloads(page) {
   const downloads = { count: 0 };
   page.on('response', (response) => {
-    if (response.url().endsWith('/rankings/table') && response.status() === 200) downloads.count += 1;
+    if (/rankings\/table\?format=\d+$/.test(response.url())) downloads.count += 1;
   });
   return downloads;
 }

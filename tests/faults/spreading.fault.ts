@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { expect, it } from 'vitest';
 
 import { CLOSE } from '@/domain/liveProtocol';
+import { TABLE_FORMAT } from '@/domain/tableFormat';
 
 import { DATABASES, openLeague, report, timed } from './support/product';
 
@@ -12,7 +13,7 @@ it.each(DATABASES)("tells another server's sockets of a change within a second o
   const slowest = { table: 0, signOut: 0 };
 
   for (const { id, manager } of league.teams) {
-    const { ws, messages, closed } = await other.as(manager).socket();
+    const { ws, messages, closed } = await other.as(manager).socket({ tableFormat: TABLE_FORMAT });
     const name = `새 이름 ${id}`;
     const table = await timed(async () => {
       await writer.as(manager).patch(`/teams/${id}`, { name });

@@ -19,8 +19,14 @@ beforeEach(() => {
       }
     },
   );
-  listener = { onConnect: vi.fn(), onMessage: vi.fn(), onDisconnect: vi.fn(), onSignedOut: vi.fn() };
-  new LiveSocket('secret', listener).connect();
+  listener = {
+    hello: () => ({ token: 'secret' }),
+    onConnect: vi.fn(),
+    onMessage: vi.fn(),
+    onUnreachable: vi.fn(),
+    onSignedOut: vi.fn(),
+  };
+  new LiveSocket(listener).connect();
 });
 
 afterEach(() => vi.useRealTimers());
@@ -57,4 +63,16 @@ it('takes an unanswered heartbeat for offline, and reconnects', () => {
   expect([isOnline.get(), sockets.length]).toEqual([false, 2]);
   answer();
   expect([isOnline.get(), listener.onConnect.mock.calls.length]).toEqual([true, 2]);
+});
+
+it('spreads its return over the time that a busy server named, and reports only a failed attempt', () => {
+  sockets[0].onmessage({ data: '{"type":"version","reconnectMs":6000}' });
+  vi.spyOn(Math, 'random').mockReturnValue(0.5);
+  const closedAt = Date.now();
+
+  sockets[0].onclose({ code: 1001 });
+  vi.advanceTimersToNextTimer();
+  expect([sockets[1].openedAt - closedAt, listener.onUnreachable.mock.calls.length]).toEqual([3375, 0]);
+  sockets[1].onclose({ code: 1006 });
+  expect(listener.onUnreachable).toHaveBeenCalledOnce();
 });

@@ -84,7 +84,8 @@ it('shares bookings, results and sign-outs between two processes', async () => {
   const table = await host.manager.get('/rankings');
   expect(table.rows.map((row) => row.score)).toEqual([1020, 1020, 980, 980, 1000]);
   await vi.waitFor(
-    () => expect(messages).toContainEqual(expect.objectContaining({ type: 'table', version: table.version })),
+    () =>
+      expect(messages).toContainEqual(expect.objectContaining({ type: 'version', version: table.version })),
     SOON,
   );
   expect(await elsewhere.get('/rankings')).toEqual(table);
