@@ -33,7 +33,7 @@ function UnsentWrite({ write }: { write: WaitingWrite }): ReactNode {
   const { refusal, delay } = write;
   const typed = typedIn(write.body);
 
-  const whileOnline = delay ? words.willRetry(delay.message) : words.sending;
+  const whileOnline = delay ? words.willRetry(delay.message) : words.waiting;
   const state = refusal ? words.refused : isReachable ? whileOnline : words.willSend;
   const question = refusal
     ? { title: words.dismissTitle, hint: words.dismissHint, action: words.dismiss }

@@ -6,6 +6,7 @@ import { commonWords } from '../i18n/common';
 import { wordsNow } from '../i18n/words';
 import { ask } from '../question';
 import { showToast } from '../toast';
+import { useBrowserGuard } from './useBrowserGuard';
 import type { FormStatus } from './useForm';
 
 /** Long enough for a form that has saved to go where it means to, which then replaces a held Back. */
@@ -16,6 +17,7 @@ export function useLeaveGuard({ isDirty, isBusy, stage }: FormStatus): void {
   const navigation = useNavigation();
   const [held, setHeld] = useState<{ leave: () => void; stage: FormStatus['stage'] }>();
 
+  useBrowserGuard(isDirty || isBusy);
   usePreventRemove(isDirty || isBusy || held !== undefined, ({ data }) => {
     const leave = (): void => navigation.dispatch(data.action);
     if (stage() === 'saving') return setHeld({ leave, stage });

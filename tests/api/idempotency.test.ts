@@ -1,6 +1,7 @@
+import sharp from 'sharp';
 import { expect, it } from 'vitest';
 
-import { DAY, HOUR } from '@/domain/koreaTime';
+import { DAY, HOUR, toIso } from '@/domain/koreaTime';
 import { setsFromText } from '@/domain/sets';
 
 import { refused } from '../support/openWorld';
@@ -65,4 +66,42 @@ it('does not use up a key on a refusal', async () => {
   expect(await send()).toMatchObject(refused(403, 'managers_only'));
   await world.join(host, guest.manager, 'manager');
   expect((await send()).status).toBe(201);
+});
+
+it('refuses a queued write that has outlived its key, and serves an old key of any other form', async () => {
+  const { world, host } = await twoTeams();
+  const fields = world.offerFields(host, { startAt: toIso(world.now() + 150 * DAY) });
+  const send = queued(host.manager, '/offers', fields, `${world.now()}-sy6fnl7nfx`);
+  const lost = await send();
+  for (const days of [45, 44]) {
+    await world.pass(days * DAY);
+    expect(await send()).toMatchObject({ status: 201, body: { id: lost.body.id } });
+  }
+  await world.pass(2 * DAY);
+
+  expect(await send()).toMatchObject(refused(422, 'idempotency_key_expired'));
+  expect(await offersOf(host)).toHaveLength(1);
+  expect((await queued(host.manager, '/offers', fields, '1-1')()).status).toBe(201);
+});
+
+it('answers a replayed deletion as it did the first', async () => {
+  const { host } = await twoTeams();
+  const remove = () =>
+    host.manager.call('DELETE', `/teams/${host.id}`, undefined, { 'idempotency-key': 'k' });
+  expect([(await remove()).status, (await remove()).status]).toEqual([204, 204]);
+});
+
+it('takes another picture under the same key for another request', async () => {
+  const { host } = await twoTeams();
+  async function upload(background) {
+    const image = await sharp({ create: { width: 8, height: 8, channels: 3, background } })
+      .png()
+      .toBuffer();
+    const form = new FormData();
+    form.append('logo', new Blob([image]), 'logo.png');
+    return queued(host.manager, `/teams/${host.id}/logo`, form)();
+  }
+  const first = await upload('red');
+  expect(await upload('red')).toEqual(first);
+  expect(await upload('blue')).toMatchObject(refused(422, 'idempotency_key_reused'));
 });

@@ -1,31 +1,27 @@
-import { addDays, HOUR, koreaDay } from '@/domain/koreaTime';
+import { DAY, HOUR } from '@/domain/koreaTime';
 
 import {
   button,
   byId,
   choice,
+  endSessions,
   field,
   goOffline,
   goOnline,
-  pickDay,
+  holdCalls,
+  postOffer,
+  SERVER_FAULT,
   shown,
   storedKeys,
   typeSets,
 } from './support/actions';
 import { expect, signIn, test } from './support/fixtures';
 
-const waiting = (page) => shown(page, /· Will send when online/);
+const waiting = (page) => byId(page, 'unsent-write');
 const venues = async (world) =>
   (await world.db().selectFrom('offers').select('venue').orderBy('createdAt').execute()).map(
     ({ venue }) => venue,
   );
-
-async function postOffer(page, world, venue) {
-  await button(page, 'New offer').click();
-  await pickDay(page, 'Date', addDays(koreaDay(world.now()), 2));
-  await field(page, 'Venue').fill(venue);
-  await button(page, 'Post offer').click();
-}
 
 async function offlineOnMatches(world, phone, team) {
   const page = await phone(team.manager, { path: '/matches' });
@@ -61,7 +57,7 @@ test("a queued offer's reply is lost, and the app restarts and reconnects twice:
   expect(await venues(world)).toEqual(['첫 체육관']);
 });
 
-test('a result is entered with no signal; queued writes go in order, and a refused one is shown and dropped', async ({
+test('a result is entered with no signal; queued writes go in order, and a refused one stays until it is dismissed', async ({
   world,
   phone,
 }) => {
@@ -89,18 +85,96 @@ test('a result is entered with no signal; queued writes go in order, and a refus
     ],
   });
   await goOnline(page);
-  await expect(shown(page, 'The result was not sent: The other team has entered a result.')).toBeVisible();
-  await expect(waiting(page)).toHaveCount(0);
+  await expect(waiting(page)).toHaveCount(1);
   expect(await venues(world)).toEqual(['지난 경기', '첫 체육관', '둘째 체육관']);
+
+  await page.reload();
+  await expect(waiting(page)).toContainText(
+    /Not accepted.*25-20, 25-20.*The other team has entered a result/,
+  );
+  await button(page, 'Dismiss').click();
+  await byId(page, 'go-ahead').click();
+  await expect(waiting(page)).toHaveCount(0);
+});
+
+test('a refused offer opens in its form with what was typed, and its edit takes its place', async ({
+  world,
+  phone,
+}) => {
+  const page = await offlineOnMatches(world, phone, await world.team('에이팀'));
+  world.skip(3 * DAY);
+  await goOnline(page);
+  await expect(byId(page, 'toast')).toContainText('was not sent');
+  await button(waiting(page), 'Edit').click();
+  await expect(field(page, 'Venue')).toHaveValue('첫 체육관');
+
+  world.skip(-3 * DAY);
+  await byId(page, 'submit').click();
+  await expect(byId(page, 'offer-row')).toContainText('첫 체육관');
+  await expect(waiting(page)).toHaveCount(0);
+});
+
+test('a waiting write is withdrawn, and is never sent', async ({ world, phone }) => {
+  const page = await offlineOnMatches(world, phone, await world.team('에이팀'));
+  await postOffer(page, world, '둘째 체육관');
+  await expect(waiting(page)).toHaveCount(2);
+  await button(waiting(page).first(), 'Withdraw').click();
+  await expect(shown(page, 'It will not be sent')).toBeVisible();
+  await byId(page, 'go-ahead').click();
+  await goOnline(page);
+  await expect(waiting(page)).toHaveCount(0);
+  expect(await venues(world)).toEqual(['둘째 체육관']);
+});
+
+test('a write that meets a lasting fault says so, and holds up no other', async ({ world, phone }) => {
+  const page = await phone((await world.team('에이팀')).manager, { path: '/matches' });
+  await page.route('**/api/offers', (route) =>
+    route.request().postData().includes('고장') ? route.fulfill(SERVER_FAULT) : route.fallback(),
+  );
+  await postOffer(page, world, '고장 난 체육관');
+  await expect(byId(page, 'toast')).toContainText(SERVER_FAULT.json.message);
+  await postOffer(page, world, '둘째 체육관');
+  await expect.poll(() => venues(world)).toEqual(['둘째 체육관']);
+  await expect(waiting(page)).toContainText(`${SERVER_FAULT.json.message} It is kept`);
+});
+
+test('on a network that hangs, a write is kept, and is sent once when the network answers', async ({
+  world,
+  phone,
+}) => {
+  const page = await phone((await world.team('에이팀')).manager, { path: '/matches' });
+  const calls = await holdCalls(page, '**/api/offers');
+  await postOffer(page, world, '첫 체육관');
+  // It arrives, and its reply never does.
+  await (await calls.next()).fetch();
+  await expect(waiting(page)).toHaveCount(1, { timeout: 30_000 });
+  await (await calls.next()).continue();
+  await expect(waiting(page)).toHaveCount(0);
+  expect(await venues(world)).toEqual(['첫 체육관']);
+});
+
+test('a session that ends during a send keeps the write, and says when it will go', async ({
+  world,
+  phone,
+}) => {
+  const { manager } = await world.team('에이팀');
+  const page = await phone(manager, { path: '/matches' });
+  const calls = await holdCalls(page, '**/api/offers');
+  await postOffer(page, world, '첫 체육관');
+  const call = await calls.next();
+  await endSessions(world, manager);
+  await call.continue();
+  await expect(byId(page, 'toast')).toContainText('when you sign in again');
+
+  await signIn(page, world, manager.contact);
+  await (await calls.next()).continue();
+  await expect.poll(() => venues(world)).toEqual(['첫 체육관']);
 });
 
 test('after a 401 the queue waits for its own account', async ({ world, phone }) => {
   const team = await world.team('에이팀');
   const page = await offlineOnMatches(world, phone, team);
-  await world.write(async (tx) => {
-    await tx.db.deleteFrom('sessions').execute();
-    tx.announce({ kind: 'sessions', userId: team.manager.id });
-  });
+  await endSessions(world, team.manager);
   await page.context().setOffline(false);
 
   await signIn(page, world, (await world.person()).contact);

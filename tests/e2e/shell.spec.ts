@@ -124,4 +124,19 @@ for (const [way, goBack] of [
     await expect(shown(page, '느린손')).toBeVisible();
     await expect(page).toHaveURL('/me');
   });
+
+  test(`Back by ${way} asks before typed text is dropped`, async ({ world, phone }) => {
+    const page = await phone(await world.person());
+    await button(page, 'Create a team').click();
+    await field(page, 'Team name').fill('쓰다 만 팀');
+    await goBack(page);
+    await button(page, 'Go back').click();
+    await expect(field(page, 'Team name')).toHaveValue('쓰다 만 팀');
+    await expect(page).toHaveURL('/team/new');
+
+    await goBack(page);
+    await byId(page, 'go-ahead').click();
+    await expect(button(page, 'Create a team')).toBeVisible();
+    await expect(page).toHaveURL('/');
+  });
 }

@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { addDays, koreaDay } from '@/domain/koreaTime';
+
 /* Screens behind the front one stay in the page, so everything here looks only at what is visible. */
 
 export const shown = (page, text) => page.getByText(text).filter({ visible: true });
@@ -107,3 +109,10 @@ export async function holdCalls(page, url, method = 'POST') {
 }
 
 export const SERVER_FAULT = { status: 500, json: { code: 'internal', message: 'The server has a fault.' } };
+
+export async function postOffer(page, world, venue) {
+  await button(page, 'New offer').click();
+  await pickDay(page, 'Date', addDays(koreaDay(world.now()), 2));
+  await field(page, 'Venue').fill(venue);
+  await button(page, 'Post offer').click();
+}
