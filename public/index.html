@@ -7,24 +7,6 @@
     <meta name="theme-color" content="#1a1a1a" />
     <title>%WEB_TITLE%</title>
     <style>
-      @font-face {
-        font-family: Pretendard;
-        font-weight: 400;
-        font-display: swap;
-        src: url(/fonts/Pretendard-Regular.subset.woff2);
-      }
-      @font-face {
-        font-family: Pretendard;
-        font-weight: 600;
-        font-display: swap;
-        src: url(/fonts/Pretendard-SemiBold.subset.woff2);
-      }
-      @font-face {
-        font-family: Pretendard;
-        font-weight: 700;
-        font-display: swap;
-        src: url(/fonts/Pretendard-Bold.subset.woff2);
-      }
       html,
       body,
       #root {
@@ -42,6 +24,12 @@
       /* The ranking list keeps the reader's place itself. */
       div {
         overflow-anchor: none;
+      }
+      .icon {
+        flex-shrink: 0;
+        font-family: Icons;
+        line-height: 1;
+        user-select: none;
       }
       /* For components/ui/Lean.web.tsx. `:where` gives them no weight, so that any other style wins. */
       :where(.box) {

@@ -9,7 +9,7 @@ const SHARED_SOURCES = ['package.json', 'package-lock.json', 'assets', 'domain',
 const SERVER_SOURCES = [...SHARED_SOURCES, 'api', 'cli', 'server', 'scripts/buildServer.ts'];
 const WEB_SOURCES = [
   ...SHARED_SOURCES,
-  ...['app', 'components', 'lib', 'store', 'public', 'scripts/buildWeb.ts'],
+  ...['app', 'components', 'lib', 'store', 'public', 'scripts/buildWeb.ts', 'scripts/webFonts.ts'],
   ...['app.config.ts', 'babel.config.js', 'metro.config.js'],
 ];
 

@@ -1,9 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo, type ReactNode } from 'react';
 
 import { colors, type Tone } from '@/lib/theme/tokens';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+import { IconGlyph } from './IconGlyph';
+
+export type IconName = keyof typeof IconGlyph.glyphMap;
 
 /** Decoration only: the control or the text beside it carries the meaning. */
 export const Icon = memo(function Icon({
@@ -15,5 +16,5 @@ export const Icon = memo(function Icon({
   size?: number;
   tone?: Tone;
 }): ReactNode {
-  return <Ionicons name={name} size={size} color={colors[tone]} aria-hidden />;
+  return <IconGlyph name={name} size={size} color={colors[tone]} aria-hidden />;
 });

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type StyleProp, type TextProps, type TextStyle } from 'react-native';
 
-import { fonts } from '@/lib/theme/fonts';
+import { fonts, italic } from '@/lib/theme/fonts';
 import { colors, TONES, type Tone } from '@/lib/theme/tokens';
 
 const tabular: TextStyle = { fontVariant: ['tabular-nums'] };
 
 const variants = StyleSheet.create({
-  numeral: { ...fonts.bold, ...tabular, fontSize: 28, lineHeight: 34, fontStyle: 'italic' },
+  numeral: { ...fonts.bold, ...tabular, ...italic, fontSize: 28, lineHeight: 34 },
   title: { ...fonts.bold, fontSize: 24, lineHeight: 32 },
   cardTitle: { ...fonts.semiBold, fontSize: 17, lineHeight: 23 },
   figure: { ...fonts.bold, ...tabular, fontSize: 16, lineHeight: 21 },

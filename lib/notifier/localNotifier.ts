@@ -6,6 +6,7 @@ import { language } from '@/store/language';
 
 import { READ_KEYS, type DeviceStorage } from '../offline/storage';
 import { showToast } from '../toast';
+import { alertLink } from './alertLink';
 import { device } from './device';
 
 const REMINDER_KEYS = 'reminder:';
@@ -15,15 +16,9 @@ interface StoredReminder extends Reminder {
   isOnDevice: boolean;
 }
 
-export function alertLink({ kind, targetId }: AlertMessage): string {
-  if (kind === 'entryClosing') return `/tournament/${targetId}`;
-  if (kind === 'joinRequested') return `/team/${targetId}/edit`;
-  return kind === 'joinApproved' ? `/team/${targetId}` : `/match/${targetId}`;
-}
-
 const present = (message: AlertMessage): { text: string; link: string } => ({
   text: alertText(message, language.get()),
-  link: alertLink(message),
+  link: alertLink(message) ?? '/alerts',
 });
 
 /** The phone's `Notifier`: system notifications where they are permitted, and otherwise in the app alone. */

@@ -10,6 +10,9 @@ export function onWake(listener: () => void): () => void {
   return () => stop.abort();
 }
 
+/** Long enough for the first screen's data to arrive on a slow link. */
+const FIRST_SCREEN_MS = 2000;
+
 function keepForOffline(): void {
   // Browsers offer service workers only over HTTPS and on localhost.
   if (__DEV__ || !('serviceWorker' in navigator)) return;
@@ -24,6 +27,9 @@ function keepForOffline(): void {
     .register('/service-worker.js')
     .then((registration) => registration.update())
     .catch(() => undefined);
+  void serviceWorker.ready.then(({ active }) =>
+    setTimeout(() => active?.postMessage('keep the rest'), FIRST_SCREEN_MS),
+  );
 }
 
 export function prepareHost(): void {

@@ -8,6 +8,9 @@ export const fonts: Record<'regular' | 'semiBold' | 'bold', TextStyle> = {
   bold: { fontFamily: 'Pretendard-Bold' },
 };
 
+/** Pretendard has no italic. A browser slants the upright face, but Android would switch to the system's font. */
+export const italic: TextStyle = {};
+
 export function useFontsSettled(): boolean {
   const [areLoaded, error] = useFonts({
     'Pretendard-Regular': require('@/assets/fonts/Pretendard-Regular.otf'),
