@@ -3,13 +3,25 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const PAGE = '#1a1a1a';
-const IDENTIFIER = process.env.APP_IDENTIFIER ?? 'kr.volleyrank.app';
+const ACCENT = '#c88bf4';
+const ACCENT_FILL = '#892cdc';
+const IDENTIFIER = process.env.APP_IDENTIFIER || 'kr.volleyrank.app';
 const PHOTOS_EN = 'Choose a photo to use as your team logo.';
 
-const apiUrl = process.env.API_URL;
+/** Gradle and Xcode bundle a release through `expo export:embed`. A plain `expo export` makes no app to install. */
+const isNativeRelease =
+  process.env.NODE_ENV === 'production' && process.argv.some((word) => /^(export:embed|run:\w+)$/.test(word));
+
+const apiUrl = process.env.API_URL?.trim().replace(/\/+$/, '') || undefined;
 if (apiUrl && !/^https?:\/\/.+\/api$/.test(apiUrl)) {
   throw new Error('API_URL must look like https://volleyrank.example/api');
 }
+if (isNativeRelease && !apiUrl?.startsWith('https://')) {
+  throw new Error('A release needs an https:// API_URL. Copy .env.example to .env, and set it there.');
+}
+
+/** The stores want a higher number with each upload: 1.2.3 is 10203. */
+const buildNumber = version.split('.').reduce((sum, part) => sum * 100 + parseInt(part, 10), 0);
 
 const config: ExpoConfig = {
   name: 'VolleyRank',
@@ -18,6 +30,7 @@ const config: ExpoConfig = {
   version,
   orientation: 'portrait',
   icon: './assets/images/icon.png',
+  primaryColor: ACCENT_FILL,
   locales: {
     en: { ios: { NSPhotoLibraryUsageDescription: PHOTOS_EN } },
     ko: {
@@ -28,22 +41,30 @@ const config: ExpoConfig = {
       android: { app_name: '발리랭크' },
     },
   },
-  ios: { bundleIdentifier: IDENTIFIER, userInterfaceStyle: 'dark' },
+  ios: { bundleIdentifier: IDENTIFIER, buildNumber: String(buildNumber), userInterfaceStyle: 'dark' },
   android: {
     package: IDENTIFIER,
+    versionCode: buildNumber,
     backgroundColor: PAGE,
-    // The store holds the session token, which should not travel in a cloud backup.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // The app's storage holds the session token, which should not travel in a cloud backup.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/images/icon.png', backgroundColor: PAGE },
   },
   web: { output: 'single', favicon: './assets/images/icon.png' },
   plugins: [
+    // First, because the edits of later plugins run before those of earlier ones.
+    './plugins/noPush.ts',
+    './plugins/releaseSigning.ts',
+    ['./plugins/darkAndroid.ts', { accent: ACCENT }],
+    // Without the scene manifest, an app built for iOS 27 stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-router', { sitemap: false }],
     [
       'expo-image-picker',
       { photosPermission: PHOTOS_EN, cameraPermission: false, microphonePermission: false },
     ],
-    ['expo-notifications', { icon: './assets/images/notification.png', color: '#892cdc' }],
+    ['expo-notifications', { icon: './assets/images/notification.png', color: ACCENT_FILL }],
   ],
   extra: { apiUrl },
 };

@@ -9,18 +9,25 @@ Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
     shouldShowList: true,
-    shouldPlaySound: false,
+    // Android shows no banner for a silent notification.
+    shouldPlaySound: Platform.OS === 'android',
     shouldSetBadge: false,
   }),
 });
 
-/** Android shows nothing, not even its permission prompt, until a channel exists. */
-async function openChannel(): Promise<void> {
-  if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL, {
+const { HIGH, NONE } = Notifications.AndroidImportance;
+
+/**
+ * Android shows nothing, not even its permission prompt, until a channel exists, and a banner only at high
+ * importance. Gives the importance that the channel really has: once it is made, only the person can raise it.
+ */
+async function openChannel(): Promise<Notifications.AndroidImportance> {
+  if (Platform.OS !== 'android') return HIGH;
+  const channel = await Notifications.setNotificationChannelAsync(CHANNEL, {
     name: 'VolleyRank',
-    importance: Notifications.AndroidImportance.DEFAULT,
+    importance: HIGH,
   });
+  return channel?.importance ?? HIGH;
 }
 
 /** Local notifications only: no push token is ever asked for. */
@@ -33,7 +40,7 @@ export const device: DeviceAlerts = {
 
   async show({ id, text, link, at }) {
     if (!(await Notifications.getPermissionsAsync()).granted) return false;
-    await openChannel();
+    const importance = await openChannel();
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: { body: text, data: { link } },
@@ -41,7 +48,7 @@ export const device: DeviceAlerts = {
         ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL }
         : { channelId: CHANNEL },
     });
-    return true;
+    return at ? importance > NONE : importance >= HIGH;
   },
 
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),

@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { Appearance, AppState } from 'react-native';
 
 /** Calls back when the connection may have changed: here, when the app returns to the front. */
 export function onWake(listener: () => void): () => void {
@@ -6,5 +6,7 @@ export function onWake(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
-/** A phone app is installed whole, and needs no setting up. */
-export function prepareHost(): void {}
+/** Makes the system's own dialogs dark in Expo Go, which has none of the native settings. */
+export function prepareHost(): void {
+  Appearance.setColorScheme('dark');
+}
