@@ -15,6 +15,7 @@ const MANAGER = ['manager'];
 const CURATOR = ['curator'];
 const allBut = (...roles) => SIGNED_IN.filter((role) => !roles.includes(role));
 
+const why = () => ({ reason: '사유' });
 const asUs = ({ ours }) => ({ teamId: ours.id });
 
 /**
@@ -24,6 +25,7 @@ const asUs = ({ ours }) => ({ teamId: ours.id });
  */
 const ROUTES = [
   ['GET /health', ANYONE],
+  ['GET /operator', ANYONE],
   ['POST /auth/code', ANYONE, { body: () => ({ contact: 'newcomer@example.com' }) }],
   [
     'POST /auth/verify',
@@ -47,6 +49,7 @@ const ROUTES = [
   ['GET /teams/{id}/insights', MANAGER, { of: 'ours' }],
   ['PATCH /teams/{id}', MANAGER, { of: 'ours', body: () => ({ intro: '소개' }) }],
   ['POST /teams/{id}/logo', MANAGER, { of: 'ours', body: ({ logo }) => formWith(logo) }],
+  ['DELETE /teams/{id}/logo', MANAGER, { of: 'ours' }],
   ['POST /teams', SIGNED_IN, { body: () => ({ name: '새로운팀', ...regionOf(GANGNAM) }) }],
 
   ['GET /offers', SIGNED_IN],
@@ -65,8 +68,25 @@ const ROUTES = [
   ],
   ['POST /results/{id}/confirm', ['otherManager'], { of: 'enteredByUs' }],
   ['POST /results/{id}/dispute', MANAGER, { of: 'enteredByThem', body: () => ({ reason: '다릅니다' }) }],
+  ['GET /matches/{id}', SIGNED_IN, { of: 'confirmed' }],
+  ['GET /matches/{id}/preview', CURATOR, { of: 'confirmed' }],
+  ['POST /matches/{id}/void', CURATOR, { of: 'confirmed', body: why }],
+  [
+    'POST /matches/{id}/correct',
+    CURATOR,
+    { of: 'confirmed', body: () => ({ ...why(), sets: setsFromText(SWEEP) }) },
+  ],
   ['GET /disputes', CURATOR],
   ['POST /results/{id}/review', CURATOR, { of: 'disputed', body: () => ({ decision: 'void' }) }],
+
+  ['POST /reports', SIGNED_IN, { body: (scene) => ({ ...asUs(scene), ...why() }) }],
+  ['GET /reports', CURATOR],
+  ['POST /reports/{id}/dismiss', CURATOR, { of: 'report' }],
+  ['GET /teams/{id}/case', CURATOR, { of: 'ours' }],
+  ['POST /teams/{id}/reset', CURATOR, { of: 'dummy', body: () => ({ ...why(), part: 'name' }) }],
+  ['POST /teams/{id}/remove', CURATOR, { of: 'dummy', body: why }],
+  ['PUT /users/{id}/block', CURATOR, { of: 'cheat', body: why }],
+  ['DELETE /users/{id}/block', CURATOR, { of: 'cheat' }],
 
   ['GET /tournaments', SIGNED_IN],
   ['GET /tournaments/days?month=2026-11-01', SIGNED_IN],
@@ -109,9 +129,12 @@ async function busyLeague() {
   world.skip(3 * HOUR);
   const inDays = (days) => ({ startAt: toIso(world.now() + days * DAY) });
   await world.offer(theirs, inDays(3));
+  const dummy = await world.team('가짜팀');
 
   return {
-    ...{ world, people, logo, disputed, started },
+    ...{ world, people, logo, disputed, started, dummy },
+    cheat: dummy.manager,
+    report: await theirs.manager.post('/reports', { teamId: dummy.id, ...why() }),
     ours: { ...ours, logoId: logoUrl.split('/').at(-1) },
     confirmed: { id: confirmed.offerId },
     enteredByUs: await world.entered(ours, theirs),

@@ -1,9 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
+import { ensureUser } from '@/server/accounts/users';
+import { addMembership } from '@/server/teams/roster';
+
 import { DAY, toIso } from '@/domain/koreaTime';
 
 import { openWorld, refused } from '../support/openWorld';
-import { pageOf, tally } from '../support/scenes';
+import { pageOf, tally, twoTeams } from '../support/scenes';
 
 const edit = (person, membership, fields) => person.call('PATCH', `/members/${membership.id}`, fields);
 
@@ -111,4 +114,75 @@ describe('the last manager', () => {
     ]);
     expect(tally(replies)).toEqual({ 200: 1, last_manager: 1 });
   });
+});
+
+describe('a step from an old screen', () => {
+  it('neither rejects nor withdraws a request that has been approved, and approves it again harmlessly', async () => {
+    const { world, host } = await twoTeams();
+    const player = await world.person();
+    const { id } = await world.join(host, player);
+    const step = (person, status) =>
+      person.call('PATCH', `/members/${id}`, { status, expected: { status: 'pending' } });
+
+    expect(await step(host.manager, 'removed')).toMatchObject(refused(409, 'edit_conflict'));
+    expect(await step(player, 'left')).toMatchObject(refused(409, 'edit_conflict'));
+    expect((await step(host.manager, 'active')).status).toBe(200);
+    expect(await alertsOf(player)).toEqual(['joinApproved 강남배구']);
+    expect((await pageOf(host)).roster).toHaveLength(2);
+  });
+
+  it('does not remove a member who has been made a manager', async () => {
+    const { world, host } = await twoTeams();
+    const { id } = await world.join(host, await world.person(), 'manager');
+    const reply = await host.manager.call('PATCH', `/members/${id}`, {
+      status: 'removed',
+      expected: { status: 'active', role: 'member' },
+    });
+    expect(reply).toMatchObject(refused(409, 'edit_conflict'));
+  });
+});
+
+it('tells people of a rejection, a removal and a deleted team, but not of what they did themselves', async () => {
+  const { world, host } = await twoTeams();
+  const player = await world.person();
+  const end = ({ id }) => host.manager.patch(`/members/${id}`, { status: 'removed' });
+  await end(await player.post(`/teams/${host.id}/members`));
+  await end(await world.join(host, player));
+  await player.post(`/teams/${host.id}/members`);
+  await host.manager.delete(`/teams/${host.id}`);
+
+  const kinds = (await alertsOf(player)).map((alert) => alert.replace(' 강남배구', ''));
+  expect(kinds).toEqual(['joinRejected', 'joinApproved', 'memberRemoved', 'teamDeleted']);
+  expect(await alertsOf(host.manager)).not.toContain('teamDeleted 강남배구');
+});
+
+it('stops a loop of asking and withdrawing at five a day, with one alert for the managers', async () => {
+  const { world, host } = await twoTeams();
+  const player = await world.person();
+  const ask = () => player.call('POST', `/teams/${host.id}/members`);
+  for (let count = 0; count < 5; count += 1)
+    await player.patch(`/members/${(await ask()).body.id}`, { status: 'left' });
+  expect(await ask()).toMatchObject(refused(429, 'daily_limit'));
+  expect(await alertsOf(host.manager)).toEqual(['joinRequested 강남배구']);
+});
+
+it('holds a team to 100 waiting requests and 300 members', async () => {
+  const { world, host } = await twoTeams();
+  await world.write(async (tx) => {
+    for (let index = 1; index < 400; index += 1) {
+      const userId = await ensureUser(tx, `crowd${index}@example.com`);
+      await addMembership(tx, {
+        teamId: host.id,
+        userId,
+        role: 'member',
+        status: index < 300 ? 'active' : 'pending',
+      });
+    }
+  });
+  const asking = await (await world.person()).call('POST', `/teams/${host.id}/members`);
+  expect(asking).toMatchObject(refused(409, 'too_many_requests_to_join'));
+  const [{ id }] = (await pageOf(host)).joinRequests;
+  expect(await host.manager.call('PATCH', `/members/${id}`, { status: 'active' })).toMatchObject(
+    refused(409, 'team_full'),
+  );
 });
