@@ -1,15 +1,13 @@
 import type { Core } from '@/server/core';
-import { teamHistory, teamInsights } from '@/server/rankings/history';
 import { deleteTeam } from '@/server/teams/deletion';
 import { editTeam } from '@/server/teams/editing';
 import { editMembership, requestToJoin } from '@/server/teams/joining';
 import { viewTeam } from '@/server/teams/teamPage';
-import { createTeam, loadManagedTeam, loadTeam } from '@/server/teams/teams';
-import { IdParams, listOf, Nothing } from '@/types/common';
-import { InsightQuery, Insights } from '@/types/insights';
-import { LedgerEntry } from '@/types/rankings';
+import { createTeam } from '@/server/teams/teams';
+import { IdParams, Nothing } from '@/types/common';
 import { Membership, MembershipEdit, NewTeam, Team, TeamEdit } from '@/types/teams';
 
+import { historyRoutes } from './history';
 import type { Api, Caller } from './plumbing/context';
 import { reportRoutes } from './reports';
 
@@ -17,6 +15,7 @@ export function teamRoutes(api: Api, core: Core): void {
   const view = (caller: Caller, id: string): Promise<Team> =>
     viewTeam(caller.read(), core.table.league, caller.userId, id);
 
+  historyRoutes(api);
   reportRoutes(api);
 
   api.post(
@@ -56,37 +55,6 @@ export function teamRoutes(api: Api, core: Core): void {
     async ({ caller, params }, reply) => {
       await caller.write((tx) => deleteTeam(tx, caller.userId, params.id));
       return reply.code(204).send();
-    },
-  );
-
-  api.get(
-    '/teams/:id/history',
-    {
-      schema: {
-        summary: "A team's ledger, newest first",
-        params: IdParams,
-        response: { 200: listOf(LedgerEntry) },
-      },
-    },
-    async ({ caller, params }) => {
-      const team = await loadTeam(caller.read(), params.id);
-      return { items: await teamHistory(caller.read(), team.id) };
-    },
-  );
-
-  api.get(
-    '/teams/:id/insights',
-    {
-      schema: {
-        summary: 'The Insight Report, for managers',
-        params: IdParams,
-        querystring: InsightQuery,
-        response: { 200: Insights },
-      },
-    },
-    async ({ caller, params, query }) => {
-      const team = await loadManagedTeam(caller.read(), caller.userId, params.id);
-      return teamInsights(caller.read(), team.id, query.period);
     },
   );
 

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 
 import { DIVISIONS } from '@/domain/division';
-import { REASON, REVIEW_KINDS, TEAM_PARTS } from '@/domain/moderation';
+import { REVIEW_KINDS, TEAM_PARTS } from '@/domain/moderation';
+import { REPAIR_REASON } from '@/domain/record';
 
 import { expectedOf, Id, ruledText, Time } from './common';
 import { NarrowRecord, TeamBrief } from './teams';
 
 export const NewReport = z
-  .object({ teamId: Id.nullish(), matchId: Id.nullish(), reason: ruledText(REASON) })
+  .object({ teamId: Id.nullish(), matchId: Id.nullish(), reason: ruledText(REPAIR_REASON) })
   .refine(({ teamId, matchId }) => Boolean(teamId ?? matchId), 'give a teamId or a matchId');
 export type NewReport = z.infer<typeof NewReport>;
 
@@ -60,7 +61,7 @@ export const TeamCase = TeamBrief.extend({
 });
 export type TeamCase = z.infer<typeof TeamCase>;
 
-export const Reasoned = z.object({ reason: ruledText(REASON) });
+export const Reasoned = z.object({ reason: ruledText(REPAIR_REASON) });
 export type Reasoned = z.infer<typeof Reasoned>;
 
 export const TeamReset = Reasoned.extend({

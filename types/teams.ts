@@ -5,7 +5,7 @@ import { POSITIONS } from '@/domain/profile';
 import { checkContactUrl, cleanContactUrl, TEAM_INTRO, TEAM_NAME } from '@/domain/team';
 
 import { expectedOf, Id, obeys, ruledText, Time, withExpected } from './common';
-import { LedgerEntry } from './rankings';
+import { LedgerEntry } from './history';
 
 const MemberRole = z.enum(['manager', 'member']);
 const MemberStatus = z.enum(['pending', 'active', 'left', 'removed']);

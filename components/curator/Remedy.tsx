@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { REASON } from '@/domain/moderation';
+import { REPAIR_REASON } from '@/domain/record';
 import { checkText } from '@/domain/text';
 import { useForm } from '@/lib/hooks/useForm';
 import { moderationWords } from '@/lib/i18n/moderation';
@@ -27,7 +27,7 @@ interface Props {
 
 function RemedyForm({ label, hint, apply, children, onClose }: Props & { onClose: () => void }): ReactNode {
   const words = useWords(moderationWords);
-  const form = useForm({ reason: '' }, ({ reason }) => ({ reason: checkText(reason, REASON) }));
+  const form = useForm({ reason: '' }, ({ reason }) => ({ reason: checkText(reason, REPAIR_REASON) }));
   const submit = (): void =>
     form.submit(async (reasoned) => {
       await apply(reasoned);

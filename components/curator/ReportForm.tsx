@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { REASON } from '@/domain/moderation';
+import { REPAIR_REASON } from '@/domain/record';
 import { checkText } from '@/domain/text';
 import { useForm } from '@/lib/hooks/useForm';
 import { useModerationWrites } from '@/lib/hooks/useModerationWrites';
@@ -16,7 +16,7 @@ import { TextField } from '../ui/Field';
 export function ReportForm({ teamId, matchId }: { teamId?: string; matchId?: string }): ReactNode {
   const words = useWords(moderationWords);
   const { report } = useModerationWrites();
-  const form = useForm({ reason: '' }, ({ reason }) => ({ reason: checkText(reason, REASON) }));
+  const form = useForm({ reason: '' }, ({ reason }) => ({ reason: checkText(reason, REPAIR_REASON) }));
 
   const send = (): void =>
     form.submit(async ({ reason }) => {

@@ -7,7 +7,7 @@ import { loadTeam } from './teams';
 import type { Reader } from '../db/database';
 import type { TeamRow } from '../db/schema';
 import { narrowRecords } from '../moderation/narrow';
-import { teamHistory } from '../rankings/history';
+import { ledgerEntries } from '../record/history';
 
 const LAST_RESULTS = 5;
 /** How long a change of name or home stays on the page. */
@@ -44,15 +44,13 @@ const recentChanges = ({ db, now }: Reader, team: TeamRow): Promise<TeamChange[]
 export async function viewTeam(reader: Reader, league: League, userId: string, id: string): Promise<Team> {
   const { db } = reader;
   const team = await loadTeam(reader, id);
-  const [roster, played, cancels, lastResults, narrow, changes] = await Promise.all([
+  const [roster, elsewhere, cancels, lastResults, narrow, changes] = await Promise.all([
     peopleOf(reader, id, 'active'),
     db
       .selectFrom('ledger')
       .innerJoin('teams as opponent', 'opponent.id', 'ledger.opponentId')
-      .select((eb) => [
-        eb.fn.countAll().filterWhere('opponent.provinceCode', '<>', team.provinceCode).as('elsewhere'),
-        eb.fn.max<string | null>('playedAt').as('lastAt'),
-      ])
+      .select((eb) => eb.fn.countAll().as('count'))
+      .where('opponent.provinceCode', '<>', team.provinceCode)
       .where('teamId', '=', id)
       .executeTakeFirstOrThrow(),
     db
@@ -61,7 +59,7 @@ export async function viewTeam(reader: Reader, league: League, userId: string, i
       .where('cancelledBy', '=', id)
       .where('lateCancel', '=', 1)
       .executeTakeFirstOrThrow(),
-    teamHistory(reader, id, LAST_RESULTS),
+    ledgerEntries(reader, id, { limit: LAST_RESULTS }),
     narrowRecords(reader, [id]),
     recentChanges(reader, team),
   ]);
@@ -73,10 +71,9 @@ export async function viewTeam(reader: Reader, league: League, userId: string, i
     divisionRanks: team.division && league.ranksOf(id, team.division),
     logoUrl: logoPath(id, team.logoId),
     contactUrl: isManager ? team.contactUrl : null,
-    matchesAgainstOtherProvinces: Number(played.elsewhere),
+    matchesAgainstOtherProvinces: Number(elsewhere.count),
     narrowRecord: narrow.get(id) ?? null,
     recentChanges: changes,
-    lastPlayedAt: played.lastAt,
     lateCancels: Number(cancels.count),
     lastResults,
     roster,

@@ -76,6 +76,7 @@ export async function insertTeams(
         division,
         intro,
         contactUrl,
+        lastPlayedAt: null,
         opponentsMet: 0,
         playedUnderName: 0,
         playedFromHome: 0,

@@ -6,7 +6,7 @@ import { addMembership } from '@/server/teams/roster';
 import { DAY, toIso } from '@/domain/koreaTime';
 
 import { openWorld, refused } from '../support/openWorld';
-import { pageOf, tally, twoTeams } from '../support/scenes';
+import { alertsOf, pageOf, tally, twoTeams } from '../support/scenes';
 
 const edit = (person, membership, fields) => person.call('PATCH', `/members/${membership.id}`, fields);
 

@@ -18,6 +18,7 @@ export interface TeamRow extends Totals {
   intro: string;
   /** Shown only to the team's managers and its booked opponents. */
   contactUrl: string | null;
+  lastPlayedAt: Time | null;
   /** How many different teams it has met. This and the next two follow the record: see `noteMatches`. */
   opponentsMet: number;
   playedUnderName: Flag;
