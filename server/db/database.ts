@@ -22,7 +22,7 @@ export interface Reader {
   now: number;
 }
 
-/** What an operation writes through. Inside one, use no other `db`: SQLite has a single connection. */
+/** What an operation writes through. Inside one, use no other `db`: it would not see this write. */
 export interface Tx extends Reader {
   /** Logged with the commit, for every server process to act on. */
   announce(change: Change): void;
@@ -47,6 +47,8 @@ const busy = (): Refusal =>
 
 export class Database {
   readonly db: Db;
+  /** The connection that `write` uses, for its settings. */
+  readonly writer: Db;
   private readonly inTurn = serial();
 
   private constructor(
@@ -54,6 +56,7 @@ export class Database {
     readonly clock: Clock,
   ) {
     this.db = new Kysely<Schema>({ dialect: engine.dialect });
+    this.writer = engine.writeDialect ? new Kysely<Schema>({ dialect: engine.writeDialect }) : this.db;
   }
 
   /** Opens the database and migrates it. */
@@ -94,11 +97,13 @@ export class Database {
   }
 
   close(): Promise<void> {
-    return this.inTurn(() => this.db.destroy());
+    return this.inTurn(async () => {
+      for (const db of new Set([this.writer, this.db])) await db.destroy();
+    });
   }
 
   private transact<T>(work: Work<T>): Promise<T> {
-    return this.db.connection().execute(async (db) => {
+    return this.writer.connection().execute(async (db) => {
       try {
         await this.engine.beginWrite(db);
         const changes: Change[] = [];

@@ -6,6 +6,8 @@ import type { Db } from './schema';
 export interface Engine {
   name: 'sqlite' | 'postgres';
   dialect: Dialect;
+  /** A connection for writes alone, where `dialect` has only one, so that reads go on during a long write. */
+  writeDialect?: Dialect;
   binaryType: string;
   /** Begins a transaction that holds the database's one write lock. */
   beginWrite(connection: Db): Promise<void>;

@@ -44,9 +44,7 @@ function reusingStatements(connection: Sqlite.Database): SqliteDatabase {
   };
 }
 
-export function sqliteEngine(file: string): Engine {
-  // The folder holds contacts, so only its owner may look inside.
-  if (file !== IN_MEMORY) mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+function connect(file: string): SqliteDatabase {
   const connection = new Sqlite(file);
   switchToWal(connection);
   // WAL's default does not sync each commit, and would lose acknowledged writes in a power cut.
@@ -56,10 +54,17 @@ export function sqliteEngine(file: string): Engine {
   connection.pragma('secure_delete = ON');
   // Waiting here would block the event loop. `Database.write` retries instead.
   connection.pragma('busy_timeout = 5');
+  return reusingStatements(connection);
+}
 
+export function sqliteEngine(file: string): Engine {
+  const isFile = file !== IN_MEMORY;
+  // The folder holds contacts, so only its owner may look inside.
+  if (isFile) mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
   return {
     name: 'sqlite',
-    dialect: new SqliteDialect({ database: reusingStatements(connection) }),
+    dialect: new SqliteDialect({ database: connect(file) }),
+    writeDialect: isFile ? new SqliteDialect({ database: async () => connect(file) }) : undefined,
     binaryType: 'blob',
     beginWrite: async (db) => void (await sql`begin immediate`.execute(db)),
     isLockTaken,
