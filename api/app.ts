@@ -4,6 +4,7 @@ import websocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
+import { MAX_SOCKET_MESSAGE_BYTES } from '@/domain/liveProtocol';
 import type { Core } from '@/server/core';
 import { Refusal, updateRequired } from '@/server/refusal';
 import type { Settings } from '@/server/settings';
@@ -12,6 +13,7 @@ import { authRoutes } from './auth';
 import { healthRoutes } from './health';
 import { liveRoutes } from './live';
 import { logoRoutes } from './logos';
+import { matchRoutes } from './matches';
 import { meRoutes } from './me';
 import { notificationRoutes } from './notifications';
 import { offerRoutes } from './offers';
@@ -30,7 +32,6 @@ import { teamRoutes } from './teams';
 import { tournamentRoutes } from './tournaments';
 
 const MAX_BODY_BYTES = 256 * 1024;
-const MAX_SOCKET_MESSAGE_BYTES = 8 * 1024;
 const REQUEST_TIMEOUT_MS = 60_000;
 /** Longer than the minute for which proxies usually keep a connection, so they close first. */
 const KEEP_ALIVE_MS = 72_000;
@@ -64,6 +65,7 @@ async function registerApi(
   logoRoutes(api, core);
   offerRoutes(api);
   resultRoutes(api);
+  matchRoutes(api, core);
   tournamentRoutes(api);
   notificationRoutes(api);
   liveRoutes(api, gate, new SocketHub(core));

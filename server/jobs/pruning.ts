@@ -5,11 +5,11 @@ import { DAY, toIso } from '@/domain/koreaTime';
 import type { Job } from './job';
 import { CODE_REQUEST_LIFE } from '../accounts/codeCaps';
 import { SESSION_LIFE } from '../accounts/sessions';
+import { TABLE_HISTORY } from '../db/changes';
 import { KEY_LIFE } from '../db/idempotency';
 import type { Schema } from '../db/schema';
 
 const ROWS_PER_STEP = 500;
-const TABLE_HISTORY = 30 * DAY;
 
 interface Retention<Table extends keyof Schema> {
   key: (keyof Schema[Table] & string)[];
@@ -57,11 +57,12 @@ export const PRUNING_JOBS: readonly Job[] = [
   // A dismissed narrow record stays, or it would be raised again.
   pruning('reviewItems', { key: ['id'], time: 'closedAt', keepFor: 365 * DAY, only: sql`kind != 'narrow'` }),
   // The newest of each kind stays: the next number and the table's version follow from them.
+  // The kinds are spelt out as in their partial index.
   pruning('changes', {
     key: ['seq'],
     time: 'at',
     keepFor: DAY,
-    only: sql`kind != 'teams' and not ${isNewestOfItsKind}`,
+    only: sql`kind not in ('teams', 'day') and not ${isNewestOfItsKind}`,
   }),
   pruning('changes', {
     key: ['seq'],

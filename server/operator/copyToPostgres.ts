@@ -2,7 +2,7 @@ import { copyTable, countRows, tablesInOrder } from './copyTables';
 import { readSnapshot } from './snapshot';
 import { lastChange } from '../db/changes';
 import type { Database } from '../db/database';
-import { verifyLedger } from '../rankings/verify';
+import { verifyLedger } from '../record/verify';
 import { SetupError } from '../refusal';
 
 /** Copies every table in one transaction, which commits only if the copy verifies. Gives the number of rows. */

@@ -123,7 +123,12 @@ describe('the socket', () => {
     expect(await news()).toEqual({ host: involved, member: involved, guest: involved, fan: 'board' });
 
     await guest.manager.post(`/results/${result.id}/confirm`);
-    expect(await news()).toEqual({ host: 'alerts, offers', member: 'alerts, offers', guest: 'offers' });
+    const pages = [host, guest]
+      .map(({ id }) => `team:${id}`)
+      .sort()
+      .join(', ');
+    const told = `alerts, offers, ${pages}`;
+    expect(await news()).toEqual({ host: told, member: told, guest: `offers, ${pages}`, fan: pages });
   });
 
   it('says nothing of a proposal to outsiders', async () => {

@@ -1,12 +1,13 @@
 import { startServer } from '@/api/start';
 import { HOUR, toIso } from '@/domain/koreaTime';
+import { scoreFromText } from '@/domain/matchScore';
 import { provinceOf } from '@/domain/regions';
 import { formatOf, setsFromText } from '@/domain/sets';
 import { startSession } from '@/server/accounts/sessions';
 import { ensureUser } from '@/server/accounts/users';
 import { engineFor, Database } from '@/server/db/database';
 import { runJobs } from '@/server/jobs/scheduler';
-import { confirmMatches } from '@/server/rankings/ledger';
+import { changeRecord } from '@/server/record/changeRecord';
 import { readSettings } from '@/server/settings';
 import { insertTeams } from '@/server/teams/teams';
 
@@ -136,18 +137,17 @@ export async function createWorld({
       world.skip(3 * HOUR);
       return host.manager.post(`/offers/${offer.id}/result`, { teamId: host.id, sets, ...fields });
     },
-    /** Confirms `[host, guest, sets?, time?]` matches straight into the ledger, as an import does. */
+    /** Confirms `[host, guest, sets?, time?]` matches straight into the record, as an import does. */
     record: (...matches) =>
       world.write((tx) =>
-        confirmMatches(
+        changeRecord(
           tx,
           matches.map(([host, guest, sets = SWEEP, time = tx.now]) => ({
+            kind: 'add',
             hostTeamId: host.id,
             guestTeamId: guest.id,
-            sets: setsFromText(sets),
-            offerId: null,
+            score: scoreFromText(sets),
             playedAt: time,
-            confirmedAt: time,
           })),
         ),
       ),
