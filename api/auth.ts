@@ -7,7 +7,7 @@ import { SignIn } from '@/server/accounts/signIn';
 import { viewMe } from '@/server/accounts/users';
 import type { Core } from '@/server/core';
 import { tooManyRequests } from '@/server/refusal';
-import { readSettings, type Settings } from '@/server/settings';
+import type { Settings } from '@/server/settings';
 import { RateLimit } from '@/server/util/rateLimit';
 import { CodeAnswer, CodeRequest, CodeSent, SignedIn } from '@/types/accounts';
 import { Nothing } from '@/types/common';
@@ -24,7 +24,7 @@ function subscriberOf(ip: string): string {
   return ipaddr.isValid(ip) ? ipaddr.process(ip).toByteArray().slice(0, 8).join() : ip;
 }
 
-export function authRoutes(api: Api, core: Core, settings: Settings = readSettings({})): void {
+export function authRoutes(api: Api, core: Core, settings: Settings): void {
   const signIn = new SignIn(core, settings);
 
   function perAddress(most: number): (request: FastifyRequest) => Promise<void> {

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { MINUTE } from '@/domain/koreaTime';
 import { CallError } from '@/lib/api/client';
 import { useAction } from '@/lib/hooks/useAction';
-import { accountWords } from '@/lib/i18n/account';
 import { commonWords } from '@/lib/i18n/common';
 import { formatRecent } from '@/lib/i18n/dates';
+import { signInWords } from '@/lib/i18n/signIn';
 import { useLanguage } from '@/lib/i18n/words';
 import { requestCode, signIn } from '@/lib/session';
 import { space } from '@/lib/theme/tokens';
@@ -15,6 +15,7 @@ import { wasSignedOut } from '@/store/session';
 import { useSignal } from '@/store/signal';
 
 import { LanguageChips } from './LanguageChips';
+import { PrivacyLink } from './PrivacyLink';
 import { FormPage } from '../shell/FormBody';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/Field';
@@ -22,15 +23,20 @@ import { layout } from '../ui/layout';
 import { Mark } from '../ui/Mark';
 import { Text } from '../ui/Text';
 
+/** After these a code may still come, or an earlier one may still be good. */
+const mayHaveCode = (failure?: Error): boolean =>
+  failure instanceof CallError &&
+  (failure.status === 0 || ['code_not_sent', 'too_many_codes'].includes(failure.body.code));
+
 export function SignIn(): ReactNode {
   const language = useLanguage();
-  const words = accountWords[language];
+  const words = signInWords[language];
   const common = commonWords[language];
   const isReturning = useSignal(wasSignedOut);
   const { run, isBusy } = useAction();
   const [contact, setContact] = useState('');
   const [code, setCode] = useState('');
-  const [isSent, setIsSent] = useState(false);
+  const [step, setStep] = useState<'contact' | 'sent' | 'unsure'>('contact');
   const [failure, setFailure] = useState<Error>();
 
   function attempt(task: () => Promise<unknown>): void {
@@ -40,9 +46,9 @@ export function SignIn(): ReactNode {
   const sendCode = (): void =>
     attempt(async () => {
       await requestCode(contact);
-      if (isSent) showToast(words.sentAgain);
+      if (step !== 'contact') showToast(words.sentAgain);
       setCode('');
-      setIsSent(true);
+      setStep('sent');
     });
   const verify = (): void => attempt(() => signIn({ contact, code }));
 
@@ -62,13 +68,13 @@ export function SignIn(): ReactNode {
         </Text>
         <Text tone="secondary">{isReturning ? words.wasSignedOut : words.tagline}</Text>
       </View>
-      {isSent ? (
+      {step !== 'contact' ? (
         <>
           <TextField
             key="code"
             testID="code-input"
             label={words.code}
-            hint={words.codeSent(contact.trim())}
+            hint={(step === 'sent' ? words.codeSent : words.codeHint)(contact.trim())}
             error={error}
             value={code}
             onChange={setCode}
@@ -80,7 +86,7 @@ export function SignIn(): ReactNode {
           <View style={layout.stack}>
             <Button
               testID="verify-code"
-              label={retryLabel ?? words.signIn}
+              label={words.signIn}
               isBusy={isBusy}
               isDisabled={code.trim() === ''}
               onPress={verify}
@@ -89,7 +95,7 @@ export function SignIn(): ReactNode {
             <Button
               look="text"
               label={words.otherContact}
-              onPress={() => attempt(async () => setIsSent(false))}
+              onPress={() => attempt(async () => setStep('contact'))}
             />
           </View>
         </>
@@ -100,6 +106,7 @@ export function SignIn(): ReactNode {
             testID="contact-input"
             label={words.contact}
             placeholder={words.contactExample}
+            hint={words.contactUse}
             error={error}
             value={contact}
             onChange={setContact}
@@ -115,7 +122,15 @@ export function SignIn(): ReactNode {
             isBusy={isBusy}
             onPress={sendCode}
           />
+          {mayHaveCode(failure) && (
+            <Button
+              look="outline"
+              label={words.haveCode}
+              onPress={() => attempt(async () => setStep('unsure'))}
+            />
+          )}
           <LanguageChips />
+          <PrivacyLink />
         </>
       )}
     </FormPage>

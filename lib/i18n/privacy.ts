@@ -6,7 +6,6 @@ export const privacyWords = defineWords(
     title: 'Privacy',
     link: 'Privacy notice',
     age: 'You must be 14 or older to use VolleyRank.',
-    consent: 'Your number or e-mail is stored to sign you in, and is shown to no other user.',
     operator: 'Who is responsible',
     operatorHint: 'Ask here to see, correct or erase your data, or to stop its use.',
     noOperator: 'The operator of this server has not given a name or contact.',
@@ -36,7 +35,7 @@ export const privacyWords = defineWords(
         lines: [
           'Contact, profile and follows: until you delete your account.',
           'Requests for codes: 1 day. Wrong tries: 1 hour.',
-          'Sign-ins: 90 days after their last use. Alerts: 90 days, but for your newest.',
+          'Sign-ins: 90 days after their last use. Alerts: 90 days.',
           'Reports: 1 year after they are closed.',
           'Teams, matches, results and curators’ actions: for good, since the ranking rests on them.',
         ],
@@ -55,7 +54,6 @@ export const privacyWords = defineWords(
     title: '개인정보 처리방침',
     link: '개인정보 처리방침',
     age: '발리랭크는 만 14세 이상만 이용할 수 있습니다.',
-    consent: '휴대폰 번호나 이메일은 로그인을 위해 저장하며, 다른 이용자에게 공개하지 않습니다.',
     operator: '개인정보 보호책임자',
     operatorHint: '개인정보의 열람, 정정, 삭제, 처리 정지는 이곳으로 요청하세요.',
     noOperator: '이 서버의 운영자가 이름과 연락처를 등록하지 않았습니다.',
@@ -85,7 +83,7 @@ export const privacyWords = defineWords(
         lines: [
           '연락처, 프로필, 관심 대회: 계정을 삭제할 때까지.',
           '인증번호 요청 기록: 1일. 잘못 입력한 횟수: 1시간.',
-          '로그인 정보: 마지막 사용 후 90일. 알림: 90일(가장 최근 알림 제외).',
+          '로그인 정보: 마지막 사용 후 90일. 알림: 90일.',
           '신고: 처리 후 1년.',
           '팀, 경기, 결과, 협회 담당자의 조치 기록: 랭킹의 근거이므로 계속 보관.',
         ],

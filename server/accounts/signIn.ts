@@ -17,8 +17,6 @@ import { Refusal, SetupError } from '../refusal';
 import type { Settings } from '../settings';
 import { digest, newId } from '../util/ids';
 
-export { CODE_WINDOW } from './codeCaps';
-
 const CODE_LIFE = 10 * MINUTE;
 
 const hashOf = (...parts: string[]): string => digest(parts.join(' '));

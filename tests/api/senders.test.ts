@@ -53,6 +53,53 @@ describe.each([
   });
 });
 
+describe('a code that the sender was too slow to confirm', () => {
+  it('works when it arrives, even after a newer one, and counts as a request', async () => {
+    const { world, gateway } = await worldSendingBy('webhook');
+    gateway.mood = 'hang';
+    const replies = await Promise.all(Array.from({ length: 4 }, () => askForCode(world, PHONE)));
+    expect(tally(replies)).toEqual({ code_not_sent: 4 });
+    expect(replies[0].body.message).toContain('it will work');
+    expect(world.logs.splice(0)[0]).toContain('timed out');
+
+    gateway.mood = 'accept';
+    expect((await askForCode(world, PHONE)).status).toBe(200);
+    expect(await askForCode(world, PHONE)).toMatchObject(refused(429, 'too_many_codes'));
+    expect((await answerCode(world, PHONE, gateway.codes[0])).status).toBe(200);
+  });
+});
+
+describe('a mail password', () => {
+  async function askThroughPlainServer(query) {
+    const passwords = [];
+    const { env } = await openSenders({
+      disabledCommands: ['STARTTLS'],
+      allowInsecureAuth: true,
+      onAuth: ({ password }, _session, done) => done(null, { user: passwords.push(password) }),
+    });
+    const SMTP_URL = env.SMTP_URL.replace('//', '//league:s3cret@') + query;
+    const world = await openWorld({ env: { ...env, SMTP_URL } });
+    const { status } = await askForCode(world, EMAIL);
+    return { status, passwords, logs: world.logs.splice(0) };
+  }
+
+  it.each(['', '?ignoreTLS=true'])('is not sent to a server with no STARTTLS (%s)', async (query) => {
+    expect(await askThroughPlainServer(query)).toEqual({
+      status: 502,
+      passwords: [],
+      logs: [expect.stringContaining('could not start TLS')],
+    });
+  });
+
+  it('is sent in clear only when the URL says so', async () => {
+    expect(await askThroughPlainServer('?requireTLS=false')).toEqual({
+      status: 200,
+      passwords: ['s3cret'],
+      logs: [],
+    });
+  });
+});
+
 it('writes the message in the language of the request', async () => {
   const { world, gateway } = await worldSendingBy('webhook');
   await askForCode(world, PHONE, { 'accept-language': 'ko-KR,ko;q=0.9,en;q=0.8' });

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { DAY, MINUTE, toIso } from '@/domain/koreaTime';
+import { DAY, HOUR, MINUTE, toIso } from '@/domain/koreaTime';
 import { CLOSE } from '@/domain/liveProtocol';
 
 import { apiClient } from '../support/client';
@@ -38,9 +38,34 @@ describe('a code', () => {
     expect(tally(await Promise.all([code, code, code].map(answer)))).toEqual({ 200: 1, code_incorrect: 2 });
   });
 
-  it('may be pasted with spaces', async () => {
+  it('may be pasted with spaces and direction marks', async () => {
     const { code, answer } = await codeSent();
-    expect((await answer(` ${code.slice(0, 3)} ${code.slice(3)}\n`)).status).toBe(200);
+    expect((await answer(` \u200e${code.slice(0, 3)} ${code.slice(3)}\u202c\n`)).status).toBe(200);
+  });
+
+  it('still works after another is asked for, and using either ends both', async () => {
+    const { world, code, answer } = await codeSent();
+    await askForCode(world, CONTACT);
+    expect((await answer(code)).status).toBe(200);
+    expect(await answer(world.lastCode())).toMatchObject(refused(400, 'code_incorrect'));
+  });
+
+  it('works again after a lost reply, under the same idempotency key alone', async () => {
+    const { world, code, answer } = await codeSent();
+    const answerWith = (key, typed = code) =>
+      world.anonymous.call(
+        'POST',
+        '/auth/verify',
+        { contact: CONTACT, code: typed },
+        { 'idempotency-key': key },
+      );
+    const { user } = (await answerWith('first')).body;
+
+    expect((await answerWith('first')).body.user).toEqual(user);
+    const others = [await answerWith('second'), await answer(code), await answer(`${code} first`)];
+    expect(tally(others)).toEqual({ code_incorrect: 3 });
+    world.skip(10 * MINUTE);
+    expect(await answerWith('first')).toMatchObject(refused(400, 'code_expired'));
   });
 
   it('works only for its own contact', async () => {
@@ -63,14 +88,25 @@ describe('contacts', () => {
   it.each([
     [
       '+821012345678',
-      ['010-1234-5678', '01012345678', '+82 10 1234 5678', '+82 010.1234.5678', '０１０１２３４５６７８'],
+      [
+        '010-1234-5678',
+        '01012345678',
+        '+82 10 1234 5678',
+        '+82 010.1234.5678',
+        '０１０１２３４５６７８',
+        '\u202d010\u20111234\u20115678\u202c',
+        '\u2066+82\u00a010-1234-5678\u2069\u200f',
+      ],
     ],
-    [CONTACT, [CONTACT, ' Captain@EXAMPLE.com ']],
+    [CONTACT, [CONTACT, ' Captain@EXAMPLE.com ', `\ufeff\u200e${CONTACT}\u200b`]],
   ])('gives every spelling of %s one account', async (contact, spellings) => {
     const world = await openWorld();
     const { user } = await signIn(world, spellings[0]);
     expect(user.contact).toBe(contact);
-    for (const spelling of spellings.slice(1)) expect((await signIn(world, spelling)).user).toEqual(user);
+    for (const spelling of spellings.slice(1)) {
+      world.skip(10 * MINUTE);
+      expect((await signIn(world, spelling)).user).toEqual(user);
+    }
   });
 
   it('refuses landlines, foreign numbers and whatever is no contact', async () => {
@@ -119,26 +155,41 @@ describe('the five-try lock', () => {
     await answer(code);
     expect(tally(await guessWrong(4))).toEqual({ code_incorrect: 4 });
   });
+
+  it.each([
+    [HOUR - 1, 'locked'],
+    [HOUR, 'code_incorrect'],
+  ])('%i ms after the last wrong try, a fifth is %s', async (quiet, outcome) => {
+    const { world, guessWrong } = await codeSent();
+    await guessWrong(3);
+    world.skip(30 * MINUTE);
+    await guessWrong(1);
+    world.skip(quiet);
+    expect(tally(await guessWrong(1))).toEqual({ [outcome]: 1 });
+  });
 });
 
-describe('asking for codes', () => {
-  it('is allowed five times in ten minutes for a contact, with no wait between', async () => {
-    const world = await openWorld();
-    const replies = await Promise.all(Array.from({ length: 6 }, () => askForCode(world, CONTACT)));
-    expect(tally(replies)).toEqual({ 200: 5, too_many_codes: 1 });
-    world.skip(10 * MINUTE);
-    expect((await askForCode(world, CONTACT)).status).toBe(200);
+describe("a store reviewer's sign-in", () => {
+  const env = { REVIEW_CONTACT: '010-2000-0000', REVIEW_CODE: '481516' };
+
+  it('takes the fixed code once one is asked for, sends nothing, and opens no other account', async () => {
+    const world = await openWorld({ env });
+    const answer = (contact) => answerCode(world, contact, env.REVIEW_CODE);
+    expect(await answer('01020000000')).toMatchObject(refused(400, 'code_incorrect'));
+
+    await askForCode(world, '01020000000');
+    expect(world.logs).toEqual([]);
+    expect(await answer(CONTACT)).toMatchObject(refused(400, 'code_incorrect'));
+    expect((await answer('01020000000')).body.user).toMatchObject({ contact: '+821020000000', role: 'user' });
   });
 
-  it('is allowed 100 times for an address, whatever address it claims', async () => {
-    const world = await openWorld();
-    const replies = [];
-    for (let index = 0; index <= 100; index += 1) {
-      replies.push(
-        await askForCode(world, `p${index}@example.com`, { 'x-forwarded-for': `192.0.2.${index}` }),
-      );
-    }
-    expect(tally(replies)).toEqual({ 200: 100, rate_limited: 1 });
+  it('locks like any other', async () => {
+    const world = await openWorld({ env });
+    await askForCode(world, env.REVIEW_CONTACT);
+    for (let tries = 0; tries < 5; tries += 1) await answerCode(world, env.REVIEW_CONTACT, '000000');
+    expect(await answerCode(world, env.REVIEW_CONTACT, env.REVIEW_CODE)).toMatchObject(
+      refused(429, 'locked'),
+    );
   });
 });
 

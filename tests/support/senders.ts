@@ -11,11 +11,12 @@ export const EMAIL = 'captain@example.com';
 /**
  * An SMS gateway and a mail server, with the settings that lead to them. `mood` is how they answer:
  * `accept`; `refuse`, quoting the address as real ones do; `hang`; or `dawdle` over every step.
+ * `mailOptions` go to the mail server.
  */
-export async function openSenders() {
+export async function openSenders(mailOptions = {}) {
   const senders = { mood: 'accept', codes: [], delivered: [], env: {} };
   function receive(message) {
-    senders.codes.push(/\d{6}/.exec(message.text)[0]);
+    senders.codes.push(/\d{6}/.exec(message.text)?.[0]);
     if (senders.mood === 'accept') senders.delivered.push(message);
   }
   function inMood(proceed) {
@@ -39,6 +40,7 @@ export async function openSenders() {
       void text(stream)
         .then((mail) => receive({ to: envelope.rcptTo[0].address, text: mail.split('\r\n\r\n')[1] }))
         .then(() => done()),
+    ...mailOptions,
   });
   // The server under test hangs up when it has waited long enough.
   mail.on('error', () => undefined);

@@ -31,7 +31,6 @@ export interface CodeRequestRow {
 
 export interface AccountTables {
   users: UserRow;
-  signInCodes: { contact: string; expiresAt: Time; lockedUntil: Time | null };
   codeRequests: CodeRequestRow;
   /** `resetsAt` is when the count goes back to nothing: an hour on, or at the end of the lock. */
   wrongTries: { contact: string; tries: number; resetsAt: Time };

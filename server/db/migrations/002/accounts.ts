@@ -18,5 +18,6 @@ export const accounts: Migration = (db) =>
     create index wrong_tries_by_reset on "wrongTries" ("resetsAt");
     insert into "wrongTries" (contact, tries, "resetsAt")
       select contact, "wrongTries", coalesce("lockedUntil", "expiresAt") from "signInCodes" where "wrongTries" > 0;
+    drop table "signInCodes";
     `,
   );

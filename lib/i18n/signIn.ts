@@ -1,0 +1,38 @@
+import { defineWords } from './words';
+
+export const signInWords = defineWords(
+  {
+    tagline: 'Book practice matches, confirm results, and see where your club stands.',
+    contact: 'Phone number or e-mail',
+    contactExample: '010-1234-5678',
+    sendCode: 'Send code',
+    code: 'Six-digit code',
+    codeSent: (contact: string) => `Sent to ${contact}. It works for 10 minutes.`,
+    signIn: 'Sign in',
+    sendAgain: 'Send a new code',
+    sentAgain: 'A new code is on its way',
+    otherContact: 'Use another number or e-mail',
+    lockedUntil: (time: string) => `Try again at ${time} (Korea time).`,
+    wasSignedOut: 'Your session has ended. Sign in again.',
+    haveCode: 'I have received a code',
+    codeHint: (contact: string) => `Enter the code that came to ${contact}.`,
+    contactUse: 'It is stored to sign you in, and is shown to no other user.',
+  },
+  {
+    tagline: '연습 경기를 잡고, 결과를 확정하고, 우리 팀의 순위를 확인하세요.',
+    contact: '휴대폰 번호 또는 이메일',
+    contactExample: '010-1234-5678',
+    sendCode: '인증번호 받기',
+    code: '인증번호 6자리',
+    codeSent: (contact) => `받는 곳: ${contact}. 10분 안에 입력하세요.`,
+    signIn: '로그인',
+    sendAgain: '인증번호 다시 받기',
+    sentAgain: '새 인증번호를 보냈습니다',
+    otherContact: '다른 번호나 이메일 사용',
+    lockedUntil: (time) => `${time} 이후에 다시 시도하세요.`,
+    wasSignedOut: '로그인이 만료되었습니다. 다시 로그인하세요.',
+    haveCode: '인증번호를 받았습니다',
+    codeHint: (contact: string) => `${contact}에 도착한 인증번호를 입력하세요.`,
+    contactUse: '로그인을 위해 저장하며, 다른 이용자에게 공개하지 않습니다.',
+  },
+);
