@@ -1,17 +1,29 @@
-import { listBoard, recommendOffers } from '@/server/matches/board';
-import { bookOffer, cancelOffer, postOffer } from '@/server/matches/booking';
+import { savePlayerList } from '@/server/matches/appearances';
+import { listBoard } from '@/server/matches/board';
+import { bookOffer, cancelOffer, postOffer, repostOffer } from '@/server/matches/booking';
 import { viewOffer } from '@/server/matches/offerPage';
+import { completeOffers } from '@/server/matches/offerRecords';
+import { recordPlayedMatch } from '@/server/matches/playedElsewhere';
+import { recommendOffers } from '@/server/matches/recommendations';
 import { listTeamOffers } from '@/server/matches/teamOffers';
-import { chosenMembership } from '@/server/teams/roster';
-import { IdParams, LimitQuery, listOf, pageOf } from '@/types/common';
-import { AsTeam, BoardQuery, ForTeam, NewOffer, Offer, OfferDetail, TeamOffer } from '@/types/matches';
+import { loadViewer } from '@/server/matches/viewer';
+import { found } from '@/server/refusal';
+import { IdParams, LimitQuery, listOf } from '@/types/common';
+import {
+  AsTeam,
+  Board,
+  BoardQuery,
+  Cancellation,
+  ForTeam,
+  NewOffer,
+  Offer,
+  OfferDetail,
+  PlayedMatch,
+  PlayerList,
+  TeamOffers,
+} from '@/types/matches';
 
 import type { Api } from './plumbing/context';
-
-const STEPS = [
-  { path: 'book', summary: 'Book an offer', take: bookOffer },
-  { path: 'cancel', summary: 'Cancel an offer or a booking, or decline a proposal', take: cancelOffer },
-];
 
 export function offerRoutes(api: Api): void {
   api.get(
@@ -20,7 +32,7 @@ export function offerRoutes(api: Api): void {
       schema: {
         summary: 'The Match Board, closest score first',
         querystring: BoardQuery,
-        response: { 200: pageOf(Offer) },
+        response: { 200: Board },
       },
     },
     ({ caller, query }) => listBoard(caller.read(), caller.userId, query),
@@ -36,9 +48,10 @@ export function offerRoutes(api: Api): void {
       },
     },
     async ({ caller, query }) => {
-      const membership = await chosenMembership(caller.read(), caller.userId, query.teamId);
+      const reader = caller.read();
+      const viewer = await loadViewer(reader, caller.userId, query.teamId);
       return {
-        items: membership ? await recommendOffers(caller.read(), caller.userId, membership.teamId) : [],
+        items: viewer ? await completeOffers(reader, (await recommendOffers(reader, viewer)).rows) : [],
       };
     },
   );
@@ -47,15 +60,15 @@ export function offerRoutes(api: Api): void {
     '/teams/:id/offers',
     {
       schema: {
-        summary: "A team's offers and matches, for its members; `limit` counts those that are over",
+        summary: "A team's offers and matches, for its members",
         params: IdParams,
         querystring: LimitQuery,
-        response: { 200: pageOf(TeamOffer) },
+        response: { 200: TeamOffers },
       },
     },
     async ({ caller, params, query }) => {
-      await chosenMembership(caller.read(), caller.userId, params.id);
-      return listTeamOffers(caller.read(), caller.userId, params.id, query.limit);
+      const viewer = await loadViewer(caller.read(), caller.userId, params.id);
+      return listTeamOffers(caller.read(), found(viewer, { en: 'team', ko: '팀' }), query.limit);
     },
   );
 
@@ -80,14 +93,75 @@ export function offerRoutes(api: Api): void {
     ({ caller, params }) => viewOffer(caller.read(), caller.userId, params.id),
   );
 
-  for (const { path, summary, take } of STEPS) {
-    api.post(
-      `/offers/:id/${path}`,
-      { schema: { summary, params: IdParams, body: AsTeam, response: { 200: OfferDetail } } },
-      async ({ caller, params, body }) => {
-        await caller.write((tx) => take(tx, caller.userId, params.id, body.teamId));
-        return viewOffer(caller.read(), caller.userId, params.id);
+  api.post(
+    '/offers/played',
+    {
+      schema: {
+        summary: 'Record a match that was arranged elsewhere, for the other team to confirm',
+        body: PlayedMatch,
+        response: { 201: OfferDetail },
       },
-    );
-  }
+    },
+    async ({ caller, body }, reply) => {
+      const id = await caller.write((tx) => recordPlayedMatch(tx, caller.userId, body));
+      return reply.code(201).send(await viewOffer(caller.read(), caller.userId, id));
+    },
+  );
+
+  api.post(
+    '/offers/:id/book',
+    { schema: { summary: 'Book an offer', params: IdParams, body: AsTeam, response: { 200: OfferDetail } } },
+    async ({ caller, params, body }) => {
+      await caller.write((tx) => bookOffer(tx, caller.userId, params.id, body.teamId));
+      return viewOffer(caller.read(), caller.userId, params.id);
+    },
+  );
+
+  api.post(
+    '/offers/:id/cancel',
+    {
+      schema: {
+        summary: 'Cancel an offer or a booking, or decline a proposal',
+        params: IdParams,
+        body: Cancellation,
+        response: { 200: OfferDetail },
+      },
+    },
+    async ({ caller, params, body }) => {
+      await caller.write((tx) => cancelOffer(tx, caller.userId, params.id, body));
+      return viewOffer(caller.read(), caller.userId, params.id);
+    },
+  );
+
+  api.post(
+    '/offers/:id/repost',
+    {
+      schema: {
+        summary: 'Put a cancelled match on the board as a new offer',
+        params: IdParams,
+        body: AsTeam,
+        response: { 201: OfferDetail },
+      },
+    },
+    async ({ caller, params, body }, reply) => {
+      const id = await caller.write((tx) => repostOffer(tx, caller.userId, params.id, body.teamId));
+      return reply.code(201).send(await viewOffer(caller.read(), caller.userId, id));
+    },
+  );
+
+  api.post(
+    '/offers/:id/players',
+    {
+      schema: {
+        summary: "List my team's players, after entering or answering the result",
+        params: IdParams,
+        body: PlayerList,
+        response: { 200: OfferDetail },
+      },
+    },
+    async ({ caller, params, body }) => {
+      await caller.write((tx) => savePlayerList(tx, caller.userId, params.id, body));
+      return viewOffer(caller.read(), caller.userId, params.id);
+    },
+  );
 }

@@ -1,4 +1,6 @@
-import { DAY, HOUR, MINUTE } from './koreaTime';
+import { divisionsMeet, type Division } from './division';
+import { addDays, DAY, HOUR, koreaDay, MINUTE, type Day } from './koreaTime';
+import { OFFER_PROBLEMS } from './offerProblems';
 import type { Problem } from './problem';
 import type { TextRule } from './text';
 
@@ -7,6 +9,9 @@ import type { TextRule } from './text';
  *   │           │                 └─dispute→ disputed ─review→ confirmed or void
  *   │           └─no result in 14 days→ void
  *   └─cancel (from booked too), or starts unbooked→ cancelled
+ *
+ * A match arranged elsewhere starts at resultPending. It is confirmed by the other team or not at all:
+ * a dispute, or seven days with no answer, makes it void.
  *
  * Each check below says why a step is refused. The server enforces them; the phone uses them to
  * choose which buttons to show.
@@ -22,11 +27,19 @@ export const OFFER_STATUSES = [
 ] as const;
 export type OfferStatus = (typeof OFFER_STATUSES)[number];
 
-export const UNDER_WAY: readonly OfferStatus[] = ['open', 'booked', 'resultPending', 'disputed'];
+/** Two teams have a match, and its result is not yet settled. */
+export const UNSETTLED: readonly OfferStatus[] = ['booked', 'resultPending', 'disputed'];
+export const UNDER_WAY: readonly OfferStatus[] = ['open', ...UNSETTLED];
+
+/** The statuses of a match that was, or is to be, played. */
+export const AGREED: readonly OfferStatus[] = [...UNSETTLED, 'confirmed'];
 
 export const OVERLAP = 120 * MINUTE;
 const LATE_CANCEL = 24 * HOUR;
-export const ANSWER_WITHIN = 72 * HOUR;
+const ANSWER_WITHIN = 72 * HOUR;
+const LAPSES_AFTER = 7 * DAY;
+const RECORD_WITHIN_DAYS = 14;
+const LIST_PLAYERS_WITHIN = 14 * DAY;
 export const RESULT_WITHIN = 14 * DAY;
 const MAX_START_AHEAD = 730 * DAY;
 
@@ -57,79 +70,30 @@ export interface OfferState {
   hostTeamId: string;
   guestTeamId: string | null;
   invitedTeamId: string | null;
-  result: { enteredBy: string; enteredAt: string } | null;
+  arrangedElsewhere: boolean;
+  result: { enteredBy: string; enteredAt: string; confirmedAt: string | null } | null;
 }
 
-export const OFFER_PROBLEMS = {
-  startPassed: {
-    code: 'start_passed',
-    en: 'Choose a start time in the future.',
-    ko: '시작 시각은 지금 이후여야 합니다.',
-  },
-  startTooFar: {
-    code: 'start_too_far',
-    en: 'Choose a start within two years.',
-    ko: '시작 시각은 2년 이내여야 합니다.',
-  },
-  alreadyBooked: { code: 'already_booked', en: 'Already booked', ko: '이미 예약되었습니다' },
-  closed: { code: 'offer_closed', en: 'This offer is no longer open.', ko: '이미 마감된 경기입니다.' },
-  ownOffer: {
-    code: 'own_offer',
-    en: 'A team cannot play itself, or be booked by a manager of the host.',
-    ko: '내가 운영하는 팀의 경기는 예약할 수 없습니다.',
-  },
-  notInvited: {
-    code: 'not_invited',
-    en: 'This match was proposed to another team.',
-    ko: '다른 팀에 제안된 경기입니다.',
-  },
-  notPlaying: {
-    code: 'not_playing',
-    en: 'That team is not in this match.',
-    ko: '이 경기의 참가 팀이 아닙니다.',
-  },
-  started: {
-    code: 'match_started',
-    en: 'A match cannot be cancelled once it has started.',
-    ko: '이미 시작한 경기는 취소할 수 없습니다.',
-  },
-  notStarted: {
-    code: 'match_not_started',
-    en: 'Enter the result after the start time.',
-    ko: '결과는 경기 시작 후에 입력할 수 있습니다.',
-  },
-  resultClosed: {
-    code: 'result_closed',
-    en: 'This match no longer takes a result.',
-    ko: '결과를 입력할 수 없는 경기입니다.',
-  },
-  otherSideEntered: {
-    code: 'result_entered',
-    en: 'The other team has entered a result. Confirm or dispute it.',
-    ko: '상대 팀이 이미 결과를 입력했습니다. 확인하거나 이의를 제기하세요.',
-  },
-  notPending: {
-    code: 'result_not_pending',
-    en: 'This result is no longer waiting for an answer.',
-    ko: '이미 처리된 결과입니다.',
-  },
-  ownResult: {
-    code: 'own_result',
-    en: 'Only the other team can answer this result.',
-    ko: '결과 확인은 상대 팀만 할 수 있습니다.',
-  },
-} satisfies Record<string, Problem>;
+type Sides = Pick<OfferState, 'hostTeamId' | 'guestTeamId' | 'invitedTeamId'>;
 
-const hasStarted = (offer: OfferState, now: number): boolean => Date.parse(offer.startAt) <= now;
+export const hasStarted = (offer: { startAt: string }, now: number): boolean =>
+  Date.parse(offer.startAt) <= now;
 
-export const answerDeadline = (result: { enteredAt: string }): number =>
-  Date.parse(result.enteredAt) + ANSWER_WITHIN;
+export const overlaps = (start: number, otherStart: number): boolean =>
+  Math.abs(start - otherStart) < OVERLAP;
+
+/** When a result that was entered then confirms itself or, if the match was arranged elsewhere, lapses. */
+export const answerDeadline = (offer: Pick<OfferState, 'arrangedElsewhere'>, enteredAt: string): number =>
+  Date.parse(enteredAt) + (offer.arrangedElsewhere ? LAPSES_AFTER : ANSWER_WITHIN);
+
+export const isAnswerOverdue = (offer: OfferState, now: number): boolean =>
+  offer.result !== null && now >= answerDeadline(offer, offer.result.enteredAt);
 
 /** The teams that an offer concerns: the host, and the guest or the invited team. */
-export const sidesOf = (offer: Omit<OfferState, 'result'>): string[] =>
+export const sidesOf = (offer: Sides): string[] =>
   [offer.hostTeamId, offer.guestTeamId ?? offer.invitedTeamId].filter((id) => id !== null);
 
-export const otherSide = (offer: Omit<OfferState, 'result'>, teamId: string): string | undefined =>
+export const otherSide = (offer: Sides, teamId: string): string | undefined =>
   sidesOf(offer).find((id) => id !== teamId);
 
 export const isLateCancel = (offer: OfferState, now: number): boolean =>
@@ -139,6 +103,11 @@ export function checkStart(start: number, now: number): Problem | null {
   if (start <= now) return OFFER_PROBLEMS.startPassed;
   return start > now + MAX_START_AHEAD ? OFFER_PROBLEMS.startTooFar : null;
 }
+
+export const earliestDayToRecord = (now: number): Day => addDays(koreaDay(now), -RECORD_WITHIN_DAYS);
+
+export const checkDayPlayed = (day: Day, now: number): Problem | null =>
+  day >= earliestDayToRecord(now) && day <= koreaDay(now) ? null : OFFER_PROBLEMS.dayNotRecent;
 
 /** `managedIds` are all the teams that the person manages: nobody acts for both sides. */
 export function checkBooking(
@@ -153,6 +122,15 @@ export function checkBooking(
   return offer.status !== 'open' || hasStarted(offer, now) ? OFFER_PROBLEMS.closed : null;
 }
 
+/** A proposal may cross divisions; an open offer may not. */
+export const checkDivision = (
+  offer: { invitedTeamId: string | null; host: { division: Division | null } },
+  division: Division | null,
+): Problem | null =>
+  offer.invitedTeamId !== null || divisionsMeet(offer.host.division, division)
+    ? null
+    : OFFER_PROBLEMS.otherDivision;
+
 export function checkCancelling(offer: OfferState, teamId: string, now: number): Problem | null {
   if (!sidesOf(offer).includes(teamId)) return OFFER_PROBLEMS.notPlaying;
   if (offer.status === 'cancelled') return OFFER_PROBLEMS.closed;
@@ -160,12 +138,22 @@ export function checkCancelling(offer: OfferState, teamId: string, now: number):
   return isAhead ? null : OFFER_PROBLEMS.started;
 }
 
+export function checkReposting(
+  offer: OfferState & { repostedAs: string | null },
+  teamId: string,
+  now: number,
+): Problem | null {
+  if (offer.hostTeamId !== teamId || offer.status !== 'cancelled' || hasStarted(offer, now))
+    return OFFER_PROBLEMS.notRepostable;
+  return offer.repostedAs ? OFFER_PROBLEMS.alreadyReposted : null;
+}
+
 /** Covers the first entry, and the entering team's correction of it. */
 export function checkEntering(offer: OfferState, teamId: string, now: number): Problem | null {
   if (!sidesOf(offer).includes(teamId)) return OFFER_PROBLEMS.notPlaying;
   if (offer.status === 'resultPending' && offer.result) {
     if (offer.result.enteredBy !== teamId) return OFFER_PROBLEMS.otherSideEntered;
-    return now < answerDeadline(offer.result) ? null : OFFER_PROBLEMS.resultClosed;
+    return isAnswerOverdue(offer, now) ? OFFER_PROBLEMS.resultClosed : null;
   }
   if (offer.status !== 'booked' || now >= Date.parse(offer.startAt) + RESULT_WITHIN) {
     return OFFER_PROBLEMS.resultClosed;
@@ -182,6 +170,17 @@ export function checkAnswering(
   if (!sidesOf(offer).includes(teamId)) return OFFER_PROBLEMS.notPlaying;
   if (offer.result && managedIds.includes(offer.result.enteredBy)) return OFFER_PROBLEMS.ownResult;
   return offer.status === 'resultPending' ? null : OFFER_PROBLEMS.notPending;
+}
+
+/** Covers listing a team's players on their own, after it has entered or answered the result. */
+export function checkListingPlayers(offer: OfferState, teamId: string, now: number): Problem | null {
+  if (!sidesOf(offer).includes(teamId)) return OFFER_PROBLEMS.notPlaying;
+  const { status, result } = offer;
+  const isOpen =
+    status === 'disputed' ||
+    (status === 'resultPending' && result?.enteredBy === teamId) ||
+    (status === 'confirmed' && now < Date.parse(result?.confirmedAt ?? '') + LIST_PLAYERS_WITHIN);
+  return isOpen ? null : OFFER_PROBLEMS.playersClosed;
 }
 
 export const AWAITED_STEPS = ['book', 'enterResult', 'answerResult'] as const;

@@ -2,38 +2,87 @@ import { toIso } from '@/domain/koreaTime';
 import type { Home } from '@/types/home';
 
 import type { Reader } from './db/database';
-import { recommendOpponents } from './matches/board';
-import { offersUnderWay } from './matches/teamOffers';
-import { chosenMembership } from './teams/roster';
-import { closingSoon } from './tournaments/listing';
+import type { OfferRow } from './db/schema';
+import { recommendOpponents } from './matches/recommendations';
+import { selectOffersOfTeam, toTeamOffers } from './matches/teamOffers';
+import { loadViewer, type Viewer } from './matches/viewer';
+import { closingSoonPage } from './tournaments/listing';
+import { toPage } from './util/paging';
+
+const MAX_AWAITING = 5;
+/** Matches are read by start, so those that need a result come before any cut. */
+const MAX_MATCHES_READ = 200;
+
+type TeamNews = Omit<Home, 'closingSoon' | 'moreClosingSoon'>;
+
+const NO_NEWS: TeamNews = {
+  awaiting: [],
+  moreAwaiting: false,
+  joinRequests: 0,
+  nextMatch: null,
+  recommended: [],
+  reach: [],
+};
+
+const proposalsTo = ({ db, now }: Reader, teamId: string): Promise<OfferRow[]> =>
+  db
+    .selectFrom('offers')
+    .selectAll()
+    .where('invitedTeamId', '=', teamId)
+    .where('status', '=', 'open')
+    .where('startAt', '>', toIso(now))
+    .orderBy('startAt')
+    .limit(MAX_AWAITING + 1)
+    .execute();
+
+async function countJoinRequests({ db }: Reader, teamId: string): Promise<number> {
+  const { count } = await db
+    .selectFrom('memberships')
+    .select((eb) => eb.fn.countAll().as('count'))
+    .where('teamId', '=', teamId)
+    .where('status', '=', 'pending')
+    .executeTakeFirstOrThrow();
+  return Number(count);
+}
+
+async function teamNews(reader: Reader, viewer: Viewer): Promise<TeamNews> {
+  const teamId = viewer.team.id;
+  const isManager = viewer.managedIds.includes(teamId);
+  const [matches, proposals, joinRequests, { rows: recommended, reach }] = await Promise.all([
+    selectOffersOfTeam(reader, teamId, ['booked', 'resultPending'])
+      .orderBy('startAt')
+      .limit(MAX_MATCHES_READ)
+      .execute(),
+    isManager ? proposalsTo(reader, teamId) : [],
+    isManager ? countJoinRequests(reader, teamId) : 0,
+    recommendOpponents(reader, viewer),
+  ]);
+  const now = toIso(reader.now);
+  const started = isManager ? matches.filter(({ startAt }) => startAt <= now) : [];
+  const next = matches.filter(({ startAt }) => startAt > now).slice(0, 1);
+
+  // Results come before proposals, since a result that nobody answers confirms itself.
+  const offers = await toTeamOffers(reader, viewer, [...recommended, ...next, ...started, ...proposals]);
+  const awaiting = toPage(
+    offers.filter((offer) => offer.awaits),
+    MAX_AWAITING,
+  );
+  return {
+    awaiting: awaiting.items,
+    moreAwaiting: awaiting.more,
+    joinRequests,
+    nextMatch: offers.find(({ id }) => id === next[0]?.id) ?? null,
+    recommended: offers.slice(0, recommended.length),
+    reach,
+  };
+}
 
 export async function viewHome(reader: Reader, userId: string, chosenTeamId?: string): Promise<Home> {
-  const membership = await chosenMembership(reader, userId, chosenTeamId);
-  const home = {
-    awaiting: [],
-    joinRequests: 0,
-    nextMatch: null,
-    recommended: [],
-    closingSoon: await closingSoon(reader, userId),
-  };
-  if (!membership) return home;
-
-  const { teamId, role } = membership;
-  const [offers, recommended, requests] = await Promise.all([
-    offersUnderWay(reader, userId, teamId),
-    recommendOpponents(reader, userId, teamId),
-    reader.db
-      .selectFrom('memberships')
-      .select('id')
-      .where('teamId', '=', teamId)
-      .where('status', '=', 'pending')
-      .execute(),
-  ]);
+  const viewer = await loadViewer(reader, userId, chosenTeamId);
+  const { items, more } = await closingSoonPage(reader, userId);
   return {
-    ...home,
-    awaiting: offers.filter((offer) => offer.awaits),
-    joinRequests: role === 'manager' ? requests.length : 0,
-    nextMatch: offers.find((offer) => offer.status === 'booked' && offer.startAt > toIso(reader.now)) ?? null,
-    recommended,
+    ...(viewer ? await teamNews(reader, viewer) : NO_NEWS),
+    closingSoon: items,
+    moreClosingSoon: more,
   };
 }

@@ -1,10 +1,11 @@
 import { toIso } from '@/domain/koreaTime';
-import { ANSWER_WITHIN, RESULT_WITHIN, type OfferStatus } from '@/domain/offer';
+import { RESULT_WITHIN, type OfferStatus } from '@/domain/offer';
 
 import { eachDue, type Job } from './job';
 import type { Reader } from '../db/database';
-import { loadOffer, moveOffer } from '../matches/offerRecords';
-import { settle, voidMatch } from '../matches/results';
+import { expireOffer } from '../matches/booking';
+import { loadOffer } from '../matches/offerRecords';
+import { closeUnanswered, voidMatch } from '../matches/results';
 import { dueReminders, remind } from '../tournaments/follows';
 
 const startedAgo =
@@ -19,23 +20,22 @@ const startedAgo =
       .execute();
 
 /** Oldest first, which is the order in which they would have been confirmed had the server been running. */
-const unansweredResults = ({ db, now }: Reader, limit: number): Promise<{ offerId: string }[]> =>
+const unansweredResults = ({ db, now }: Reader, limit: number): Promise<{ id: string }[]> =>
   db
-    .selectFrom('results')
-    .select('offerId')
-    .where('confirmedAt', 'is', null)
-    .where('disputeReason', 'is', null)
-    .where('enteredAt', '<=', toIso(now - ANSWER_WITHIN))
-    .orderBy('enteredAt')
+    .selectFrom('offers')
+    .select('id')
+    .where('status', '=', 'resultPending')
+    .where('answerDueAt', '<=', toIso(now))
+    .orderBy('answerDueAt')
     .limit(limit)
     .execute();
 
 export const DEADLINE_JOBS: readonly Job[] = [
-  eachDue('Confirming unanswered results', unansweredResults, async (tx, { offerId }) =>
-    settle(tx, await loadOffer(tx, offerId)),
+  eachDue('Confirming unanswered results', unansweredResults, async (tx, { id }) =>
+    closeUnanswered(tx, await loadOffer(tx, id)),
   ),
   eachDue('Closing unbooked offers', startedAgo('open', 0), async (tx, { id }) =>
-    moveOffer(tx, await loadOffer(tx, id), { status: 'cancelled' }),
+    expireOffer(tx, await loadOffer(tx, id)),
   ),
   eachDue('Voiding matches with no result', startedAgo('booked', RESULT_WITHIN), async (tx, { id }) =>
     voidMatch(tx, await loadOffer(tx, id)),

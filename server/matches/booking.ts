@@ -1,115 +1,107 @@
+import type { Insertable } from 'kysely';
+
 import { toIso } from '@/domain/koreaTime';
 import {
   checkBooking,
   checkCancelling,
+  checkDivision,
+  checkReposting,
   checkStart,
   isLateCancel,
-  OFFER_PROBLEMS,
   otherSide,
-  OVERLAP,
+  sidesOf,
 } from '@/domain/offer';
+import { clashOf, OFFER_PROBLEMS } from '@/domain/offerProblems';
 import { checkDistrict } from '@/domain/regions';
-import { checkSetRule, DEFAULT_SET_RULE } from '@/domain/sets';
-import type { NewOffer, Offer } from '@/types/matches';
+import { checkSetRule, DEFAULT_SET_RULE, type SetRule } from '@/domain/sets';
+import type { Cancellation, NewOffer, Offer } from '@/types/matches';
 
-import { alertSides, announceOffer, loadOffer, moveOffer, refuseStep } from './offerRecords';
-import type { Reader, Tx } from '../db/database';
-import { toFlag } from '../db/schema';
+import { announceNearbyOffers, loadClashes } from './clashes';
+import type { Tx } from '../db/database';
+import { toFlag, type OfferRow } from '../db/schema';
 import { Refusal, refuseIf } from '../refusal';
-import { selectOffersOfTeam } from './teamOffers';
+import { requireRoomToBook, requireRoomToInvite, requireRoomToPost } from './limits';
+import { alertSides, announceOffer, loadOffer, moveOffer, refuseStep } from './offerRecords';
 import { announceTeam, requireManager } from '../teams/roster';
 import { loadManagedTeam, loadTeam } from '../teams/teams';
 import { newId } from '../util/ids';
 
-const MAX_OPEN_OFFERS = 200;
-
-async function requireRoomForOffer({ db }: Reader, teamId: string): Promise<void> {
-  const open = await db
-    .selectFrom('offers')
-    .select('id')
-    .where('hostTeamId', '=', teamId)
-    .where('status', '=', 'open')
-    .execute();
-  if (open.length < MAX_OPEN_OFFERS) return;
-  throw new Refusal(409, {
-    code: 'too_many_offers',
-    en: `A team can have at most ${MAX_OPEN_OFFERS} open offers.`,
-    ko: `한 팀은 경기를 ${MAX_OPEN_OFFERS}개까지 모집할 수 있습니다.`,
-  });
+/** The rule that a request states, with the usual lengths for what it leaves out. */
+export function statedRule({
+  setPoints = DEFAULT_SET_RULE.setPoints,
+  decidingSetPoints = DEFAULT_SET_RULE.decidingSetPoints,
+}: Partial<SetRule>): SetRule {
+  const rule = { setPoints, decidingSetPoints };
+  refuseIf(400, checkSetRule(rule));
+  return rule;
 }
 
-export async function postOffer(tx: Tx, userId: string, input: NewOffer): Promise<string> {
-  const { invitedTeamId = null, note = '' } = input;
-  const rule = {
-    setPoints: input.setPoints ?? DEFAULT_SET_RULE.setPoints,
-    decidingSetPoints: input.decidingSetPoints ?? DEFAULT_SET_RULE.decidingSetPoints,
-  };
-  const host = await loadManagedTeam(tx, userId, input.hostTeamId);
-  const start = Date.parse(input.startAt);
-  refuseIf(
-    400,
-    checkStart(start, tx.now) ?? checkDistrict(input.provinceCode, input.districtCode) ?? checkSetRule(rule),
-  );
-  if (invitedTeamId === host.id) throw new Refusal(400, OFFER_PROBLEMS.ownOffer);
-  if (invitedTeamId) await loadTeam(tx, invitedTeamId);
-  await requireRoomForOffer(tx, host.id);
-
+export async function insertOffer(
+  tx: Tx,
+  columns: Omit<Insertable<OfferRow>, 'id' | 'createdAt' | 'lateCancel'>,
+): Promise<Offer> {
   const id = newId();
   await tx.db
     .insertInto('offers')
-    .values({
-      ...input,
-      ...rule,
-      id,
-      invitedTeamId,
-      note,
-      hostScore: host.score,
-      startAt: toIso(start),
-      status: 'open',
-      createdAt: toIso(tx.now),
-      lateCancel: 0,
-      arrangedElsewhere: 0,
-      postedByUserId: userId,
-    })
+    .values({ ...columns, id, createdAt: toIso(tx.now), lateCancel: 0 })
     .execute();
-  const offer = await loadOffer(tx, id);
-  await announceOffer(tx, offer);
-  if (invitedTeamId) await alertSides(tx, offer, 'matchProposed', { managersOf: invitedTeamId });
-  return id;
+  return loadOffer(tx, id);
 }
 
-async function requireFreeSlot(
-  reader: Reader,
-  team: { id: string; name: string },
-  offer: Offer,
-): Promise<void> {
-  const start = Date.parse(offer.startAt);
-  const clash = await selectOffersOfTeam(reader, team.id, [
-    'booked',
-    'resultPending',
-    'disputed',
-    'confirmed',
-  ])
-    .where('startAt', '>', toIso(start - OVERLAP))
-    .where('startAt', '<', toIso(start + OVERLAP))
-    .executeTakeFirst();
-  if (!clash) return;
-  throw new Refusal(409, {
-    code: 'overlap',
-    en: `${team.name} already has a match within 2 hours of this one.`,
-    ko: `${team.name} 팀은 이 경기 전후 2시간 안에 다른 경기가 있습니다.`,
+export async function postOffer(tx: Tx, userId: string, input: NewOffer): Promise<string> {
+  const { invitedTeamId = null, note = '', venue, provinceCode, districtCode, format } = input;
+  const host = await loadManagedTeam(tx, userId, input.hostTeamId);
+  const start = Date.parse(input.startAt);
+  refuseIf(400, checkStart(start, tx.now) ?? checkDistrict(provinceCode, districtCode));
+  const rule = statedRule(input);
+  if (invitedTeamId === host.id) throw new Refusal(400, OFFER_PROBLEMS.ownOffer);
+  await requireRoomToPost(tx, userId, host.id);
+  if (invitedTeamId) await requireRoomToInvite(tx, userId, (await loadTeam(tx, invitedTeamId)).id);
+
+  const offer = await insertOffer(tx, {
+    ...{ invitedTeamId, note, venue, provinceCode, districtCode, format, ...rule },
+    hostTeamId: host.id,
+    hostScore: host.score,
+    startAt: toIso(start),
+    status: 'open',
+    arrangedElsewhere: 0,
+    postedByUserId: userId,
   });
+  await announceOffer(tx, offer);
+  if (invitedTeamId) await alertSides(tx, offer, 'matchProposed', { managersOf: [invitedTeamId] });
+  return offer.id;
+}
+
+/** Puts a cancelled match on the board as a new offer, for any team to book, and gives that offer's id. */
+export async function repostOffer(tx: Tx, userId: string, id: string, teamId: string): Promise<string> {
+  const offer = await loadOffer(tx, id);
+  await requireManager(tx, userId, teamId);
+  refuseStep(checkReposting(offer, teamId, tx.now));
+  const repostedAs = await postOffer(tx, userId, { ...offer, invitedTeamId: null });
+  await moveOffer(tx, offer, { status: offer.status, repostedAs });
+  return repostedAs;
 }
 
 /** Atomic, as every write is: of managers who tap together, the first books and the rest are refused. */
 export async function bookOffer(tx: Tx, userId: string, id: string, teamId: string): Promise<void> {
   const offer = await loadOffer(tx, id);
   refuseStep(checkBooking(offer, teamId, await requireManager(tx, userId, teamId), tx.now));
-  await requireFreeSlot(tx, await loadTeam(tx, teamId), offer);
-  await requireFreeSlot(tx, offer.host, offer);
+  const guest = await loadTeam(tx, teamId);
+  refuseStep(checkDivision(offer, guest.division));
+  const isBusy = await loadClashes(tx, [teamId, offer.hostTeamId], [offer.startAt]);
+  const busy = [guest, offer.host].find((team) => isBusy(team.id, offer.startAt));
+  if (busy) refuseStep(clashOf(busy.name));
+  await requireRoomToBook(tx, userId);
 
-  await moveOffer(tx, offer, { status: 'booked', guestTeamId: teamId });
-  await alertSides(tx, await loadOffer(tx, id), 'matchBooked', { except: userId });
+  await moveOffer(tx, offer, {
+    status: 'booked',
+    guestTeamId: teamId,
+    bookedByUserId: userId,
+    bookedAt: toIso(tx.now),
+  });
+  const match = await loadOffer(tx, id);
+  await announceNearbyOffers(tx, match);
+  await alertSides(tx, match, 'matchBooked', { except: userId });
 }
 
 /** Cancels in one team's name, and tells those who were counting on the match. */
@@ -117,14 +109,31 @@ export async function callOff(tx: Tx, userId: string, offer: Offer, teamId: stri
   const isLate = isLateCancel(offer, tx.now);
   await moveOffer(tx, offer, { status: 'cancelled', cancelledBy: teamId, lateCancel: toFlag(isLate) });
   if (isLate) announceTeam(tx, teamId);
-  const managersOf = offer.status === 'open' ? otherSide(offer, teamId) : undefined;
-  await alertSides(tx, offer, 'matchCancelled', { managersOf, except: userId });
+  if (offer.status === 'open') {
+    const kind = teamId === offer.hostTeamId ? 'proposalWithdrawn' : 'proposalDeclined';
+    await alertSides(tx, offer, kind, { managersOf: [otherSide(offer, teamId)], except: userId });
+  } else {
+    await announceNearbyOffers(tx, offer);
+    await alertSides(tx, offer, 'matchCancelled', { except: userId });
+  }
 }
 
 /** Also how an invited team declines a proposal. */
-export async function cancelOffer(tx: Tx, userId: string, id: string, teamId: string): Promise<void> {
+export async function cancelOffer(
+  tx: Tx,
+  userId: string,
+  id: string,
+  { teamId, expected }: Cancellation,
+): Promise<void> {
   const offer = await loadOffer(tx, id);
   await requireManager(tx, userId, teamId);
   refuseStep(checkCancelling(offer, teamId, tx.now));
+  if (expected && expected.status !== offer.status) refuseStep(OFFER_PROBLEMS.bookedMeanwhile);
   await callOff(tx, userId, offer, teamId);
+}
+
+/** Ends an offer that reached its start unbooked. */
+export async function expireOffer(tx: Tx, offer: Offer): Promise<void> {
+  await moveOffer(tx, offer, { status: 'cancelled' });
+  await alertSides(tx, offer, 'proposalExpired', { managersOf: sidesOf(offer) });
 }

@@ -1,6 +1,7 @@
 import type { AlertKind } from '@/domain/alerts';
 import { koreaDay } from '@/domain/koreaTime';
-import { OFFER_PROBLEMS, sidesOf } from '@/domain/offer';
+import { sidesOf } from '@/domain/offer';
+import { OFFER_PROBLEMS } from '@/domain/offerProblems';
 import type { Problem } from '@/domain/problem';
 import { setsFromText } from '@/domain/sets';
 import { logoPath } from '@/domain/team';
@@ -17,6 +18,7 @@ export const MATCH = { en: 'match', ko: '경기' };
 const NOT_YOURS: readonly Problem[] = [
   OFFER_PROBLEMS.ownOffer,
   OFFER_PROBLEMS.notInvited,
+  OFFER_PROBLEMS.otherDivision,
   OFFER_PROBLEMS.notPlaying,
   OFFER_PROBLEMS.ownResult,
 ];
@@ -37,7 +39,7 @@ export async function completeOffers<Row extends OfferRow>(
   const [teams, results] = await Promise.all([
     db
       .selectFrom('teams')
-      .select(['id', 'name', 'logoId', 'score'])
+      .select(['id', 'name', 'logoId', 'score', 'division'])
       .where('id', 'in', [...new Set(rows.flatMap(sidesOf))])
       .execute(),
     playedIds.length > 0
@@ -67,12 +69,23 @@ export async function loadOffer(reader: Reader, id: string): Promise<Offer> {
   return found((await completeOffers(reader, rows))[0], MATCH);
 }
 
-/** Refreshes the screens of both teams' members, and the board if the offer is or was on it. */
+/** Refreshes the offer's page wherever it is open, and the board if the offer is or was on it. */
+export function announceToReaders(tx: Tx, offer: Omit<Offer, 'result'>): void {
+  const { id, host, districtCode, startAt } = offer;
+  tx.announce({ kind: 'stale', topics: [`match:${id}`] });
+  if (offer.status === 'open' && offer.invitedTeamId === null) {
+    tx.announce({
+      kind: 'board',
+      offer: { id, hostScore: host.score, division: host.division, districtCode, startAt },
+    });
+  }
+}
+
+/** The same, and the lists of both teams' members. */
 export async function announceOffer(tx: Tx, offer: Omit<Offer, 'result'>): Promise<void> {
   const members = await Promise.all(sidesOf(offer).map((teamId) => memberIds(tx, teamId)));
   tx.announce({ kind: 'stale', topics: ['offers'], userIds: members.flat() });
-  if (offer.status === 'open' && offer.invitedTeamId === null)
-    tx.announce({ kind: 'stale', topics: ['board'] });
+  announceToReaders(tx, offer);
 }
 
 export async function moveOffer(
@@ -85,34 +98,30 @@ export async function moveOffer(
 }
 
 interface Audience {
-  /** One side's managers; when left out, the members of both sides. */
-  managersOf?: string;
+  /** These sides' managers; when left out, the members of both sides. */
+  managersOf?: readonly (string | undefined)[];
   /** Whoever acted, who needs no telling. */
   except?: string;
 }
 
-/** Alerts people of a match, each with the name of their opponent. */
+/** Alerts people of a match, each once, with its day and the name of their opponent. */
 export async function alertSides(
   tx: Tx,
   { id, host, opponent, startAt }: Offer,
   kind: AlertKind,
-  audience: Audience = {},
+  { managersOf, except }: Audience = {},
 ): Promise<void> {
   if (!opponent) return;
-  const { managersOf, except } = audience;
+  const day = koreaDay(Date.parse(startAt));
+  const told = new Set([except]);
   for (const [side, other] of [
     [host, opponent],
     [opponent, host],
   ] as const) {
-    if (managersOf && managersOf !== side.id) continue;
-    const userIds = (await memberIds(tx, side.id, managersOf ? 'manager' : undefined)).filter(
-      (userId) => userId !== except,
-    );
-    await inboxOf(tx, userIds).notify({
-      kind,
-      subject: other.name,
-      targetId: id,
-      day: koreaDay(Date.parse(startAt)),
-    });
+    if (managersOf && !managersOf.includes(side.id)) continue;
+    const members = await memberIds(tx, side.id, managersOf && 'manager');
+    const userIds = members.filter((userId) => !told.has(userId));
+    await inboxOf(tx, userIds).notify({ kind, subject: other.name, targetId: id, day });
+    for (const userId of userIds) told.add(userId);
   }
 }

@@ -3,20 +3,25 @@ import {
   answerDeadline,
   checkAnswering,
   checkEntering,
-  OFFER_PROBLEMS,
+  checkListingPlayers,
+  isAnswerOverdue,
   otherSide,
   sidesOf,
 } from '@/domain/offer';
-import { checkSets, setsToText } from '@/domain/sets';
+import { enteredMeanwhile, OFFER_PROBLEMS } from '@/domain/offerProblems';
+import { checkSets, setsToText, type Format, type SetRule, type SetScore } from '@/domain/sets';
 import type { Confirmation, Dispute, MatchResult, NewResult, Offer, Review } from '@/types/matches';
 
 import { requireCurator } from '../accounts/users';
 import { audit } from '../audit';
 import { saveAppearances } from './appearances';
-import { alertSides, loadOffer, moveOffer, refuseStep, toResult } from './offerRecords';
+import { requireRoomToCorrect } from './limits';
+import { alertSides, announceOffer, loadOffer, moveOffer, refuseStep, toResult } from './offerRecords';
 import type { Reader, Tx } from '../db/database';
 import type { ResultRow } from '../db/schema';
-import { confirmMatches } from '../rankings/ledger';
+import { alertCurators, announceReviewList } from '../moderation/curators';
+import { requireNeutral } from '../moderation/neutral';
+import { changeRecord } from '../record/changeRecord';
 import { Refusal } from '../refusal';
 import { requireManager } from '../teams/roster';
 import { newId } from '../util/ids';
@@ -34,61 +39,106 @@ async function loadResult({ db }: Reader, id: string): Promise<ResultRow> {
 export const viewResult = async (reader: Reader, id: string): Promise<MatchResult> =>
   toResult(await loadResult(reader, id));
 
-/** A correction takes a new id, so that a confirmation of the old figures is refused. */
+export const hasSets = (result: MatchResult, sets: readonly SetScore[] = []): boolean =>
+  setsToText(result.sets) === setsToText(sets);
+
+export function requireWholeMatch(sets: readonly SetScore[], match: SetRule & { format: Format }): void {
+  const problem = checkSets(sets, match.format, match);
+  if (problem) throw new Refusal(400, problem, { setIndex: problem.setIndex });
+}
+
+/** Stores checked figures under a new id, so that a confirmation of any that they replace is refused. */
+export async function storeResult(tx: Tx, userId: string, offer: Offer, input: NewResult): Promise<string> {
+  const replaced = await tx.db
+    .deleteFrom('results')
+    .where('offerId', '=', offer.id)
+    .returning('corrections')
+    .executeTakeFirst();
+  const corrections = replaced ? replaced.corrections + 1 : 0;
+  requireRoomToCorrect(corrections);
+
+  const [id, enteredAt] = [newId(), toIso(tx.now)];
+  await tx.db
+    .insertInto('results')
+    .values({
+      id,
+      offerId: offer.id,
+      sets: setsToText(input.sets),
+      enteredBy: input.teamId,
+      enteredByUserId: userId,
+      enteredAt,
+      corrections,
+    })
+    .execute();
+  await saveAppearances(tx, offer, input);
+  await moveOffer(tx, offer, {
+    status: 'resultPending',
+    answerDueAt: toIso(answerDeadline(offer, enteredAt)),
+  });
+  return id;
+}
+
+/** Enters a result, or corrects the one that this team entered. */
 export async function enterResult(
   tx: Tx,
   userId: string,
   offerId: string,
   input: NewResult,
 ): Promise<MatchResult> {
-  const { teamId, sets, playerIds } = input;
+  const { teamId, sets, expected } = input;
   const offer = await loadOffer(tx, offerId);
+  const { result } = offer;
   await requireManager(tx, userId, teamId);
-  refuseStep(checkEntering(offer, teamId, tx.now));
-  const problem = checkSets(sets, offer.format, offer);
-  if (problem) throw new Refusal(400, problem, { setIndex: problem.setIndex });
 
-  const id = newId();
-  await tx.db.deleteFrom('results').where('offerId', '=', offerId).execute();
-  await tx.db
-    .insertInto('results')
-    .values({
-      id,
-      offerId,
-      sets: setsToText(sets),
-      enteredBy: teamId,
-      enteredByUserId: userId,
-      enteredAt: toIso(tx.now),
-      corrections: 0,
-    })
-    .execute();
-  if (playerIds) await saveAppearances(tx, offerId, teamId, playerIds);
-  await moveOffer(tx, offer, { status: 'resultPending' });
-  await alertSides(tx, offer, 'resultEntered', { managersOf: otherSide(offer, teamId), except: userId });
+  // Two managers who send the same figures agree, and nothing needs restarting.
+  if (
+    expected &&
+    result?.enteredBy === teamId &&
+    hasSets(result, sets) &&
+    !checkListingPlayers(offer, teamId, tx.now)
+  ) {
+    await saveAppearances(tx, offer, input);
+    await announceOffer(tx, offer);
+    return result;
+  }
+
+  refuseStep(checkEntering(offer, teamId, tx.now));
+  requireWholeMatch(sets, offer);
+  if (expected && result && expected.resultId !== result.id && !hasSets(result, expected.sets))
+    throw new Refusal(409, enteredMeanwhile(setsToText(result.sets)), { current: { resultId: result.id } });
+
+  const id = await storeResult(tx, userId, offer, input);
+  await alertSides(tx, offer, result ? 'resultCorrected' : 'resultEntered', {
+    managersOf: [otherSide(offer, teamId)],
+    except: userId,
+  });
   return viewResult(tx, id);
 }
 
-/** Makes an entered result final. `userId` is whoever did, if anyone. */
+/** Puts an entered result in the record. `userId` is whoever confirmed it, if anyone. */
 export async function settle(tx: Tx, offer: Offer, userId?: string): Promise<void> {
-  const { hostTeamId, guestTeamId, result } = offer;
+  const { id, hostTeamId, guestTeamId, setPoints, decidingSetPoints, result } = offer;
   if (!guestTeamId || !result) throw new Error('Only a match with a result can be settled');
-  const [deltas] = await confirmMatches(tx, [
+  await changeRecord(tx, [
     {
-      hostTeamId,
-      guestTeamId,
+      kind: 'confirm',
+      offerId: id,
+      source: offer.arrangedElsewhere ? 'recorded' : 'booked',
+      ...{ hostTeamId, guestTeamId, setPoints, decidingSetPoints },
       sets: result.sets,
-      offerId: offer.id,
       playedAt: Date.parse(offer.startAt),
-      confirmedAt: tx.now,
     },
   ]);
-  await tx.db
-    .updateTable('results')
-    .set({ ...deltas, confirmedAt: toIso(tx.now) })
-    .where('id', '=', result.id)
-    .execute();
-  await moveOffer(tx, offer, { status: 'confirmed' });
-  await alertSides(tx, offer, 'resultConfirmed', { except: userId });
+  // The record sets the status. It is void if the same match has been counted already.
+  const { status } = await tx.db
+    .selectFrom('offers')
+    .select('status')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  await announceOffer(tx, offer);
+  await (status === 'void'
+    ? alertSides(tx, offer, 'matchVoided')
+    : alertSides(tx, offer, 'resultConfirmed', { except: userId }));
 }
 
 export async function voidMatch(tx: Tx, offer: Offer): Promise<void> {
@@ -117,44 +167,41 @@ export async function confirmResult(
   { playerIds }: Confirmation,
 ): Promise<void> {
   const { offer, teamId } = await loadToAnswer(tx, userId, id);
-  if (playerIds) await saveAppearances(tx, offer.id, teamId, playerIds);
+  if (offer.arrangedElsewhere && isAnswerOverdue(offer, tx.now)) refuseStep(OFFER_PROBLEMS.notPending);
+  await saveAppearances(tx, offer, { teamId, playerIds });
   await settle(tx, offer, userId);
 }
 
-export async function disputeResult(tx: Tx, userId: string, id: string, { reason }: Dispute): Promise<void> {
-  const { offer, result } = await loadToAnswer(tx, userId, id);
-  if (tx.now >= answerDeadline(result)) refuseStep(OFFER_PROBLEMS.notPending);
+/** A match arranged elsewhere counts only if this team confirms it, so a curator has nothing to decide. */
+export async function disputeResult(
+  tx: Tx,
+  userId: string,
+  id: string,
+  { reason, playerIds }: Dispute,
+): Promise<void> {
+  const { offer, result, teamId } = await loadToAnswer(tx, userId, id);
+  if (isAnswerOverdue(offer, tx.now)) refuseStep(OFFER_PROBLEMS.notPending);
   await tx.db.updateTable('results').set({ disputeReason: reason }).where('id', '=', id).execute();
-  await moveOffer(tx, offer, { status: 'disputed' });
-  await alertSides(tx, offer, 'resultDisputed', { managersOf: result.enteredBy });
-  tx.announce({ kind: 'stale', topics: ['disputes'] });
+  await saveAppearances(tx, offer, { teamId, playerIds });
+  await moveOffer(tx, offer, { status: offer.arrangedElsewhere ? 'void' : 'disputed' });
+  await alertSides(tx, offer, 'resultDisputed', { managersOf: [result.enteredBy] });
+  if (!offer.arrangedElsewhere) await alertCurators(tx, offer.hostTeamId);
 }
 
-/** Counts a team that the curator has left since the match, so leaving is no way to judge it. */
-async function requireNeutral({ db }: Reader, userId: string, offer: Offer): Promise<void> {
-  const membership = await db
-    .selectFrom('memberships')
-    .select('id')
-    .where('userId', '=', userId)
-    .where('teamId', 'in', sidesOf(offer))
-    .where('joinedAt', 'is not', null)
-    .where((eb) => eb.or([eb('leftAt', 'is', null), eb('leftAt', '>=', offer.startAt)]))
-    .executeTakeFirst();
-  if (!membership) return;
-  throw new Refusal(403, {
-    code: 'own_match',
-    en: "Another curator must review your own team's match.",
-    ko: '소속 팀의 경기는 다른 큐레이터가 검토해야 합니다.',
-  });
+/** Ends the wait for an answer: a booked match's result counts, and one arranged elsewhere does not. */
+export async function closeUnanswered(tx: Tx, offer: Offer): Promise<void> {
+  if (!offer.arrangedElsewhere) return settle(tx, offer);
+  await moveOffer(tx, offer, { status: 'void' });
+  await alertSides(tx, offer, 'matchLapsed', { managersOf: sidesOf(offer) });
 }
 
 export async function reviewResult(tx: Tx, userId: string, id: string, { decision }: Review): Promise<void> {
   await requireCurator(tx, userId);
   const offer = await loadOffer(tx, (await loadResult(tx, id)).offerId);
-  await requireNeutral(tx, userId, offer);
+  await requireNeutral(tx, userId, sidesOf(offer), offer.startAt);
   if (offer.status !== 'disputed') refuseStep(OFFER_PROBLEMS.notPending);
 
   await (decision === 'confirm' ? settle(tx, offer) : voidMatch(tx, offer));
   await audit(tx, userId, 'reviewResult', offer.id, { decision });
-  tx.announce({ kind: 'stale', topics: ['disputes'] });
+  await announceReviewList(tx);
 }

@@ -1,13 +1,14 @@
 import type { SelectQueryBuilder } from 'kysely';
 
-import { awaitedStep, UNDER_WAY, type OfferStatus } from '@/domain/offer';
-import type { Page } from '@/types/common';
-import type { Offer, TeamOffer } from '@/types/matches';
+import { awaitedStep, UNSETTLED, type OfferStatus } from '@/domain/offer';
+import { DEFAULT_SET_RULE, type SetRule } from '@/domain/sets';
+import { compareCodePoints } from '@/domain/text';
+import type { Offer, TeamOffer, TeamOffers } from '@/types/matches';
 
 import { completeOffers } from './offerRecords';
+import type { Viewer } from './viewer';
 import type { Reader } from '../db/database';
 import type { OfferRow, Schema } from '../db/schema';
-import { managedTeamIds } from '../teams/roster';
 import { toPage } from '../util/paging';
 
 const OVER: readonly OfferStatus[] = ['confirmed', 'cancelled', 'void'];
@@ -37,27 +38,49 @@ export const offersOfTeam = async (
 ): Promise<Offer[]> =>
   completeOffers(reader, await selectOffersOfTeam(reader, teamId, statuses).orderBy('startAt').execute());
 
-/** Those that await this person first, then the rest by start. */
-export async function offersUnderWay(reader: Reader, userId: string, teamId: string): Promise<TeamOffer[]> {
-  const offers = await offersOfTeam(reader, teamId, UNDER_WAY);
-  const managedIds = await managedTeamIds(reader, userId);
-  return offers
-    .map((offer) => ({ ...offer, awaits: awaitedStep(offer, teamId, managedIds, reader.now) }))
-    .sort((a, b) => Number(b.awaits !== null) - Number(a.awaits !== null));
+const awaitingFirst = (a: TeamOffer, b: TeamOffer): number =>
+  Number(b.awaits !== null) - Number(a.awaits !== null) || compareCodePoints(a.startAt, b.startAt);
+
+/** Adds what each offer awaits of this reader. */
+export async function toTeamOffers(
+  reader: Reader,
+  { team, managedIds }: Viewer,
+  rows: readonly OfferRow[],
+): Promise<TeamOffer[]> {
+  const offers = await completeOffers(reader, rows);
+  return offers.map((offer) => ({ ...offer, awaits: awaitedStep(offer, team.id, managedIds, reader.now) }));
 }
 
-/** All that are under way, then up to `limit` that are over, newest first. */
-export async function listTeamOffers(
-  reader: Reader,
-  userId: string,
-  teamId: string,
-  limit: number,
-): Promise<Page<TeamOffer>> {
-  const underWay = await offersUnderWay(reader, userId, teamId);
-  const rows = await selectOffersOfTeam(reader, teamId, OVER)
-    .orderBy('startAt', 'desc')
-    .limit(limit + 1)
-    .execute();
-  const over = (await completeOffers(reader, rows)).map((offer) => ({ ...offer, awaits: null }));
-  return toPage([...underWay, ...over], underWay.length + limit);
+async function lastRuleOf({ db }: Reader, teamId: string): Promise<SetRule> {
+  const last = await db
+    .selectFrom('offers')
+    .select(['setPoints', 'decidingSetPoints'])
+    .where('hostTeamId', '=', teamId)
+    .orderBy('createdAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return last ?? DEFAULT_SET_RULE;
+}
+
+/**
+ * Those that await this reader, then the rest under way by start, then those that are over, newest
+ * first. When they do not all fit, agreed matches are kept before offers, so no flood of those hides one.
+ */
+export async function listTeamOffers(reader: Reader, viewer: Viewer, limit: number): Promise<TeamOffers> {
+  const rows: OfferRow[] = [];
+  for (const statuses of [UNSETTLED, ['open'] as const, OVER]) {
+    if (rows.length > limit) break;
+    const offers = selectOffersOfTeam(reader, viewer.team.id, statuses)
+      .orderBy('startAt', statuses === OVER ? 'desc' : 'asc')
+      .limit(limit + 1 - rows.length);
+    rows.push(...(await offers.execute()));
+  }
+  const page = toPage(rows, limit);
+  const offers = await toTeamOffers(reader, viewer, page.items);
+  const isOver = (offer: Offer): boolean => OVER.includes(offer.status);
+  return {
+    ...page,
+    lastRule: await lastRuleOf(reader, viewer.team.id),
+    items: [...offers.filter((offer) => !isOver(offer)).sort(awaitingFirst), ...offers.filter(isOver)],
+  };
 }

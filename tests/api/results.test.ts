@@ -129,7 +129,9 @@ describe('appearances', () => {
     const { world, host, guest, offerId } = await matchStarted();
     const [applicant, leaver] = [await world.person(), await world.person()];
     await applicant.post(`/teams/${host.id}/members`);
+    world.skip(-HOUR);
     await leaver.patch(`/members/${(await world.join(host, leaver)).id}`, { status: 'left' });
+    world.skip(HOUR);
 
     for (const { id } of [applicant, leaver, guest.manager]) {
       expect(await enter(host, offerId, SWEEP, { playerIds: [id] })).toMatchObject(

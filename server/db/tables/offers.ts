@@ -24,6 +24,8 @@ export interface OfferRow extends SetRule {
   arrangedElsewhere: Flag;
   /** The offer that the host posted in place of this cancelled one. */
   repostedAs: string | null;
+  /** When a pending result confirms itself or, if arranged elsewhere, lapses. */
+  answerDueAt: Time | null;
   /** Who posted and who booked, for the limits on one account. Never shown. */
   postedByUserId: string | null;
   bookedByUserId: string | null;
