@@ -5,5 +5,5 @@ import { OfferForm } from '@/components/matches/OfferForm';
 
 export default function OfferFormRoute(): ReactNode {
   const { invite } = useLocalSearchParams<{ invite?: string }>();
-  return <OfferForm invitedTeamId={invite} />;
+  return <OfferForm invite={invite} />;
 }

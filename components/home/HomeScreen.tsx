@@ -3,63 +3,24 @@ import type { ReactNode } from 'react';
 
 import { resources } from '@/lib/api/resources';
 import { useMe, useMyTeams } from '@/lib/hooks/useMe';
-import { useScoreOf } from '@/lib/hooks/useRankings';
 import { useRead } from '@/lib/hooks/useRead';
 import { commonWords } from '@/lib/i18n/common';
 import { homeWords } from '@/lib/i18n/home';
-import { matchWords } from '@/lib/i18n/matches';
 import { teamWords } from '@/lib/i18n/teams';
-import { useLanguage, useWords } from '@/lib/i18n/words';
-import type { Home } from '@/types/home';
+import { useLanguage } from '@/lib/i18n/words';
 
 import { Shortcuts } from './Shortcuts';
-import { OfferRow } from '../matches/OfferRow';
+import { TeamNews } from './TeamNews';
 import { WaitingWrites } from '../matches/WaitingWrites';
 import { TeamSwitcher } from '../me/TeamSwitcher';
 import { RankCard } from '../rankings/RankCard';
 import { Screen } from '../shell/Screen';
 import { NoTeam } from '../team/NoTeam';
 import { TournamentRow } from '../tournaments/TournamentRow';
+import { Button } from '../ui/Button';
 import { ListItem } from '../ui/ListItem';
 import { Loaded } from '../ui/Loaded';
 import { Section } from '../ui/Section';
-
-function TeamNews({ home, teamId }: { home: Home; teamId: string }): ReactNode {
-  const words = useWords(homeWords);
-  const myScore = useScoreOf(teamId);
-  const awaiting = home.awaiting.map((offer) => <OfferRow key={offer.id} offer={offer} />);
-  if (home.joinRequests > 0) {
-    awaiting.push(
-      <ListItem
-        key="requests"
-        icon="person-add-outline"
-        title={words.joinRequests(home.joinRequests)}
-        onPress={() => router.push(`/team/${teamId}/edit`)}
-      />,
-    );
-  }
-  return (
-    <>
-      <Section title={useWords(matchWords).awaiting}>{awaiting}</Section>
-      <Section title={words.nextMatch}>
-        {home.nextMatch ? (
-          <OfferRow offer={home.nextMatch} />
-        ) : (
-          <ListItem
-            icon="calendar-outline"
-            title={words.noNextMatch}
-            onPress={() => router.navigate('/matches')}
-          />
-        )}
-      </Section>
-      <Section title={words.recommended}>
-        {home.recommended.map((offer) => (
-          <OfferRow key={offer.id} offer={offer} myScore={myScore} />
-        ))}
-      </Section>
-    </>
-  );
-}
 
 export function HomeScreen(): ReactNode {
   const language = useLanguage();
@@ -95,6 +56,13 @@ export function HomeScreen(): ReactNode {
                 <TournamentRow key={tournament.id} tournament={tournament} />
               ))}
             </Section>
+            {home.moreClosingSoon && (
+              <Button
+                look="text"
+                label={homeWords[language].moreClosingSoon}
+                onPress={() => router.navigate('/tournaments')}
+              />
+            )}
           </>
         )}
       </Loaded>

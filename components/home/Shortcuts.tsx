@@ -9,6 +9,7 @@ import { insightWords } from '@/lib/i18n/insights';
 import { matchWords } from '@/lib/i18n/matches';
 import { useLanguage } from '@/lib/i18n/words';
 
+import { openMatches } from '../matches/openMatches';
 import { Chip } from '../ui/Chip';
 import { layout } from '../ui/layout';
 import { Section } from '../ui/Section';
@@ -16,7 +17,7 @@ import { Section } from '../ui/Section';
 export function Shortcuts(): ReactNode {
   const language = useLanguage();
   const { tabs } = commonWords[language];
-  const { acting } = useMyTeams();
+  const { chosen } = useMyTeams();
   return (
     <Section title={homeWords[language].shortcuts}>
       <View style={layout.wrap}>
@@ -24,18 +25,18 @@ export function Shortcuts(): ReactNode {
         <Chip
           icon="people-outline"
           label={matchWords[language].views.board}
-          onPress={() => router.navigate('/matches')}
+          onPress={() => openMatches('board')}
         />
         <Chip
           icon="trophy-outline"
           label={tabs.tournaments}
           onPress={() => router.navigate('/tournaments')}
         />
-        {acting && (
+        {chosen?.role === 'manager' && (
           <Chip
             icon="analytics-outline"
             label={insightWords[language].title}
-            onPress={() => router.push(`/team/${acting.teamId}/insights`)}
+            onPress={() => router.push(`/team/${chosen.teamId}/insights`)}
           />
         )}
         <Chip icon="person-circle-outline" label={tabs.me} onPress={() => router.navigate('/me')} />

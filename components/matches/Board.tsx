@@ -8,10 +8,11 @@ import { resources } from '@/lib/api/resources';
 import { useMyTeams } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
 import { useScoreOf } from '@/lib/hooks/useRankings';
-import { usePagedRead, useRead } from '@/lib/hooks/useRead';
+import { usePagedRead } from '@/lib/hooks/useRead';
 import { matchWords } from '@/lib/i18n/matches';
 import { useWords } from '@/lib/i18n/words';
 import { space } from '@/lib/theme/tokens';
+import type { Offer } from '@/types/matches';
 
 import { OfferRow } from './OfferRow';
 import { Columns } from '../ui/Columns';
@@ -24,9 +25,8 @@ import { Select } from '../ui/Select';
 
 const GAPS = [50, USUAL_GAP, WIDE_GAP];
 
-function Recommended({ teamId, myScore }: { teamId: string; myScore?: number }): ReactNode {
+function Recommended({ offers, myScore }: { offers: Offer[]; myScore?: number }): ReactNode {
   const words = useWords(matchWords);
-  const offers = useRead(resources.recommended(teamId)).data?.items ?? [];
   if (offers.length === 0) return null;
   return (
     <Section title={words.recommended}>
@@ -56,6 +56,10 @@ export function Board(): ReactNode {
   const read = usePagedRead((limit) =>
     resources.board({ teamId, from, to, code, gap: gap === 'any' ? gap : Number(gap), limit }),
   );
+  // The strip stays in place while another filter's list loads, so the controls do not jump.
+  const [strip, setStrip] = useState({ teamId, offers: read.data?.recommended ?? [] });
+  if (read.data && read.data.recommended !== strip.offers)
+    setStrip({ teamId, offers: read.data.recommended });
   const gaps = [
     ...GAPS.map((points) => ({ value: String(points), label: words.gapOf(points) })),
     { value: 'any', label: words.anyGap },
@@ -63,13 +67,14 @@ export function Board(): ReactNode {
 
   return (
     <>
-      {teamId && <Recommended teamId={teamId} myScore={myScore} />}
+      <Recommended offers={strip.teamId === teamId ? strip.offers : []} myScore={myScore} />
       <Section title={words.openOffers}>
         <Columns>
           <DayPicker
             label={words.from}
             whenEmpty={words.fromAny}
             earliest={today}
+            latest={to}
             value={from}
             onChange={setFrom}
           />

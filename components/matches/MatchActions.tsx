@@ -3,28 +3,28 @@ import type { ReactNode } from 'react';
 
 import {
   checkAnswering,
-  checkBooking,
   checkCancelling,
   checkEntering,
+  checkListingPlayers,
+  checkReposting,
   isLateCancel,
   sidesOf,
 } from '@/domain/offer';
-import { offerPath, resources } from '@/lib/api/resources';
-import { useAccount } from '@/lib/hooks/useAccount';
+import type { KnownOffer } from '@/lib/api/resources/offers';
 import { useAction } from '@/lib/hooks/useAction';
 import { useMe, useMyTeams } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
+import { useOfferWrites } from '@/lib/hooks/useOfferWrites';
 import { useWaitingWrites } from '@/lib/hooks/useOutbox';
 import { matchWords } from '@/lib/i18n/matches';
+import { resultWords } from '@/lib/i18n/results';
 import { useWords } from '@/lib/i18n/words';
 import { showToast } from '@/lib/toast';
-import { isOnline } from '@/store/connection';
-import { useSignal } from '@/store/signal';
-import type { Offer, OfferDetail, Review } from '@/types/matches';
+import type { Offer, Review } from '@/types/matches';
 
+import { Booking } from './Booking';
+import { Caption } from './Caption';
 import { Button } from '../ui/Button';
-import { layout } from '../ui/layout';
-import { Text } from '../ui/Text';
 
 /** The side of this match that I manage, if any. */
 export function useMySide(offer: Offer): string | undefined {
@@ -32,94 +32,95 @@ export function useMySide(offer: Offer): string | undefined {
   return sidesOf(offer).find((teamId) => managedIds.includes(teamId));
 }
 
-function Caption({ children }: { children: string }): ReactNode {
-  return (
-    <Text variant="meta" style={layout.centredText}>
-      {children}
-    </Text>
-  );
+interface StepProps {
+  offer: Offer;
+  teamId: string;
+  now: number;
 }
 
-/** Booking is never queued: only the server can say who was first. */
-function Booking({ offer, now }: { offer: Offer; now: number }): ReactNode {
+function Cancelling({ offer, teamId, now }: StepProps): ReactNode {
   const words = useWords(matchWords);
-  const account = useAccount();
-  const isReachable = useSignal(isOnline);
-  const { active, acting, managedIds } = useMyTeams();
-  const { run, isBusy } = useAction();
-  const team =
-    active.find(({ teamId }) => teamId === offer.invitedTeamId && managedIds.includes(teamId)) ?? acting;
-  if (!team) return offer.status === 'open' && <Caption>{words.bookManagers}</Caption>;
-  if (checkBooking(offer, team.teamId, managedIds, now)) return null;
-
-  const book = async (): Promise<void> => {
-    account.reads.put(
-      resources.offer(offer.id),
-      await account.writes.send<OfferDetail>('POST', `${offerPath(offer.id)}/book`, { teamId: team.teamId }),
-    );
-    showToast(words.booked);
-  };
-  return (
-    <>
-      <Button
-        testID="book"
-        label={words.book}
-        isDisabled={!isReachable}
-        isBusy={isBusy}
-        onPress={() => run(book)}
-      />
-      <Caption>{isReachable ? words.bookingFor(team.teamName) : words.bookOffline}</Caption>
-    </>
-  );
-}
-
-function Cancelling({ offer, teamId, now }: { offer: Offer; teamId: string; now: number }): ReactNode {
-  const words = useWords(matchWords);
-  const account = useAccount();
+  const writes = useOfferWrites();
   const { run, isBusy } = useAction();
   if (checkCancelling(offer, teamId, now)) return null;
 
   const isDeclining = offer.status === 'open' && teamId !== offer.hostTeamId;
-  const question = {
-    title: words.cancelTitle,
-    hint: isLateCancel(offer, now) ? words.lateCancelHint : words.cancelHint,
-    action: words.cancelAction,
-    isDestructive: true,
-  };
-  const cancel = (): Promise<void> =>
-    account.writes.send('POST', `${offerPath(offer.id)}/cancel`, { teamId });
+  const hint = isLateCancel(offer, now) ? words.lateCancelHint : words.cancelHint;
+  const question = isDeclining
+    ? { title: words.declineTitle, hint: words.declineHint, action: words.declineAction }
+    : { title: words.cancelTitle, hint, action: words.cancelAction };
+  // The status is the one that the question was asked about, whatever happens while it is open.
+  const cancel = (): Promise<unknown> =>
+    writes.cancel(offer.id, { teamId, expected: { status: offer.status } });
   return (
     <Button
       look="outline"
       label={isDeclining ? words.decline : words.cancel}
       isBusy={isBusy}
-      onPress={() => run(cancel, { question })}
+      onPress={() => run(cancel, { question: { ...question, isDestructive: true } })}
     />
   );
 }
 
-function ResultStep({ offer, teamId, now }: { offer: Offer; teamId: string; now: number }): ReactNode {
+function Reposting({ offer, teamId, now }: StepProps): ReactNode {
   const words = useWords(matchWords);
+  const writes = useOfferWrites();
+  const { run, isBusy } = useAction();
+  if (offer.repostedAs && teamId === offer.hostTeamId)
+    return (
+      <Button
+        look="outline"
+        label={words.reposted}
+        onPress={() => router.push(`/match/${offer.repostedAs}`)}
+      />
+    );
+  if (checkReposting(offer, teamId, now)) return null;
+
+  const repost = (): Promise<void> => writes.repost(offer.id, { teamId }).then(() => showToast(words.posted));
+  return (
+    <>
+      <Button label={words.repost} isBusy={isBusy} onPress={() => run(repost)} />
+      <Caption>{words.repostHint}</Caption>
+    </>
+  );
+}
+
+function ResultStep({ offer, teamId, now }: StepProps): ReactNode {
+  const { steps } = useWords(matchWords);
+  const words = useWords(resultWords);
   const { managedIds } = useMyTeams();
   const isWaiting = useWaitingWrites().some((write) => write.offerId === offer.id);
   const open = (): void => router.push(`/match/${offer.id}/result`);
 
   if (!checkAnswering(offer, teamId, managedIds))
-    return !isWaiting && <Button label={words.steps.answerResult} onPress={open} />;
-  if (checkEntering(offer, teamId, now)) return null;
-  return offer.result || isWaiting ? (
-    <Button look="outline" label={words.correct} onPress={open} />
-  ) : (
-    <Button label={words.steps.enterResult} onPress={open} />
+    return !isWaiting && <Button label={steps.answerResult} onPress={open} />;
+  if (!checkEntering(offer, teamId, now)) {
+    return offer.result || isWaiting ? (
+      <Button look="outline" label={words.correct} onPress={open} />
+    ) : (
+      <Button label={steps.enterResult} onPress={open} />
+    );
+  }
+  if (checkListingPlayers(offer, teamId, now)) return null;
+  return (
+    <Button
+      look="outline"
+      label={words.listPlayers}
+      onPress={() => router.push(`/match/${offer.id}/players`)}
+    />
   );
 }
 
-function Reviewing({ resultId }: { resultId: string }): ReactNode {
+function Reviewing({ offer: { result, status, canReview } }: { offer: KnownOffer }): ReactNode {
   const words = useWords(matchWords);
-  const account = useAccount();
+  const writes = useOfferWrites();
+  const isCurator = useMe()?.role === 'curator';
   const { run, isBusy } = useAction();
+  if (!isCurator || status !== 'disputed' || !result || canReview === undefined) return null;
+  if (!canReview) return <Caption>{words.ownDispute}</Caption>;
+
   const decide = (decision: Review['decision'], action: string) => (): void =>
-    run(() => account.writes.send('POST', `/results/${resultId}/review`, { decision }), {
+    run(() => writes.review(result.id, { decision }), {
       question: { title: action, hint: words.reviewHint, action, isDestructive: decision === 'void' },
     });
   return (
@@ -140,16 +141,20 @@ function Reviewing({ resultId }: { resultId: string }): ReactNode {
 }
 
 /** The steps that are open to this reader now, by the same checks that the server makes. */
-export function MatchActions({ offer }: { offer: Offer }): ReactNode {
+export function MatchActions({ offer }: { offer: KnownOffer }): ReactNode {
   const now = useNow();
   const teamId = useMySide(offer);
-  const isCurator = useMe()?.role === 'curator';
   return (
     <>
       <Booking offer={offer} now={now} />
-      {teamId && <ResultStep offer={offer} teamId={teamId} now={now} />}
-      {teamId && <Cancelling offer={offer} teamId={teamId} now={now} />}
-      {isCurator && offer.status === 'disputed' && offer.result && <Reviewing resultId={offer.result.id} />}
+      {teamId && (
+        <>
+          <ResultStep offer={offer} teamId={teamId} now={now} />
+          <Cancelling offer={offer} teamId={teamId} now={now} />
+          <Reposting offer={offer} teamId={teamId} now={now} />
+        </>
+      )}
+      <Reviewing offer={offer} />
     </>
   );
 }

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useMyTeams } from '@/lib/hooks/useMe';
 import { commonWords } from '@/lib/i18n/common';
 import { matchWords } from '@/lib/i18n/matches';
 import { useWords } from '@/lib/i18n/words';
+import { MATCHES_VIEWS, matchesView } from '@/store/matchesView';
+import { useSignal } from '@/store/signal';
 
 import { Board } from './Board';
 import { OurMatches } from './OurMatches';
@@ -14,13 +16,11 @@ import { Screen } from '../shell/Screen';
 import { FloatingButton } from '../ui/Button';
 import { Chips, optionsOf } from '../ui/Chip';
 
-const VIEWS = ['board', 'ours'] as const;
-
 export function Matches(): ReactNode {
   const words = useWords(matchWords);
   const title = useWords(commonWords).tabs.matches;
   const { chosen, acting } = useMyTeams();
-  const [view, setView] = useState<(typeof VIEWS)[number]>('board');
+  const view = useSignal(matchesView);
 
   return (
     <Screen
@@ -29,17 +29,16 @@ export function Matches(): ReactNode {
       floating={acting && <FloatingButton label={words.newOffer} onPress={() => router.push('/match/new')} />}
     >
       {chosen && (
-        <Chips label={title} options={optionsOf(VIEWS, words.views)} value={view} onChange={setView} />
+        <Chips
+          label={title}
+          options={optionsOf(MATCHES_VIEWS, words.views)}
+          value={view}
+          onChange={matchesView.set}
+        />
       )}
+      <TeamSwitcher />
       <WaitingWrites />
-      {chosen && view === 'ours' ? (
-        <>
-          <TeamSwitcher />
-          <OurMatches teamId={chosen.teamId} />
-        </>
-      ) : (
-        <Board />
-      )}
+      {chosen && view === 'ours' ? <OurMatches teamId={chosen.teamId} /> : <Board />}
     </Screen>
   );
 }

@@ -1,27 +1,30 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { HOUR, koreaDay, MINUTE, startOfDay, toIso } from '@/domain/koreaTime';
-import { checkStart, OFFER_NOTE, VENUE } from '@/domain/offer';
+import { HOUR, koreaDay, MINUTE, startOfDay, toIso, wallClock } from '@/domain/koreaTime';
+import { AGREED, checkStart, OFFER_NOTE, overlaps, VENUE } from '@/domain/offer';
 import { checkDistrict, provinceOf } from '@/domain/regions';
 import { checkDayChosen } from '@/domain/required';
-import { FORMATS, type Format } from '@/domain/sets';
+import type { Format } from '@/domain/sets';
 import { checkText } from '@/domain/text';
 import { useForm } from '@/lib/hooks/useForm';
-import { useMe, useMyTeams, type MyMembership } from '@/lib/hooks/useMe';
+import { useKeptOffers } from '@/lib/hooks/useKeptForOffline';
+import { useMe, type MyMembership } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
-import { useSendOrQueue } from '@/lib/hooks/useOutbox';
+import { useOfferWrites } from '@/lib/hooks/useOfferWrites';
+import { useReopenedWrite } from '@/lib/hooks/useOutbox';
 import { useTable } from '@/lib/hooks/useRankings';
 import { formatDateTime, twoDigits } from '@/lib/i18n/dates';
 import { matchWords } from '@/lib/i18n/matches';
 import { teamWords } from '@/lib/i18n/teams';
-import { joined, useLanguage } from '@/lib/i18n/words';
+import { useLanguage } from '@/lib/i18n/words';
 import type { NewOffer } from '@/types/matches';
 
+import { ruleKey, ruleOf, TermsFields } from './TermsFields';
+import { useTeamToActFor } from './useTeamToActFor';
 import { FormPage, Submit } from '../shell/FormBody';
 import { Frame } from '../shell/Screen';
 import { ManagersOnly } from '../team/NoTeam';
-import { optionsOf } from '../ui/Chip';
 import { Columns } from '../ui/Columns';
 import { DayField } from '../ui/DayField';
 import { TextField } from '../ui/Field';
@@ -37,17 +40,37 @@ const MINUTES = Array.from({ length: 12 }, (_, step) => twoDigits(step * 5));
 const startOf = ({ day, hour, minute }: Record<'day' | 'hour' | 'minute', string>): number =>
   startOfDay(day) + Number(hour) * HOUR + Number(minute) * MINUTE;
 
-function Fields({ host, invitedTeamId }: { host: MyMembership; invitedTeamId?: string }): ReactNode {
+type Values = Record<
+  'day' | 'hour' | 'minute' | 'venue' | 'provinceCode' | 'districtCode' | 'rule' | 'note',
+  string
+> & { format: Format };
+
+function valuesOf(offer: NewOffer): Values {
+  const { venue, provinceCode, districtCode, format, note = '' } = offer;
+  const start = Date.parse(offer.startAt);
+  const { hour, minute } = wallClock(start);
+  const time = { day: koreaDay(start), hour: String(hour), minute: twoDigits(minute) };
+  return { ...time, venue, provinceCode, districtCode, format, rule: ruleKey(offer), note };
+}
+
+interface Props {
+  host: MyMembership;
+  invitedTeamId?: string;
+  refused?: NewOffer;
+}
+
+function Fields({ host, invitedTeamId, refused }: Props): ReactNode {
   const language = useLanguage();
   const words = matchWords[language];
   const now = useNow();
-  const sendOrQueue = useSendOrQueue();
+  const writes = useOfferWrites();
+  const kept = useKeptOffers(host.teamId);
   const league = useTable()?.league;
   const myDistrict = useMe()?.districtCode;
   const districtCode = league?.team(host.teamId)?.districtCode ?? myDistrict ?? '';
   const invited = invitedTeamId && league?.team(invitedTeamId);
 
-  const form = useForm(
+  const form = useForm<Values>(
     {
       day: '',
       hour: '19',
@@ -55,7 +78,8 @@ function Fields({ host, invitedTeamId }: { host: MyMembership; invitedTeamId?: s
       venue: '',
       provinceCode: provinceOf(districtCode),
       districtCode,
-      format: 'bo3' as Format,
+      format: 'bo3',
+      rule: ruleKey(kept?.lastRule),
       note: '',
     },
     (values) => ({
@@ -64,17 +88,24 @@ function Fields({ host, invitedTeamId }: { host: MyMembership; invitedTeamId?: s
       districtCode: checkDistrict(values.provinceCode, values.districtCode),
       note: checkText(values.note, OFFER_NOTE),
     }),
+    { typed: refused && valuesOf(refused) },
   );
+  const clash = kept?.items.find(
+    ({ status, startAt, arrangedElsewhere }) =>
+      AGREED.includes(status) && !arrangedElsewhere && overlaps(Date.parse(startAt), startOf(form.values)),
+  );
+  const warning = clash && words.ownClash(formatDateTime(clash.startAt, language));
 
   const post = (): void =>
-    form.submit(({ day, hour, minute, ...fields }) => {
-      const start = startOf({ day, hour, minute });
-      const body: NewOffer = { ...fields, hostTeamId: host.teamId, invitedTeamId, startAt: toIso(start) };
-      return sendOrQueue(
-        { kind: 'offer', url: '/offers', body, title: joined(formatDateTime(start, language), fields.venue) },
-        words.posted,
-      );
-    });
+    form.submit(({ day, hour, minute, rule, ...fields }) =>
+      writes.post({
+        ...fields,
+        ...ruleOf(rule),
+        hostTeamId: host.teamId,
+        invitedTeamId,
+        startAt: toIso(startOf({ day, hour, minute })),
+      }),
+    );
 
   return (
     <>
@@ -95,27 +126,26 @@ function Fields({ host, invitedTeamId }: { host: MyMembership; invitedTeamId?: s
           options={MINUTES.map((minute) => ({ value: minute, label: words.minuteOf(minute) }))}
         />
       </Columns>
+      {warning && <Text tone="warning">{warning}</Text>}
       <TextField {...form.field('venue')} label={words.venue} />
       <RegionFields form={form} />
-      <SelectField
-        {...form.field('format')}
-        label={words.format}
-        options={optionsOf(FORMATS, words.formats)}
-      />
+      <TermsFields format={form.field('format')} rule={form.field('rule')} />
       <TextField {...form.field('note')} label={words.noteLabel} hint={words.noteHint} multiline />
-      <Submit form={form} label={words.post} onPress={post} />
+      <Submit form={form} label={invitedTeamId ? words.propose : words.post} onPress={post} />
     </>
   );
 }
 
-/** An offer for the board or, with `invitedTeamId`, a proposal to one team. */
-export function OfferForm({ invitedTeamId }: { invitedTeamId?: string }): ReactNode {
+/** An offer for the board or, with `invite`, a proposal to one team. */
+export function OfferForm({ invite }: { invite?: string }): ReactNode {
   const language = useLanguage();
-  const { acting } = useMyTeams();
+  const refused = useReopenedWrite<NewOffer>()?.body;
+  const host = useTeamToActFor(refused?.hostTeamId);
+  const invitedTeamId = refused?.invitedTeamId ?? invite;
   return (
     <Frame title={invitedTeamId ? teamWords[language].propose : matchWords[language].newOffer}>
       <FormPage>
-        {acting ? <Fields host={acting} invitedTeamId={invitedTeamId} /> : <ManagersOnly />}
+        {host ? <Fields host={host} invitedTeamId={invitedTeamId} refused={refused} /> : <ManagersOnly />}
       </FormPage>
     </Frame>
   );

@@ -2,20 +2,19 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { scoreOfPairs } from '@/domain/matchScore';
 import { signed } from '@/domain/numbers';
 import type { AwaitedStep } from '@/domain/offer';
 import { placeName } from '@/domain/regions';
-import { countSets } from '@/domain/sets';
 import { resources } from '@/lib/api/resources';
 import { useAccount } from '@/lib/hooks/useAccount';
 import { useMyTeams } from '@/lib/hooks/useMe';
-import { formatDateTime } from '@/lib/i18n/dates';
 import { matchWords } from '@/lib/i18n/matches';
 import { rankingWords } from '@/lib/i18n/rankings';
 import { joined, useLanguage } from '@/lib/i18n/words';
 import type { Offer } from '@/types/matches';
 
-import { statusPill } from './offerText';
+import { statusPill, termsText, whenText } from './offerText';
 import { Card } from '../ui/Card';
 import { Pill } from '../ui/Chip';
 import { layout } from '../ui/layout';
@@ -25,15 +24,15 @@ import { Text } from '../ui/Text';
 /** Team, bold score, team, with the winner in accent. */
 function Pairing({ offer: { host, opponent, result, status } }: { offer: Offer }): ReactNode {
   const words = matchWords[useLanguage()];
-  const count = result && status !== 'void' ? countSets(result.sets) : undefined;
-  const lead = count ? count.setsWon - count.setsLost : 0;
+  const count = result && status !== 'void' ? scoreOfPairs(result.sets).tally : undefined;
+  const lead = count ? count.host - count.guest : 0;
   return (
     <View style={layout.looseRow}>
       <Text variant="row" tone={lead > 0 ? 'accent' : 'text'} style={[layout.grow, { textAlign: 'right' }]}>
         {host.name}
       </Text>
       <Text variant="figure" tone={count ? 'text' : 'secondary'}>
-        {count ? `${count.setsWon} : ${count.setsLost}` : words.versus}
+        {count ? `${count.host} : ${count.guest}` : words.versus}
       </Text>
       <Text variant="row" tone={lead < 0 ? 'accent' : 'text'} style={layout.grow}>
         {opponent?.name}
@@ -71,12 +70,11 @@ export function OfferRow({ offer, myScore, style }: Props): ReactNode {
   const words = matchWords[language];
   const { reads } = useAccount();
 
-  // The row is all of Match Detail but the players, so a match opens at once, and in a gym with no signal.
+  // The row is most of Match Detail, so a match opens at once, and in a gym with no signal.
   function open(): void {
     const detail = resources.offer(offer.id);
     const known = reads.signal(detail).get().data;
-    if (known?.status !== offer.status || known.result?.id !== offer.result?.id)
-      reads.seed(detail, { ...offer, appearances: [] });
+    if (known?.status !== offer.status || known.result?.id !== offer.result?.id) reads.seed(detail, offer);
     router.push(`/match/${offer.id}`);
   }
 
@@ -84,7 +82,7 @@ export function OfferRow({ offer, myScore, style }: Props): ReactNode {
     <Card testID="offer-row" onPress={open} style={style}>
       <View style={layout.row}>
         <Text variant="row" style={layout.grow}>
-          {formatDateTime(offer.startAt, language)}
+          {whenText(offer, language)}
         </Text>
         <Pill
           {...(offer.awaits
@@ -93,9 +91,14 @@ export function OfferRow({ offer, myScore, style }: Props): ReactNode {
         />
       </View>
       {offer.opponent ? <Pairing offer={offer} /> : <Host offer={offer} myScore={myScore} />}
-      <Text variant="meta" numberOfLines={2}>
-        {joined(offer.venue, placeName(offer.districtCode, language), words.formats[offer.format])}
-      </Text>
+      <View>
+        <Text variant="meta" numberOfLines={2}>
+          {offer.arrangedElsewhere
+            ? words.elsewhere
+            : joined(offer.venue, placeName(offer.districtCode, language))}
+        </Text>
+        <Text variant="meta">{termsText(offer, language)}</Text>
+      </View>
     </Card>
   );
 }

@@ -1,48 +1,63 @@
 import type { ReactNode } from 'react';
 
-import { checkAnswering, checkEntering } from '@/domain/offer';
-import { resources } from '@/lib/api/resources';
-import { useMyTeams } from '@/lib/hooks/useMe';
+import { checkEntering } from '@/domain/offer';
+import { setsToText } from '@/domain/sets';
 import { useNow } from '@/lib/hooks/useNow';
-import { useRead } from '@/lib/hooks/useRead';
-import { matchWords } from '@/lib/i18n/matches';
+import { resultWords } from '@/lib/i18n/results';
 import { useLanguage, useWords } from '@/lib/i18n/words';
-import type { OfferDetail } from '@/types/matches';
+import type { Offer } from '@/types/matches';
 
 import { AnswerForm } from './AnswerForm';
-import { useMySide } from './MatchActions';
+import { MatchForm, type SideProps } from './MatchForm';
+import { filledRows, type TypedSets } from './SetFields';
 import { SetsForm } from './SetsForm';
-import { FormPage } from '../shell/FormBody';
-import { Frame } from '../shell/Screen';
-import { ManagersOnly } from '../team/NoTeam';
-import { Loaded } from '../ui/Loaded';
+import { useResultForm } from './useResultForm';
+import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+
+/** Sets that can no longer be sent stay in view, to compare with the result that stands. */
+function Typed({ sets, offer: { format, result, status } }: { sets: TypedSets; offer: Offer }): ReactNode {
+  const words = useWords(resultWords);
+  const text = filledRows(sets, format)
+    .map(({ host, guest }) => `${host.trim()}-${guest.trim()}`)
+    .join(' ');
+  if (!text) return null;
+  return (
+    <Card testID="typed-sets">
+      <Text variant="meta">{words.youTyped}</Text>
+      <Text variant="figure" selectable>
+        {text}
+      </Text>
+      {result && status === 'resultPending' && (
+        <Text tone="secondary">
+          {text === setsToText(result.sets) ? words.sameFigures : words.otherFigures}
+        </Text>
+      )}
+    </Card>
+  );
+}
 
 /** If the other team enters its result first, this turns from the sets into Confirm and Dispute. */
-function Step({ offer }: { offer: OfferDetail }): ReactNode {
+function Step({ offer, teamId }: SideProps): ReactNode {
   const language = useLanguage();
-  const now = useNow();
-  const teamId = useMySide(offer);
-  const { managedIds } = useMyTeams();
-  if (!teamId) return <ManagersOnly />;
-  if (offer.result && !checkAnswering(offer, teamId, managedIds))
-    return <AnswerForm offer={offer} result={offer.result} teamId={teamId} />;
+  const problem = checkEntering(offer, teamId, useNow());
+  const entry = useResultForm(offer, teamId);
+  if (!problem) return <SetsForm {...entry} offer={offer} teamId={teamId} />;
 
-  const problem = checkEntering(offer, teamId, now);
-  return problem ? (
-    <Notice icon="checkmark-done" title={matchWords[language].nothingToDo} hint={problem[language]} />
-  ) : (
-    <SetsForm offer={offer} teamId={teamId} />
+  const { values, isDirty } = entry.form;
+  return (
+    <>
+      {isDirty && <Typed sets={values.sets} offer={offer} />}
+      {offer.result && offer.result.enteredBy !== teamId ? (
+        <AnswerForm offer={offer} result={offer.result} teamId={teamId} ticked={values.players} />
+      ) : (
+        <Notice icon="checkmark-done" title={resultWords[language].nothingToDo} hint={problem[language]} />
+      )}
+    </>
   );
 }
 
 export function ResultEntry({ offerId }: { offerId: string }): ReactNode {
-  const read = useRead(resources.offer(offerId));
-  return (
-    <Frame title={useWords(matchWords).result}>
-      <FormPage>
-        <Loaded read={read}>{(offer) => <Step offer={offer} />}</Loaded>
-      </FormPage>
-    </Frame>
-  );
+  return <MatchForm offerId={offerId} title={useWords(resultWords).title} Fields={Step} />;
 }

@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { hasPoints, scoreOfPairs } from '@/domain/matchScore';
 import { signed } from '@/domain/numbers';
-import { countSets } from '@/domain/sets';
+import { setsToText } from '@/domain/sets';
 import { matchWords } from '@/lib/i18n/matches';
 import { joined, useLanguage, useWords } from '@/lib/i18n/words';
 import type { Offer } from '@/types/matches';
@@ -23,10 +24,10 @@ function Side({ team, role, change }: { team: TeamBrief; role: string; change?: 
   return (
     <Touchable onPress={() => router.push(`/team/${team.id}`)} style={styles.side}>
       <Logo team={team} size="card" />
-      <Text variant="row" style={layout.centredText}>
+      <Text variant="row" style={styles.line}>
         {team.name}
       </Text>
-      <Text variant="meta" style={layout.centredText}>
+      <Text variant="meta" style={styles.line}>
         {joined(role, words.points(team.score))}
       </Text>
       {typeof change === 'number' && (
@@ -42,8 +43,9 @@ function Side({ team, role, change }: { team: TeamBrief; role: string; change?: 
 export function Scoreboard({ offer }: { offer: Offer }): ReactNode {
   const language = useLanguage();
   const words = matchWords[language];
-  const { host, opponent, result } = offer;
-  const count = result && countSets(result.sets);
+  const { host, opponent } = offer;
+  const result = offer.status === 'void' ? null : offer.result;
+  const score = result && scoreOfPairs(result.sets);
 
   return (
     <Card testID="scoreboard">
@@ -52,8 +54,8 @@ export function Scoreboard({ offer }: { offer: Offer }): ReactNode {
       </View>
       <View style={layout.columns}>
         <Side team={host} role={words.host} change={result?.hostScoreDelta} />
-        <Text variant="numeral" tone={count ? 'text' : 'secondary'} style={styles.score}>
-          {count ? `${count.setsWon}:${count.setsLost}` : words.versus}
+        <Text variant="numeral" tone={score ? 'text' : 'secondary'} style={styles.score}>
+          {score ? `${score.tally.host}:${score.tally.guest}` : words.versus}
         </Text>
         {opponent ? (
           <Side
@@ -67,14 +69,19 @@ export function Scoreboard({ offer }: { offer: Offer }): ReactNode {
           </Text>
         )}
       </View>
-      {result && (
+      {score && hasPoints(score) && (
         <Stats
-          stats={result.sets.map((set, index) => ({
+          stats={score.sets.map((set, index) => ({
             label: words.set(index + 1),
             value: `${set.host}–${set.guest}`,
           }))}
           isDense
         />
+      )}
+      {offer.result && !result && (
+        <Text variant="meta" style={layout.centredText}>
+          {words.voidSets(setsToText(offer.result.sets))}
+        </Text>
       )}
     </Card>
   );
@@ -82,5 +89,7 @@ export function Scoreboard({ offer }: { offer: Offer }): ReactNode {
 
 const styles = StyleSheet.create({
   side: { flex: 1, minWidth: 0, alignItems: 'center', gap: 2 },
+  // Stretched, or a name with no space in it would spread past its half of the card.
+  line: { alignSelf: 'stretch', textAlign: 'center' },
   score: { marginTop: 8 },
 });

@@ -1,6 +1,6 @@
-import type { List, Page } from '@/types/common';
+import type { Page } from '@/types/common';
 import type { Home } from '@/types/home';
-import type { BoardQuery, MyMatch, Offer, OfferDetail, TeamOffer } from '@/types/matches';
+import type { Board, BoardQuery, MyMatch, Offer, OfferDetail, TeamOffers } from '@/types/matches';
 
 import { withQuery } from '../client';
 import type { Resource } from './resource';
@@ -9,6 +9,9 @@ import { teamPath } from './teams';
 /** Ids come from links, so they are escaped. */
 export const offerPath = (id: string): string => `/offers/${encodeURIComponent(id)}`;
 
+/** A match that is opened from a list starts as that row. What only its page has is unknown until it is read. */
+export type KnownOffer = Offer & Partial<OfferDetail>;
+
 export const offerResources = {
   myMatches: (limit: number): Resource<Page<MyMatch>> => ({
     path: withQuery('/me/matches', { limit }),
@@ -16,22 +19,17 @@ export const offerResources = {
   }),
   home: (teamId?: string): Resource<Home> => ({
     path: withQuery('/home', { teamId }),
-    topics: ['offers', 'tournaments', `team:${teamId}`],
+    topics: ['board', 'offers', 'tournaments', `team:${teamId}`],
+    onBoard: ({ recommended, reach }) => ({ offers: recommended, reach }),
   }),
-  board: (query: BoardQuery): Resource<Page<Offer>> => ({
-    path: withQuery('/offers', query),
-    topics: ['board', 'offers'],
+  board: (query: Omit<BoardQuery, 'recommended'>): Resource<Board> => ({
+    path: withQuery('/offers', { ...query, recommended: 'true' }),
+    topics: ['board', 'offers', `team:${query.teamId}`],
+    onBoard: ({ items, recommended, reach }) => ({ offers: [...items, ...recommended], reach }),
   }),
-  recommended: (teamId: string): Resource<List<Offer>> => ({
-    path: withQuery('/offers/recommended', { teamId }),
-    topics: ['board'],
-  }),
-  teamOffers: (id: string, limit: number): Resource<Page<TeamOffer>> => ({
+  teamOffers: (id: string, limit: number): Resource<TeamOffers> => ({
     path: withQuery(`${teamPath(id)}/offers`, { limit }),
     topics: ['offers'],
   }),
-  offer: (id: string): Resource<OfferDetail> => ({
-    path: offerPath(id),
-    topics: ['board', 'offers', 'disputes'],
-  }),
+  offer: (id: string): Resource<KnownOffer> => ({ path: offerPath(id), topics: [`match:${id}`, 'offers'] }),
 };

@@ -1,0 +1,1 @@
+export { PlayedForm as default } from '@/components/matches/PlayedForm';
