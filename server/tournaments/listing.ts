@@ -112,9 +112,6 @@ export async function closingSoonPage(reader: Reader, userId: string): Promise<P
   return toPage(await toBriefs(reader, userId, rows), MAX_CLOSING_SOON);
 }
 
-export const closingSoon = async (reader: Reader, userId: string): Promise<TournamentBrief[]> =>
-  (await closingSoonPage(reader, userId)).items;
-
 /** The followed tournaments whose deadlines come next: what the phone schedules reminders for. */
 export async function followedTournaments(reader: Reader, userId: string): Promise<TournamentBrief[]> {
   const rows = await selectPublished(reader)
