@@ -68,6 +68,22 @@ export function rate(
   return { expected, k, resultPoints, setBonus, change: roundHalfAwayFromZero(resultPoints + setBonus) };
 }
 
+const MAX_SHOWN_DECIMALS = 8;
+
+/** The fewest decimals at which the two terms, as printed, round to the change: 15.46 + 4.00 is 19, and 15.5 + 4.0 is not. */
+export function decimalsThatAddUp({
+  resultPoints,
+  setBonus,
+  change,
+}: Omit<Rating, 'expected' | 'k'>): number {
+  for (let decimals = 1; decimals < MAX_SHOWN_DECIMALS; decimals += 1) {
+    const digitsOf = (term: number): number => Number(term.toFixed(decimals).replace('.', ''));
+    if (roundHalfAwayFromZero((digitsOf(resultPoints) + digitsOf(setBonus)) / 10 ** decimals) === change)
+      return decimals;
+  }
+  return MAX_SHOWN_DECIMALS;
+}
+
 function outcomeFor(team: Totals, opponent: Totals, count: SetCount): Outcome {
   const rating = rate(team, opponent.score, count);
   const won = count.setsWon > count.setsLost;

@@ -2,7 +2,6 @@ import type { Problem } from './problem';
 import {
   checkSetsByAnyRule,
   countSets,
-  SETS_TO_WIN,
   setsFromText,
   setsToText,
   swapSides,
@@ -27,11 +26,11 @@ export const scoreOfTally = (tally: SetScore): MatchScore => ({ tally, sets: [] 
 
 export const hasPoints = (score: MatchScore): boolean => score.sets.length > 0;
 
-/** Whether two numbers are the sets of a finished match: 2-0, 2-1, 3-0, 3-1 or 3-2, either way round. */
-export function isTally({ host, guest }: SetScore): boolean {
-  const [won, lost] = host > guest ? [host, guest] : [guest, host];
-  return Object.values(SETS_TO_WIN).includes(won) && Number.isInteger(lost) && lost >= 0 && lost < won;
-}
+/** Every way that a match can end, in sets. */
+export const TALLIES: readonly SetScore[] = setsFromText('2-0 2-1 1-2 0-2 3-0 3-1 3-2 2-3 1-3 0-3');
+
+export const isTally = ({ host, guest }: SetScore): boolean =>
+  TALLIES.some((tally) => tally.host === host && tally.guest === guest);
 
 /** Reads pairs of numbers as people write them. No match has one set, so a lone `2-0` is a tally. */
 export function scoreOfPairs(pairs: readonly SetScore[]): MatchScore {

@@ -13,6 +13,11 @@ export type RepairKind = (typeof REPAIR_KINDS)[number];
 export const ADJUSTMENT_CAUSES = ['correct', 'void', 'merge', 'lateResult'] as const;
 export type AdjustmentCause = (typeof ADJUSTMENT_CAUSES)[number];
 
+/** A match that came from a sheet has no offer to take an id from, so its id is made from its number. */
+export const importedMatchId = (number: number): string => `m${number}`;
+
+export const isImportedMatchId = (id: string): boolean => /^m\d{1,10}$/.test(id);
+
 export const REPAIR_REASON: TextRule = {
   field: 'reason',
   label: { en: 'Reason', ko: '사유' },

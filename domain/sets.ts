@@ -77,9 +77,12 @@ export const swapSides = (sets: readonly SetScore[]): SetScore[] =>
   sets.map(({ host, guest }) => ({ host: guest, guest: host }));
 
 /** The format of a finished match, which follows from how many sets its winner took. */
+export const formatOfTally = ({ host, guest }: SetScore): Format =>
+  Math.max(host, guest) > SETS_TO_WIN.bo3 ? 'bo5' : 'bo3';
+
 export function formatOf(sets: readonly SetScore[]): Format {
   const { setsWon, setsLost } = countSets(sets);
-  return Math.max(setsWon, setsLost) > SETS_TO_WIN.bo3 ? 'bo5' : 'bo3';
+  return formatOfTally({ host: setsWon, guest: setsLost });
 }
 
 /** `25-20 23-25 15-12`: how sets are stored and shown. */

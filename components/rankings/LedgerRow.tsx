@@ -2,13 +2,15 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { decimalsThatAddUp } from '@/domain/elo';
+import { hasPoints } from '@/domain/matchScore';
 import { percent, signed } from '@/domain/numbers';
-import { countSets, setsToText } from '@/domain/sets';
 import { formatDate } from '@/lib/i18n/dates';
-import { rankingWords } from '@/lib/i18n/rankings';
+import { recordWords } from '@/lib/i18n/record';
 import { joined, useLanguage } from '@/lib/i18n/words';
-import type { LedgerEntry } from '@/types/rankings';
+import type { LedgerEntry } from '@/types/history';
 
+import { scoreText } from '../record/matchText';
 import { Card } from '../ui/Card';
 import { Pill } from '../ui/Chip';
 import { layout } from '../ui/layout';
@@ -17,22 +19,20 @@ import { Text, toneOfChange } from '../ui/Text';
 /** One confirmed match from a team's side; when `isExplained`, with every term of the change. */
 export function LedgerRow({ entry, isExplained }: { entry: LedgerEntry; isExplained?: boolean }): ReactNode {
   const language = useLanguage();
-  const words = rankingWords[language];
-  const { setsWon, setsLost } = countSets(entry.sets);
+  const words = recordWords[language];
+  const { host: setsWon, guest: setsLost } = entry.tally;
+  const decimals = decimalsThatAddUp(entry);
   const isWin = setsWon > setsLost;
   const terms = [
     [words.scoresBefore, `${entry.scoreBefore} : ${entry.opponentScoreBefore}`],
     [words.expected, percent(entry.expected)],
     ['K', String(entry.k)],
-    [words.resultPoints, signed(entry.resultPoints, 1)],
-    [words.setBonus, signed(entry.setBonus, 1)],
+    [words.resultPoints, signed(entry.resultPoints, decimals)],
+    [words.setBonus, signed(entry.setBonus, decimals)],
   ];
 
   return (
-    <Card
-      testID="ledger-row"
-      onPress={entry.opponentDeleted ? undefined : () => router.push(`/team/${entry.opponentId}`)}
-    >
+    <Card testID="ledger-row" onPress={() => router.push(`/match/${entry.offerId ?? entry.matchId}`)}>
       <View style={layout.row}>
         <Pill
           label={`${isWin ? words.won : words.lost} ${setsWon}–${setsLost}`}
@@ -45,7 +45,7 @@ export function LedgerRow({ entry, isExplained }: { entry: LedgerEntry; isExplai
           <Text variant="meta">
             {joined(
               formatDate(entry.playedAt, language),
-              isExplained && setsToText(entry.sets).replace(/-/g, '\u2011'),
+              isExplained && hasPoints(entry) && scoreText(entry),
             )}
           </Text>
         </View>

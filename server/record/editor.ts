@@ -1,5 +1,5 @@
 import { toIso } from '@/domain/koreaTime';
-import { teamIdsOfMatch, type RepairKind } from '@/domain/record';
+import { importedMatchId, teamIdsOfMatch, type RepairKind } from '@/domain/record';
 
 import type { Edit } from './ripple';
 import type { Tx } from '../db/database';
@@ -36,7 +36,7 @@ export class RecordEditor {
   async add(match: NewMatch): Promise<MatchRow> {
     const number = (this.lastNumber ?? (await this.loadLastNumber())) + 1;
     this.lastNumber = number;
-    const row = { number, id: match.offerId ?? `m${number}`, ...match };
+    const row = { number, id: match.offerId ?? importedMatchId(number), ...match };
     this.note(null, row);
     if (!row.isVoid) {
       for (const teamId of teamIdsOfMatch(row))

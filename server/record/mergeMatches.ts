@@ -23,6 +23,16 @@ export async function mergeMatches(
   { fromTeamId, intoTeamId, reason }: Merge,
 ): Promise<void> {
   const rename = (teamId: string): string => (teamId === fromTeamId ? intoTeamId : teamId);
+  // Figures from before a correction must still be recognised. A merge's own rows keep the name that played.
+  for (const side of ['hostTeamId', 'guestTeamId'] as const) {
+    await editor.tx.db
+      .updateTable('repairs')
+      .set({ [side]: intoTeamId })
+      .where(side, '=', fromTeamId)
+      .where('kind', '!=', 'merge')
+      .execute();
+  }
+
   const unpaired = new Set((await matchesOfTeam(editor.tx, intoTeamId)).filter((match) => !match.isVoid));
 
   for (const match of await matchesOfTeam(editor.tx, fromTeamId)) {

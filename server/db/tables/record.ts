@@ -90,5 +90,4 @@ export interface RecordTables {
   ledger: LedgerRow;
   adjustments: AdjustmentRow;
   importedNames: ImportedNameRow;
-  teams: { lastPlayedAt: Time | null };
 }
