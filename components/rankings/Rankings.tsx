@@ -1,9 +1,11 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { ListChoice } from '@/domain/league';
 import { NATIONWIDE } from '@/domain/regions';
 import { findTeams } from '@/domain/search';
+import { useAccount } from '@/lib/hooks/useAccount';
 import { hasDivisions, listPath, useListInAddress } from '@/lib/hooks/useListChoice';
 import { useMe, useMyTeams } from '@/lib/hooks/useMe';
 import { useTable } from '@/lib/hooks/useRankings';
@@ -16,9 +18,12 @@ import { NoRows, NoTable } from './NoRows';
 import { Pin } from './Pin';
 import { RankingControls } from './RankingControls';
 import { RankingList } from './RankingList';
+import { ShareList } from './Share';
 import { Frame } from '../shell/Screen';
 
 function Ranking(): ReactNode {
+  const { rankings } = useAccount();
+  useFocusEffect(useCallback(() => rankings.watch(), [rankings]));
   const league = useTable()?.league;
   const list = useListInAddress(league);
   const listKey = listPath(list);
@@ -87,7 +92,7 @@ function Ranking(): ReactNode {
 
 export function Rankings(): ReactNode {
   return (
-    <Frame isTab title={useWords(commonWords).tabs.rankings}>
+    <Frame isTab title={useWords(commonWords).tabs.rankings} action={<ShareList />}>
       <Ranking />
     </Frame>
   );

@@ -3,6 +3,7 @@ import { Image, StyleSheet } from 'react-native';
 
 import { initialsOf } from '@/domain/initials';
 import { SERVER_ORIGIN } from '@/lib/platform/server';
+import { fonts } from '@/lib/theme/fonts';
 import { colors, LOGO_PASTELS, radius } from '@/lib/theme/tokens';
 
 import { Box, Line } from './Lean';
@@ -49,5 +50,5 @@ const discSizes = StyleSheet.create({
 const styles = StyleSheet.create({
   disc: { borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
   image: { borderRadius: radius.pill },
-  initials: { color: colors.page },
+  initials: { ...fonts.semiBold, color: colors.page },
 });

@@ -35,17 +35,13 @@ async function selectEntrants(db: Db, snapshotDay: Day, selection: Selection): P
       'logoId',
       'districtCode',
       'division',
+      'lastPlayedAt',
       'teams.score',
       'teams.wins',
       'teams.matchesPlayed',
     ])
     .select(['past.score as pastScore', 'past.matchesPlayed as pastMatches'])
     .select((eb) => [
-      eb
-        .selectFrom('ledger')
-        .select((inner) => inner.fn.max<string | null>('ledger.playedAt').as('at'))
-        .whereRef('ledger.teamId', '=', 'teams.id')
-        .as('lastPlayedAt'),
       eb('teams.setsWon', '-', eb.ref('teams.setsLost')).as('setDifference'),
       eb('past.setsWon', '-', eb.ref('past.setsLost')).as('pastSetDifference'),
     ])

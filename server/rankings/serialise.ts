@@ -56,7 +56,3 @@ export async function rankingJson(
 /** `encodeTeams`, with other requests served along the way. */
 export const encodeTeamsInSteps = async (teams: readonly Entrant[]): Promise<string> =>
   joinLines(await mapInSteps(teams, encodeTeam));
-
-/** A `CompactTable`, as JSON. */
-export const compactTableJson = async (stamp: TableStamp, teams: readonly Entrant[]): Promise<Buffer> =>
-  Buffer.from(JSON.stringify({ ...stamp, teams: await encodeTeamsInSteps(teams) }));

@@ -78,7 +78,9 @@ describe('order', () => {
     await world.bareTeams(Array.from({ length: 4500 }, (_, index) => `"팀" \\${index}`));
     const names = (await read(reader, ['name'])).flat();
     expect(new Set(names).size).toBe(4500);
-    expect(decodeTeams((await reader.get('/rankings/table')).teams).map((team) => team.name)).toEqual(names);
+    expect(
+      decodeTeams((await reader.get('/rankings/table?format=2')).teams).map((team) => team.name),
+    ).toEqual(names);
   });
 
   it.each([

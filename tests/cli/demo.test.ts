@@ -10,7 +10,7 @@ import { IN_MEMORY, sqliteEngine, sqliteFile } from '@/server/db/sqlite';
 import { buildDemo } from '@/server/demo/build';
 import { generateLeague, MATCH_LENGTH } from '@/server/demo/league';
 import { DEADLINE_JOBS } from '@/server/jobs/deadlines';
-import { verifyLedger } from '@/server/rankings/verify';
+import { verifyLedger } from '@/server/record/verify';
 import { NewTeam } from '@/types/teams';
 
 import { apiClient } from '../support/client';

@@ -1,7 +1,7 @@
 import { beforeEach, expect, it, vi } from 'vitest';
 
 import { SavedTable } from '@/lib/offline/savedTable';
-import { accountStorage } from '@/lib/offline/storage';
+import { accountStorage, READ_KEYS } from '@/lib/offline/storage';
 import { generateLeague } from '@/server/demo/league';
 
 import { fakeStore } from './fakeStore';
@@ -55,14 +55,14 @@ it('drops saved reads to make room, and never the outbox or the last good table'
   await open().save(copyOf(1000, 1));
   const tableBytes = fakeStore.bytes();
   await storage.write('outbox:1', 'unsent');
-  await storage.write('read:/offers', 'x'.repeat(tableBytes));
+  await storage.write(`${READ_KEYS}/offers`, 'x'.repeat(tableBytes));
 
   fakeStore.maxBytes = 2.5 * tableBytes;
   await open().save(copyOf(1000, 2));
   await open().save(copyOf(2000, 3));
 
   expect((await open().load()).stamp.version).toBe(2);
-  expect([await storage.keys('read:'), await storage.read('outbox:1')]).toEqual([[], 'unsent']);
+  expect([await storage.keys(READ_KEYS), await storage.read('outbox:1')]).toEqual([[], 'unsent']);
 });
 
 it('takes a table with one changed character for none, and can then save that version again', async () => {
