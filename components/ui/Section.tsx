@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '@/lib/i18n/words';
+import { italic } from '@/lib/theme/fonts';
 import { space } from '@/lib/theme/tokens';
 
 import { Text } from './Text';
@@ -35,5 +36,5 @@ export function Section({ title, whenEmpty, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   section: { gap: space.gap, marginTop: space.gap },
-  latin: { fontStyle: 'italic', textTransform: 'uppercase', letterSpacing: 0.3 },
+  latin: { ...italic, textTransform: 'uppercase', letterSpacing: 0.3 },
 });

@@ -9,9 +9,6 @@ import { showToast } from '../toast';
 import { useBrowserGuard } from './useBrowserGuard';
 import type { FormStatus } from './useForm';
 
-/** Long enough for a form that has saved to go where it means to, which then replaces a held Back. */
-const SETTLE_MS = 150;
-
 /** Asks before unsaved text is left behind. Leaving during a save waits for it, and is dropped if it fails. */
 export function useLeaveGuard({ isDirty, isBusy, stage }: FormStatus): void {
   const navigation = useNavigation();
@@ -34,11 +31,12 @@ export function useLeaveGuard({ isDirty, isBusy, stage }: FormStatus): void {
 
   useEffect(() => {
     if (!held) return;
+    // A moment later, by when a form that has saved has gone where it means to, in place of the held step.
     const timer = setTimeout(() => {
       if (held.stage() === 'saving') return showToast(wordsNow(commonWords).stillSaving);
       setHeld(undefined);
       if (held.stage() === 'saved') held.leave();
-    }, SETTLE_MS);
+    });
     return () => clearTimeout(timer);
   }, [held, isBusy]);
 }

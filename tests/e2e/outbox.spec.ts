@@ -28,6 +28,7 @@ async function offlineOnMatches(world, phone, team) {
   await goOffline(page);
   await postOffer(page, world, '첫 체육관');
   await expect(byId(page, 'toast')).toContainText('Will send when online');
+  await expect(page).toHaveURL('/matches');
   return page;
 }
 
