@@ -125,3 +125,14 @@ export async function alertSides(
     for (const userId of userIds) told.add(userId);
   }
 }
+
+/** For a host whose division has changed: its offers leave some teams' boards and come onto others'. */
+export async function announceOpenOffers(tx: Tx, teamId: string): Promise<void> {
+  const rows = await tx.db
+    .selectFrom('offers')
+    .selectAll()
+    .where('hostTeamId', '=', teamId)
+    .where('status', '=', 'open')
+    .execute();
+  for (const offer of await completeOffers(tx, rows)) announceToReaders(tx, offer);
+}

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { DAY, HOUR, toIso } from '@/domain/koreaTime';
 
 import { openWorld } from '../support/openWorld';
-import { attempt } from '../support/scenes';
+import { attempt, setDivision } from '../support/scenes';
 import { MAPO, regionOf, SUWON, SWEEP } from '../support/world';
 
 /** My team on 1000, and a rival with one open offer on each score. An offer's venue is its host's score. */
@@ -87,6 +87,18 @@ describe('the Match Board', () => {
     expect(await venues('/offers', await world.person())).not.toContain('제안');
   });
 
+  it("shows a team its own division's offers and those of hosts with none, and any proposal", async () => {
+    const { world, mine, rivals, venues } = await boardOf(1000, 1010, 1020);
+    await setDivision(rivals[1000], 'men');
+    await setDivision(rivals[1010], 'women');
+    expect(await venues('/offers')).toBe('1000 1010 1020');
+
+    await setDivision(mine, 'women');
+    await world.offer(rivals[1000], { venue: '제안', invitedTeamId: mine.id });
+    expect(await venues('/offers')).toBe('제안 1010 1020');
+    expect(await venues('/offers/recommended')).toBe('1010 1020');
+  });
+
   it('measures from whichever of my teams I choose', async () => {
     const { world, mine, rivals, venues } = await boardOf(1000, 1500);
     await world.join(rivals[1500], mine.manager);
@@ -122,6 +134,28 @@ describe('recommendations', () => {
     expect(await venues('/offers/recommended')).toBe('1000');
     world.skip(3 * HOUR);
     expect(await venues('/offers/recommended')).toBe('');
+  });
+
+  it('lead with my own province, among those that qualify', async () => {
+    const { world, mine, rivals, venues } = await boardOf(1100, 1140, 1200);
+    await world.offer(await world.team('수원팀'), { venue: '수원', ...regionOf(SUWON) });
+    await world.offer(rivals[1200], { venue: '먼 점수' });
+    expect(await venues('/offers/recommended')).toBe('1100 1140 수원');
+
+    const venuesIn = async (path) => (await mine.manager.get(path)).recommended.map((offer) => offer.venue);
+    for (const path of ['/home', '/offers?recommended=true'])
+      expect(await venuesIn(path)).toEqual(['1100', '1140', '수원']);
+  });
+
+  it("leave out offers too near my match or the host's, however many come first", async () => {
+    const { world, mine, rivals, venues } = await boardOf(1000, 1010);
+    const [third, fourth] = [await world.team('셋째팀'), await world.team('넷째팀')];
+    const inDays = (days) => ({ startAt: toIso(world.now() + days * DAY) });
+    await world.booked(third, mine, inDays(1));
+    await world.booked(fourth, rivals[1000], inDays(2));
+    for (let count = 0; count < 15; count += 1) await world.offer(rivals[1000], inDays(2));
+    await world.offer(rivals[1010], inDays(1));
+    expect(await venues('/offers/recommended')).toBe('1000 1010');
   });
 
   it('name three different opponents on Home, however many offers the closest has', async () => {

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { DAY, HOUR } from '@/domain/koreaTime';
 
 import { refused } from '../support/openWorld';
-import { pageOf, scoresOf, statusOf, twoTeams } from '../support/scenes';
+import { alertsOf, pageOf, scoresOf, statusOf, twoTeams } from '../support/scenes';
 
 const REASON = '2세트는 우리가 이겼습니다';
 
@@ -46,6 +46,22 @@ describe('a dispute', () => {
       reasons.push((await person.get(`/offers/${result.offerId}`)).result.disputeReason);
     }
     expect(reasons).toEqual([REASON, REASON, REASON, null]);
+  });
+
+  it('alerts the curators, and offers a decision only to one from neither team', async () => {
+    const { world, host, guest } = await twoTeams();
+    const [outsider, insider] = [await world.curator(), await world.curator()];
+    await world.join(guest, insider);
+    const { id, offerId } = await world.entered(host, guest);
+    await guest.manager.post(`/results/${id}/dispute`, { reason: REASON });
+
+    expect(await alertsOf(outsider)).toEqual(['reviewNeeded 강남배구']);
+    const canReview = async (person) => (await person.get(`/offers/${offerId}`)).canReview;
+    expect(await Promise.all([outsider, insider, await world.person()].map(canReview))).toEqual([
+      true,
+      false,
+      false,
+    ]);
   });
 
   it('is on the review list, with its reason, until it is reviewed', async () => {

@@ -23,8 +23,10 @@ it('shows someone with no team only the three open tournaments that close soones
     recommended: [],
   });
   expect(await closing()).toEqual(['0일', '7일']);
+  expect((await curator.get('/home')).moreClosingSoon).toBe(false);
   for (const daysLeft of [5, 4]) await add(daysLeft);
   expect(await closing()).toEqual(['0일', '4일', '5일']);
+  expect((await curator.get('/home')).moreClosingSoon).toBe(true);
 });
 
 it('shows the next booked match to every member, and what awaits an answer to the managers', async () => {

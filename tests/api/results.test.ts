@@ -1,26 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
-import { HOUR, toIso } from '@/domain/koreaTime';
+import { DAY, HOUR, toIso } from '@/domain/koreaTime';
 import { setsFromText } from '@/domain/sets';
 
 import { refused } from '../support/openWorld';
-import { pageOf, scoresOf, statusOf, tally, twoTeams } from '../support/scenes';
+import { enter, matchStarted, pageOf, scoresOf, statusOf, tally, twoTeams } from '../support/scenes';
 import { SWEEP } from '../support/world';
 
-const enter = (team, offerId, sets = SWEEP, fields = {}) =>
-  team.manager.call('POST', `/offers/${offerId}/result`, {
-    teamId: team.id,
-    sets: setsFromText(sets),
-    ...fields,
-  });
 const confirm = (person, result, body?) => person.call('POST', `/results/${result.id}/confirm`, body);
-
-async function matchStarted(fields?) {
-  const scene = await twoTeams();
-  const { id } = await scene.world.booked(scene.host, scene.guest, fields);
-  scene.world.skip(3 * HOUR);
-  return { ...scene, offerId: id };
-}
 
 describe('entering a result', () => {
   it('acceptance check 5: a set of 25-24 is rejected with the 2-point margin message', async () => {
@@ -35,6 +22,18 @@ describe('entering a result', () => {
   it("follows the offer's format", async () => {
     const { host, offerId } = await matchStarted({ format: 'bo5' });
     expect(await enter(host, offerId)).toMatchObject(refused(400, 'match_unfinished'));
+  });
+
+  it("follows the offer's set length", async () => {
+    const { host, offerId } = await matchStarted({ setPoints: 21, decidingSetPoints: 21 });
+    expect((await enter(host, offerId, '25-20 25-20')).body).toMatchObject({
+      code: 'set_overrun',
+      setIndex: 0,
+    });
+    expect((await enter(host, offerId, '21-19 19-21 15-10')).body.message).toBe(
+      'This set is played to 21 points.',
+    );
+    expect((await enter(host, offerId, '21-19 19-21 21-10')).status).toBe(201);
   });
 
   it('is for the two teams of a booked match that has started', async () => {
@@ -67,6 +66,51 @@ describe('entering a result', () => {
     await confirm(guest.manager, (await enter(host, offerId)).body);
     for (const team of [host, guest])
       expect(await enter(team, offerId)).toMatchObject(refused(409, 'result_closed'));
+  });
+});
+
+describe('a result that says what it expects', () => {
+  const LOSS = '25-20 20-25 10-15';
+  const first = { expected: { resultId: null } };
+
+  it("does not replace a co-manager's, until it names that one", async () => {
+    const { host, guest, offerId } = await matchStarted();
+    const { body: loss } = await enter(host, offerId, LOSS, first);
+
+    expect(await enter(host, offerId, SWEEP, first)).toMatchObject({
+      status: 409,
+      body: {
+        code: 'result_changed',
+        message: expect.stringContaining(LOSS),
+        current: { resultId: loss.id },
+      },
+    });
+    expect((await guest.manager.get(`/offers/${offerId}`)).result.id).toBe(loss.id);
+
+    const replacing = { expected: { resultId: loss.id } };
+    expect((await enter(host, offerId, SWEEP, replacing)).status).toBe(201);
+    expect(await enter(host, offerId, '25-10 25-10', replacing)).toMatchObject(
+      refused(409, 'result_changed'),
+    );
+  });
+
+  it('replaces an entry whose reply never came, known by its figures', async () => {
+    const { host, offerId } = await matchStarted();
+    await enter(host, offerId, LOSS, first);
+    const after = (sets) =>
+      enter(host, offerId, SWEEP, { expected: { resultId: null, sets: setsFromText(sets) } });
+    expect(await after('25-1 25-1')).toMatchObject(refused(409, 'result_changed'));
+    expect((await after(LOSS)).status).toBe(201);
+  });
+
+  it('changes nothing but the players when the figures are the same', async () => {
+    const { world, host, offerId } = await matchStarted();
+    const { body: result } = await enter(host, offerId, SWEEP, first);
+    world.skip(HOUR);
+    expect((await enter(host, offerId, SWEEP, { ...first, playerIds: [host.manager.id] })).body).toEqual(
+      result,
+    );
+    expect((await host.manager.get(`/offers/${offerId}`)).appearances).toHaveLength(1);
   });
 });
 
@@ -161,5 +205,57 @@ describe('appearances', () => {
     ]);
     expect(await matchesOf(guest.manager)).toMatchObject([{ teamId: guest.id }]);
     expect(await matchesOf(host.manager)).toEqual([]);
+  });
+
+  it('take a player who has left since the match began, so the result is not lost', async () => {
+    const { world, host, guest, offerId } = await matchStarted();
+    const player = await world.person();
+    const membership = await world.join(host, player);
+    world.skip(HOUR);
+    await player.patch(`/members/${membership.id}`, { status: 'left' });
+
+    await confirm(guest.manager, (await enter(host, offerId, SWEEP, { playerIds: [player.id] })).body);
+    expect((await player.get('/me/matches')).items).toHaveLength(1);
+  });
+
+  it('change only where the sender changed what they saw', async () => {
+    const { world, host, offerId } = await matchStarted();
+    const [a, b, c] = [host.manager, await world.person(), await world.person()];
+    for (const person of [b, c]) await world.join(host, person);
+    await enter(host, offerId, SWEEP, { playerIds: [a.id, b.id] });
+    async function list(playerIds, seen) {
+      const body = { teamId: host.id, playerIds, expected: { playerIds: seen } };
+      const { appearances } = await a.post(`/offers/${offerId}/players`, body);
+      return new Set(appearances.map(({ userId }) => userId));
+    }
+
+    expect(await list([c.id], [])).toEqual(new Set([a.id, b.id, c.id]));
+    expect(await list([a.id], [a.id, b.id])).toEqual(new Set([a.id, c.id]));
+  });
+
+  it('can be listed on disputing', async () => {
+    const { world, host, guest } = await twoTeams();
+    const { id } = await world.entered(host, guest);
+    await guest.manager.post(`/results/${id}/dispute`, { reason: '다릅니다', playerIds: [guest.manager.id] });
+    await (await world.curator()).post(`/results/${id}/review`, { decision: 'confirm' });
+    expect((await guest.manager.get('/me/matches')).items).toHaveLength(1);
+  });
+
+  it('can be listed for 14 days after a result confirms itself', async () => {
+    const { world, host, guest } = await twoTeams();
+    const { offerId } = await world.entered(host, guest);
+    const list = () =>
+      guest.manager.call('POST', `/offers/${offerId}/players`, {
+        teamId: guest.id,
+        playerIds: [guest.manager.id],
+      });
+    expect(await list()).toMatchObject(refused(409, 'players_closed'));
+
+    await world.pass(72 * HOUR);
+    await world.pass(14 * DAY - 1);
+    expect((await list()).status).toBe(200);
+    expect((await guest.manager.get('/me/matches')).items).toHaveLength(1);
+    await world.pass(1);
+    expect(await list()).toMatchObject(refused(409, 'players_closed'));
   });
 });

@@ -1,5 +1,8 @@
+import { HOUR } from '@/domain/koreaTime';
+import { setsFromText } from '@/domain/sets';
+
 import { openWorld } from './openWorld';
-import { GANGNAM, MAPO, SUWON } from './world';
+import { GANGNAM, MAPO, SUWON, SWEEP } from './world';
 
 /** A world with two new teams, `host` and `guest`. */
 export async function twoTeams(options?) {
@@ -40,3 +43,17 @@ export function tally(replies) {
     counts[body?.code ?? status] = (counts[body?.code ?? status] ?? 0) + 1;
   return counts;
 }
+
+/** Enters a result as a team's manager, and gives the whole reply. */
+export const enter = (team, offerId, sets = SWEEP, fields = {}, person = team.manager) =>
+  person.call('POST', `/offers/${offerId}/result`, { teamId: team.id, sets: setsFromText(sets), ...fields });
+
+/** Two teams whose booked match has started. */
+export async function matchStarted(fields?) {
+  const scene = await twoTeams();
+  const { id } = await scene.world.booked(scene.host, scene.guest, fields);
+  scene.world.skip(3 * HOUR);
+  return { ...scene, offerId: id };
+}
+
+export const setDivision = (team, division) => team.manager.patch(`/teams/${team.id}`, { division });
