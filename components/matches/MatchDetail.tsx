@@ -18,6 +18,7 @@ import { divisionText, sideName, whenText } from './offerText';
 import { Scoreboard } from './Scoreboard';
 import { WaitingWrites } from './WaitingWrites';
 import { ReportButton } from '../curator/ReportButton';
+import { MatchRecord } from '../record/MatchRecord';
 import { Screen } from '../shell/Screen';
 import { Card } from '../ui/Card';
 import { ListItem } from '../ui/ListItem';
@@ -97,6 +98,7 @@ function Details({ offer }: { offer: KnownOffer }): ReactNode {
             <ListItem key={teamId} title={sideName(offer, teamId)} detail={playersOf(teamId)} />
           ))}
       </Section>
+      {offer.result?.confirmedAt && <MatchRecord matchId={offer.id} />}
       {offer.status === 'confirmed' && <ReportButton matchId={offer.id} />}
     </>
   );
