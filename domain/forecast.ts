@@ -16,7 +16,7 @@ export interface Forecast {
   loss: Prospect;
 }
 
-const afterMatch = (team: Merit, opponent: Merit, setsWon: number, setsLost: number): Merit => ({
+export const afterMatch = (team: Merit, opponent: Merit, setsWon: number, setsLost: number): Merit => ({
   score: team.score + rate(team, opponent.score, { setsWon, setsLost }).change,
   setDifference: team.setDifference + setsWon - setsLost,
   matchesPlayed: team.matchesPlayed + 1,

@@ -3,12 +3,13 @@ import { join } from 'node:path';
 
 import { describe, expect, test } from 'vitest';
 
-import { DAY } from '@/domain/koreaTime';
+import { DAY, HOUR } from '@/domain/koreaTime';
 import { checkSets, formatOf, setsFromText } from '@/domain/sets';
 import { nameKey } from '@/domain/text';
 import { IN_MEMORY, sqliteEngine, sqliteFile } from '@/server/db/sqlite';
 import { buildDemo } from '@/server/demo/build';
 import { generateLeague, MATCH_LENGTH } from '@/server/demo/league';
+import { demoLeague, finalMerits, leadingClubs } from '@/server/demo/plot';
 import { DEADLINE_JOBS } from '@/server/jobs/deadlines';
 import { verifyLedger } from '@/server/record/verify';
 import { NewTeam } from '@/types/teams';
@@ -45,6 +46,19 @@ describe('the generator', () => {
       share(matches, ({ host, guest }) => teams[host].provinceCode === teams[guest].provinceCode),
     ).toBeGreaterThan(0.8);
   });
+});
+
+test("on any date, the captain's club is near the top, with a winning record and its rival within reach", () => {
+  // The season depends on the weekday and on how many of the day's matches are over.
+  for (let hour = 0; hour < 7 * 24; hour += 5) {
+    const league = demoLeague(2025, Date.parse('2026-09-01T00:00:00Z') + hour * HOUR);
+    const merits = finalMerits(league);
+    const [captain, rival, ...others] = leadingClubs(league).map((index) => merits[index]);
+    expect(others.filter((club) => club.score > captain.score).length).toBeLessThanOrEqual(3);
+    expect(others.length).toBeGreaterThan(10);
+    expect(captain.score).toBeGreaterThan(1030);
+    expect(rival.score - captain.score).toSatisfy((gap) => gap >= 0 && gap <= 20);
+  }
 });
 
 test.each(['2026-09-05T00:01:00+09:00', '2026-09-06T23:59:00+09:00'])(
@@ -95,15 +109,20 @@ test('a newcomer can try the whole loop alone, whatever the real settings are', 
   expect(rows).toHaveLength(320);
   expect(rows.some((row) => row.rank === null)).toBe(true);
   expect(rows.some((row) => row.rank !== null && row.trend === null)).toBe(true);
+  expect(new Set(rows.map((row) => row.division))).toEqual(new Set(['men', 'women', 'mixed', null]));
+  expect(rows.filter((row) => row.dormant)).toHaveLength(4);
   const team = await captain.get(`/teams/${captain.teamId}`);
   expect(team.roster.length).toBeGreaterThanOrEqual(6);
   expect(team.joinRequests).toHaveLength(1);
+  expect(team.divisionRanks.provinceRank).toSatisfy((rank) => rank >= 2 && rank <= 5);
 
   const { items: offers } = await captain.get(`/teams/${captain.teamId}/offers`);
   const awaiting = (step) => offers.find((offer) => offer.awaits === step);
   await captain.post(`/offers/${awaiting('book').id}/book`, { teamId: captain.teamId });
   await captain.post(`/results/${awaiting('answerResult').result.id}/confirm`, {});
-  const sets = setsFromText('25-20 25-20');
+  const climbed = await captain.get(`/teams/${captain.teamId}`);
+  expect(climbed.divisionRanks.provinceRank).toBeLessThan(team.divisionRanks.provinceRank);
+  const sets = setsFromText('21-15 21-15');
   const result = await captain.post(`/offers/${awaiting('enterResult').id}/result`, {
     teamId: captain.teamId,
     sets,
@@ -111,6 +130,9 @@ test('a newcomer can try the whole loop alone, whatever the real settings are', 
   await rival.post(`/results/${result.id}/confirm`, {});
   expect((await captain.get(`/teams/${captain.teamId}`)).wins).toBe(team.wins + 2);
 
+  const kinds = (await curator.get('/reports')).items.map(({ kind }) => kind);
+  expect(new Set(kinds)).toEqual(new Set(['dispute', 'narrow', 'report']));
+  expect(kinds.length).toBeLessThan(7);
   const [dispute] = (await curator.get('/disputes')).items;
   await curator.post(`/results/${dispute.result.id}/review`, { decision: 'void' });
   const { items: tournaments } = await curator.get('/tournaments?from=2000-01-01');
