@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { Kysely } from 'kysely';
 
 import { MINUTE } from '@/domain/koreaTime';
-import { engineFor, Database } from '@/server/db/database';
+import { engineFor, Database, type Work } from '@/server/db/database';
 import { errorCode } from '@/server/db/engine';
 import { CURRENT_FORMAT, formatOfDatabase, refuseNewerFormat } from '@/server/db/migrate';
 import type { Db, Schema } from '@/server/db/schema';
@@ -97,3 +97,9 @@ export async function withCurrentDatabase<T>(
 /** For commands that only read: one snapshot of a database that is neither made nor migrated. */
 export const readDatabase = <T>(location: Location, read: (db: Db) => Promise<T>): Promise<T> =>
   withCurrentDatabase(location, (database) => readSnapshot(database, read));
+
+/** One write, on a database that already holds a league. */
+export async function writeDatabase<T>(location: Location, work: Work<T>): Promise<T> {
+  await requireDatabase(location);
+  return withDatabase(location, (database) => database.write(work, OPERATOR_LOCK_WAIT_MS));
+}

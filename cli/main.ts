@@ -12,6 +12,7 @@ process.stdout.on('error', (error) => {
 
 void run(process.argv.slice(2), {
   env: process.env,
+  language: new Intl.Locale(new Intl.NumberFormat().resolvedOptions().locale).language === 'ko' ? 'ko' : 'en',
   stdout: process.stdout,
   stderr: process.stderr,
   // Worked out here, since only this file lies at the same depth in `cli/` and in the bundle in `dist/`.

@@ -1,4 +1,5 @@
 import { grouped } from '@/domain/numbers';
+import type { Language } from '@/domain/problem';
 
 export interface Output {
   write(text: string): unknown;
@@ -8,6 +9,8 @@ export interface Output {
 /** All that a command takes from its process. */
 export interface Shell {
   env: Record<string, string | undefined>;
+  /** The locale's. The importer and every refusal speak it. */
+  language: Language;
   stdout: Output;
   stderr: Output;
   /** Where the web build is, if there is one. */

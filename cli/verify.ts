@@ -1,4 +1,4 @@
-import { verifyLedger } from '@/server/rankings/verify';
+import { verifyLedger } from '@/server/record/verify';
 import { SetupError } from '@/server/refusal';
 import { readSettings } from '@/server/settings';
 

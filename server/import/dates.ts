@@ -1,6 +1,7 @@
-import { addDays, isDay, koreaDay, type Day } from '@/domain/koreaTime';
+import { addDays, isDay, koreaDay, startOfDay, type Day } from '@/domain/koreaTime';
 
 import { Fault, quote } from './faults';
+import { readTimeOfDay, TIME_OF_DAY } from './timesOfDay';
 
 /** Anything earlier is a mistyped year. */
 const EARLIEST_DAY = '1980-01-01';
@@ -10,9 +11,9 @@ const SPREADSHEET_EPOCH = '1899-12-30';
 
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const ZONED_TIME = /^\d{4}-\d\d-\d\d[t ]\d\d:\d\d(:\d\d(\.\d+)?)? ?(z|utc|[+-]\d\d:?\d\d)$/;
-const TIME = /((?<=\d)t)?(오전|오후)? ?(\d\d?:\d\d(:\d\d(\.\d+)?)?|\d\d?시( ?\d\d?분)?) ?([ap]m)? ?(kst)?$/;
 const WEEKDAY =
   /\([월화수목금토일]\)|[월화수목금토일]요일| [월화수목금토일](?= |$)|\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
+const SERIAL_NUMBER = /^(\d{5})(\.\d+)?$/;
 const PUNCTUATION = /[\s\p{Pd}.,/()'년월일]+/u;
 
 export type DayOrder = 'dayFirst' | 'monthFirst';
@@ -22,7 +23,7 @@ const plain = (text: string): string => text.slice(0, MAX_DATE_LENGTH).normalize
 /** The numbers and month names of a date, without its time and weekday. */
 const partsOf = (text: string): string[] =>
   plain(text)
-    .replace(TIME, '')
+    .replace(TIME_OF_DAY, '')
     .replace(WEEKDAY, '')
     .replace(/^(\d\d) ?년/, '20$1 ')
     .replace(/^(\d{4})(\d\d)(\d\d)\b/, '$1 $2 $3')
@@ -51,11 +52,15 @@ export function dayOrderOf(dates: Iterable<string>): DayOrder | undefined {
   return proven.size === 1 ? [...proven][0] : undefined;
 }
 
+/** The moment of a date that states its time zone, and else NaN. */
+const zonedTime = (text: string): number =>
+  ZONED_TIME.test(plain(text)) ? Date.parse(plain(text).toUpperCase()) : NaN;
+
 /** Every day that the text may mean. */
 function meanings(text: string, order: DayOrder | undefined): Day[] {
-  const moment = ZONED_TIME.test(plain(text)) ? Date.parse(plain(text).toUpperCase()) : NaN;
+  const moment = zonedTime(text);
   if (!Number.isNaN(moment)) return isDay(plain(text).slice(0, 10)) ? [koreaDay(moment)] : [];
-  if (/^\d{5}(\.\d+)?$/.test(text)) return [addDays(SPREADSHEET_EPOCH, parseInt(text, 10))];
+  if (SERIAL_NUMBER.test(text)) return [addDays(SPREADSHEET_EPOCH, parseInt(text, 10))];
 
   const parts = partsOf(text);
   const [first = '', second = '', third = ''] = parts;
@@ -69,11 +74,45 @@ function meanings(text: string, order: DayOrder | undefined): Day[] {
 
 /** The Korean day that a cell names. A date that could be two days is refused, never guessed. */
 export function readDay(text: string, today: Day, order?: DayOrder): Day | Fault {
-  if (text === '') return new Fault('The date is empty. Every row needs its own, also under a merged cell.');
+  if (text === '') return new Fault({ en: 'The date is empty.', ko: '날짜가 비어 있습니다.' });
   const [day, otherDay] = meanings(text, order);
   if (!day)
-    return new Fault(`The date ${quote(text)} cannot be read. Write it as 2025-03-01, with its whole year.`);
-  if (otherDay) return new Fault(`The date ${quote(text)} is ambiguous. Write ${day} or ${otherDay}.`);
-  if (day < EARLIEST_DAY) return new Fault(`The date ${day} is before ${EARLIEST_DAY}. Check its year.`);
-  return day > today ? new Fault(`The date ${day} is in the future.`) : day;
+    return new Fault({
+      en: `The date ${quote(text)} cannot be read. Write it as 2025-03-01, with its whole year.`,
+      ko: `날짜를 읽을 수 없습니다: ${quote(text)}. 2025-03-01처럼 연도를 네 자리로 적으세요.`,
+    });
+  if (otherDay)
+    return new Fault({
+      en: `The date ${quote(text)} is ambiguous. Write ${day} or ${otherDay}.`,
+      ko: `날짜가 두 가지로 읽힙니다: ${quote(text)}. ${day}, ${otherDay} 중 하나로 적으세요.`,
+    });
+  if (day < EARLIEST_DAY)
+    return new Fault({
+      en: `The date ${day} is before ${EARLIEST_DAY}. Check its year.`,
+      ko: `${EARLIEST_DAY} 이전의 날짜입니다: ${day}. 연도를 확인하세요.`,
+    });
+  if (day <= today) return day;
+  return new Fault({ en: `The date ${day} is in the future.`, ko: `아직 오지 않은 날짜입니다: ${day}.` });
+}
+
+export interface Moment {
+  day: Day;
+  /** The time of play, or the start of the day where none is given. */
+  time: number;
+}
+
+/** The day that a cell names, with the time of day if it gives one. */
+export function readMoment(text: string, today: Day, order?: DayOrder): Moment | Fault {
+  const day = readDay(text, today, order);
+  if (day instanceof Fault) return day;
+  const zoned = zonedTime(text);
+  if (!Number.isNaN(zoned)) return { day, time: zoned };
+
+  const written = SERIAL_NUMBER.exec(text)?.[2] ?? TIME_OF_DAY.exec(plain(text))?.[0];
+  const sinceMidnight = written === undefined ? 0 : readTimeOfDay(written);
+  if (sinceMidnight !== null) return { day, time: startOfDay(day) + sinceMidnight };
+  return new Fault({
+    en: `The time in ${quote(text)} cannot be read. Write it as 14:30.`,
+    ko: `시각을 읽을 수 없습니다: ${quote(text)}. 14:30처럼 적으세요.`,
+  });
 }

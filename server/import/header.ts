@@ -2,70 +2,93 @@ import Papa from 'papaparse';
 
 import { nameKey } from '@/domain/text';
 
-import { SetupError } from '../refusal';
-import { quote } from './faults';
+import { fileRefusal, quote, type Wording } from './faults';
 import type { TextFile } from './textFile';
 
-export interface Column {
-  /** English, Korean, then other spellings. Where a file has two of them, the earlier is meant. */
-  titles: readonly string[];
-  /** The titles of several columns that together stand in for this one. */
-  parts?: RegExp;
+/** A column's titles: English, Korean, then other spellings. Where a file has two, the earlier is meant. */
+export type Spellings = readonly string[];
+
+const DELIMITERS = [',', '\t', ';', '|'];
+const MAX_HEADER_ROW = 50;
+const MAX_HEADER_OFFSET = 100_000;
+
+/** Letters and digits alone, so that `Host_Team` and `시·도` match. */
+export const lettersOf = (title: string): string => nameKey(title).replace(/[^\p{L}\d]/gu, '');
+
+/** The same without a hint in brackets, as in `날짜 (년-월-일)`. */
+export const titleKey = (title: string): string => lettersOf(nameKey(title).replace(/\([^()]*\)/g, ''));
+
+/** A row that may be the header. It remembers what was asked of it in vain, for the message. */
+export class Titles {
+  readonly keys: string[];
+  readonly missing: Spellings[] = [];
+  /** A title that was asked for and that two columns have. */
+  repeated?: string;
+
+  constructor(readonly cells: string[]) {
+    this.keys = cells.map(titleKey);
+  }
+
+  /** Every column that has one of these titles, in the order of the spellings. */
+  all(spellings: Spellings): number[] {
+    const wanted = new Set(spellings.map(titleKey));
+    return [...wanted].flatMap((key) => this.keys.flatMap((own, position) => (own === key ? position : [])));
+  }
+
+  optional(spellings: Spellings): number | undefined {
+    const [position, next] = this.all(spellings);
+    if (position !== undefined && next !== undefined && this.keys[position] === this.keys[next])
+      this.repeated ??= this.cells[next];
+    return position;
+  }
+
+  required(spellings: Spellings): number {
+    const position = this.optional(spellings);
+    if (position === undefined) this.missing.push(spellings);
+    return position ?? -1;
+  }
 }
 
-export interface Header<Name extends string> {
+export interface Header<Columns> {
   delimiter: string;
   /** Counted from 0 among the file's rows. */
   rowIndex: number;
   cells: string[];
-  /** The cells that hold each column. */
-  positions: Record<Name, number[]>;
+  columns: Columns;
 }
 
-const DELIMITERS = [',', '\t', ';', '|'];
-const HEADER_WITHIN_ROWS = 50;
-const HEADER_WITHIN_CHARACTERS = 100_000;
-
-/** Letters and digits alone, without a hint in brackets: `Host_Team`, `시·도` and `날짜 (년-월-일)` all match. */
-const titleKey = (title: string): string => nameKey(title).replace(/\([^()]*\)|[^\p{L}\d]/gu, '');
-
-const positionsWhere = (keys: string[], isMatch: (key: string) => boolean): number[] =>
-  keys.flatMap((key, index) => (isMatch(key) ? [index] : []));
-
-function positionsOf({ titles, parts }: Column, keys: string[]): number[] {
-  const partPositions = positionsWhere(keys, (key) => parts?.test(key) ?? false);
-  const numberOf = (position: number): number => Number(keys[position]?.replace(/\D/g, ''));
-  if (partPositions.length > 1) return partPositions.sort((a, b) => numberOf(a) - numberOf(b));
-  const title = titles.map(titleKey).find((key) => keys.includes(key));
-  return positionsWhere(keys, (key) => key === title);
+function missingColumns(missing: readonly Spellings[]): Wording {
+  return {
+    en: `The header row must name these columns: ${missing.map(([en, ko]) => `${en} (${ko})`).join(', ')}.`,
+    ko: `제목 행에 다음 열이 있어야 합니다: ${missing.map(([en, ko]) => `${ko}(${en})`).join(', ')}.`,
+  };
 }
 
 /**
- * The first row that names every column. It also settles the separator, which a title row or a
+ * The first row that names every required column. It also settles the separator, which a title row or a
  * `sep=` line above it would lead a guess astray on.
  */
-export function findHeader<Name extends string>(file: TextFile, columns: Record<Name, Column>): Header<Name> {
-  const names = Object.keys(columns) as Name[];
-  const top = file.text.slice(0, HEADER_WITHIN_CHARACTERS);
-  let fewestMissing = names;
+export function findHeader<Columns>(
+  file: TextFile,
+  findColumns: (titles: Titles) => Columns,
+): Header<Columns> {
+  const top = file.text.slice(0, MAX_HEADER_OFFSET);
+  let nearest = new Titles([]);
+  findColumns(nearest);
 
   for (const delimiter of DELIMITERS) {
-    const rows = Papa.parse<string[]>(top, { delimiter, newline: '\n', preview: HEADER_WITHIN_ROWS }).data;
+    const rows = Papa.parse<string[]>(top, { delimiter, newline: '\n', preview: MAX_HEADER_ROW }).data;
     for (const [rowIndex, cells] of rows.entries()) {
-      const keys = cells.map(titleKey);
-      const positions = {} as Record<Name, number[]>;
-      for (const name of names) positions[name] = positionsOf(columns[name], keys);
-
-      const missing = names.filter((name) => positions[name].length === 0);
-      if (missing.length < fewestMissing.length) fewestMissing = missing;
-      if (missing.length > 0) continue;
-
-      const used = names.flatMap((name) => positions[name]);
-      const twin = used.find((position) => keys.indexOf(keys[position] ?? '') !== position);
-      if (twin === undefined) return { delimiter, rowIndex, cells, positions };
-      throw new SetupError(`${file.name}: Two columns are titled ${quote(cells[twin] ?? '')}. Rename one.`);
+      const titles = new Titles(cells);
+      const columns = findColumns(titles);
+      if (titles.missing.length < nearest.missing.length) nearest = titles;
+      if (titles.missing.length > 0) continue;
+      if (titles.repeated === undefined) return { delimiter, rowIndex, cells, columns };
+      throw fileRefusal(file.name, {
+        en: `Two columns are titled ${quote(titles.repeated)}. Rename one.`,
+        ko: `제목이 ${quote(titles.repeated)}인 열이 둘 있습니다. 하나의 제목을 바꾸세요.`,
+      });
     }
   }
-  const wanted = fewestMissing.map((name) => `${name} (${columns[name].titles[1]})`).join(', ');
-  throw new SetupError(`${file.name}: The header row must name these columns: ${wanted}.`);
+  throw fileRefusal(file.name, missingColumns(nearest.missing));
 }

@@ -1,76 +1,103 @@
-import { startOfDay, type Day } from '@/domain/koreaTime';
-import { nameKey } from '@/domain/text';
-import type { NewTeam } from '@/types/teams';
+import type { Day } from '@/domain/koreaTime';
+import { scoreFromText } from '@/domain/matchScore';
 
-import { audit, OPERATOR } from '../audit';
-import { refuseFaults } from './faults';
-import { clashOf, loadKnownTeams, type KnownTeams } from './knownTeams';
-import type { MatchesFile, TeamName } from './matchesFile';
-import { findNewMatches } from './newMatches';
+import { refuseFaults, type Wording } from './faults';
+import { KnownTeams } from './knownTeams';
+import { findLikelyCorrections } from './likelyCorrections';
+import { importTeams } from './listedTeams';
+import { resultOf, type MatchesFile, type SheetMatch } from './matchesFile';
+import { findRecorded } from './recordedMatches';
+import { soundRowsByDay } from './rowTeams';
+import { describeResult, settleCorrections } from './sheetCorrections';
 import type { TeamsFile } from './teamsFile';
+import { audit, OPERATOR } from '../audit';
 import type { Tx } from '../db/database';
-import { confirmMatches } from '../rankings/ledger';
-import { insertTeams } from '../teams/teams';
-import { chunksOf, STATEMENT_ROWS } from '../util/chunks';
+import { changeRecord } from '../record/changeRecord';
+import type { RecordChange } from '../record/changes';
+
+/** Past this many, new rows are listed by their lines alone. */
+const MAX_DESCRIBED_ROWS = 100;
+const NEW_MATCH: Wording = { en: 'New.', ko: '새 경기입니다.' };
+
+export interface ImportOptions {
+  /** With a reason, rows that look like corrections are applied. Without one, they are refused. */
+  correctionReason?: string;
+  /** Whether the remarks also list the new rows. */
+  listsNew?: boolean;
+  onProgress?: (done: number) => void;
+}
 
 export interface ImportReport {
   teams: { added: number; alreadyThere: number };
-  matches: { added: number; alreadyThere: number; firstDay?: Day; lastDay?: Day };
+  matches: { added: number; corrected: number; alreadyThere: number; firstDay?: Day; lastDay?: Day };
 }
 
-/** A team that was imported before is left as it is: its managers may have renamed or moved it. */
-function findNewTeams({ teams, faults }: TeamsFile, known: KnownTeams): NewTeam[] {
-  return [...teams].flatMap(([key, { line, name, team }]) => {
-    if (known.imported.has(key)) return [];
-    faults.add(line, clashOf(known, name, key));
-    return team ?? [];
-  });
+/** Made one at a time, so that a large file's matches are never all in memory in full. */
+function* changesOf(repairs: RecordChange[], added: SheetMatch[], now: number): Generator<RecordChange> {
+  yield* repairs;
+  for (const { host, guest, score, moment } of added) {
+    yield {
+      kind: 'add',
+      hostTeamId: host.teamId,
+      guestTeamId: guest.teamId,
+      score: scoreFromText(score),
+      // A match of today that was played ahead of its time must not come after results confirmed later.
+      playedAt: Math.min(moment.time, now),
+    };
+  }
 }
 
-async function addTeams(tx: Tx, teams: NewTeam[], known: KnownTeams): Promise<void> {
-  const ids = await insertTeams(tx, teams, OPERATOR);
-  const names = teams.map((team, index) => ({ nameKey: nameKey(team.name), teamId: ids[index] as string }));
-  for (const batch of chunksOf(names, STATEMENT_ROWS))
-    await tx.db.insertInto('importedNames').values(batch).execute();
-  for (const name of names) known.imported.set(name.nameKey, { id: name.teamId, lastDay: null });
+function listRows({ rows, log }: MatchesFile, known: KnownTeams, listsNew = false): void {
+  let described = 0;
+  for (const row of rows) {
+    if (row.remark) log.remarks.add(row.line, row.remark);
+    if (row.remark || !listsNew || row.host.teamId === row.guest.teamId) continue;
+    described += 1;
+    const text = described <= MAX_DESCRIBED_ROWS && describeResult(row.moment.day, resultOf(row), known);
+    log.remarks.add(row.line, text ? { en: `New: ${text}.`, ko: `새 경기: ${text}` } : NEW_MATCH);
+  }
 }
 
-/** Adds what is new in the two files, or refuses with every row that is at fault. */
+/**
+ * Adds what is new in the two files, and leaves a remark in their logs on every row that it does not add.
+ * If any row is at fault it refuses, which undoes the write.
+ */
 export async function importLeague(
   tx: Tx,
   teamsFile: TeamsFile,
   matchesFile: MatchesFile,
-  onProgress?: (done: number, total: number) => void,
+  { correctionReason, listsNew, onProgress }: ImportOptions = {},
 ): Promise<ImportReport> {
-  const known = await loadKnownTeams(tx.db);
-  const teams = findNewTeams(teamsFile, known);
-  const rows = await findNewMatches(tx.db, matchesFile, teamsFile, known);
-  refuseFaults([teamsFile.faults, matchesFile.faults]);
-
-  await addTeams(tx, teams, known);
-  const idOf = ({ key }: TeamName): string => known.imported.get(key)?.id ?? '';
-  const matches = rows.map(({ day, host, guest, sets }) => {
-    const time = startOfDay(day);
-    return {
-      hostTeamId: idOf(host),
-      guestTeamId: idOf(guest),
-      sets,
-      offerId: null,
-      playedAt: time,
-      confirmedAt: time,
-    };
+  const known = await KnownTeams.load(tx.db);
+  const teams = await importTeams(tx, teamsFile, known);
+  const days = soundRowsByDay(matchesFile, known, teams);
+  const { listed, completions } = await findRecorded(tx.db, days);
+  const alreadyThere = listed.size;
+  const likely = await findLikelyCorrections(tx.db, days, listed, known);
+  const corrections = await settleCorrections(tx, likely, {
+    log: matchesFile.log,
+    known,
+    reason: correctionReason,
   });
-  await confirmMatches(tx, matches, (done) => onProgress?.(done, matches.length));
+  refuseFaults([teamsFile.log.faults, matchesFile.log.faults]);
+  listRows(matchesFile, known, listsNew);
+
+  const added = [...days.values()].flatMap((rows) => rows.filter((row) => !row.remark));
+  await changeRecord(tx, changesOf([...completions, ...corrections], added, tx.now), onProgress);
 
   const report: ImportReport = {
-    teams: { added: teams.length, alreadyThere: teamsFile.teams.size - teams.length },
+    teams: { added: teams.added, alreadyThere: teams.alreadyThere },
     matches: {
-      added: rows.length,
-      alreadyThere: matchesFile.rows.length - rows.length,
-      firstDay: rows[0]?.day,
-      lastDay: rows.at(-1)?.day,
+      added: added.length,
+      corrected: corrections.length,
+      alreadyThere,
+      firstDay: added[0]?.moment.day,
+      lastDay: added.at(-1)?.moment.day,
     },
   };
-  if (teams.length + rows.length > 0) await audit(tx, OPERATOR, 'import', '', report);
+  if (teams.added + added.length + corrections.length + completions.length > 0) {
+    const correctedIds = corrections.map(({ matchId }) => matchId);
+    await audit(tx, OPERATOR, 'import', '', { ...report, correctedIds, reason: correctionReason });
+  }
   return report;
 }

@@ -75,9 +75,28 @@ function regionsNamed(name: string): string[] {
 }
 
 function onlyRegion(name: string, codes: string[]): string | Fault {
-  if (codes.length <= 1) return codes[0] ?? new Fault(`Unknown region ${quote(name)}.`);
-  const choices = codes.map((code) => placeName(code, 'ko')).join(' or ');
-  return new Fault(`The region ${quote(name)} is ambiguous. Write ${choices}.`);
+  if (codes.length <= 1)
+    return (
+      codes[0] ??
+      new Fault({ en: `Unknown region ${quote(name)}.`, ko: `알 수 없는 지역입니다: ${quote(name)}.` })
+    );
+  const choices = codes.map((code) => placeName(code, 'ko'));
+  return new Fault({
+    en: `The region ${quote(name)} is ambiguous. Write ${choices.join(' or ')}.`,
+    ko: `${quote(name)}에 해당하는 지역이 여럿입니다. ${choices.join(', ')} 중 하나로 적으세요.`,
+  });
+}
+
+/** A province stands for its district only where it has just one. */
+function asDistrict(name: string, code: string | Fault): string | Fault {
+  if (code instanceof Fault || code !== provinceOf(code)) return code;
+  return (
+    soleDistrictOf(code) ??
+    new Fault({
+      en: `The region ${quote(name)} needs its district.`,
+      ko: `${quote(name)}의 시·군·구도 적어야 합니다.`,
+    })
+  );
 }
 
 /** The code of a province or district, from its code or its Korean, English or former name. */
@@ -88,16 +107,33 @@ export function readDistrict(province: string, district: string): string | Fault
   indexes ??= buildIndexes();
   const provinceCodesOf = (name: string): string[] => [...(indexes?.provinces.get(regionKey(name)) ?? [])];
   const [provinceCode] = provinceCodesOf(province);
-  if (regionKey(province) !== '' && !provinceCode) return new Fault(`Unknown province ${quote(province)}.`);
+  if (regionKey(province) !== '' && !provinceCode)
+    return new Fault({
+      en: `Unknown province ${quote(province)}.`,
+      ko: `알 수 없는 시·도입니다: ${quote(province)}.`,
+    });
 
   const name = `${province} ${district}`.trim();
-  if (regionKey(name) === '') return new Fault('The province and district are empty.');
+  if (regionKey(name) === '')
+    return new Fault({ en: 'The province and district are empty.', ko: '시·도와 시·군·구가 비어 있습니다.' });
   const named = provinceCode && regionKey(district) === '' ? [provinceCode] : regionsNamed(name);
   // The district's cell may repeat its province: `서울 강남구`.
   const inProvince = (): string[] =>
     regionsNamed(district).filter((code) => provinceOf(code) === provinceCode);
-  const code = onlyRegion(name, named.length > 0 ? named : inProvince());
-  if (code instanceof Fault || code !== provinceOf(code)) return code;
+  return asDistrict(name, onlyRegion(name, named.length > 0 ? named : inProvince()));
+}
 
-  return soleDistrictOf(code) ?? new Fault(`The region ${quote(name)} needs its district.`);
+/** A province, a city and its ward. */
+const MAX_REGION_WORDS = 3;
+const BEFORE_REGION = /^(\(?(우\)? ?)?\d{3}-?\d{2,3}\)?\s+)?(대한민국\s+)?/;
+
+/** A district's code from an address, which starts with it: `(04000) 서울특별시 마포구 가상로 1`. */
+export function readAddress(address: string): string | Fault {
+  const words = address.replace(BEFORE_REGION, '').split(/[\s,/>]+/, MAX_REGION_WORDS);
+  for (let count = words.length; count > 0; count -= 1) {
+    const name = words.slice(0, count).join(' ');
+    const codes = regionsNamed(name);
+    if (codes.length > 0) return asDistrict(address, onlyRegion(name, codes));
+  }
+  return readDistrict('', address);
 }

@@ -1,13 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { isDay } from '@/domain/koreaTime';
+import { isDay, toIso } from '@/domain/koreaTime';
+import { checkScore, scoreToText } from '@/domain/matchScore';
 import { findRegion, placeName, provinceOf, REGIONS } from '@/domain/regions';
-import { setsToText } from '@/domain/sets';
-import { dayOrderOf, readDay } from '@/server/import/dates';
+import { dayOrderOf, readDay, readMoment } from '@/server/import/dates';
+import { divisionOfLabel } from '@/server/import/divisionLabels';
 import { Fault } from '@/server/import/faults';
-import { readDistrict, readRegion } from '@/server/import/regionNames';
-import { readSets } from '@/server/import/setScores';
+import { readAddress, readDistrict, readRegion } from '@/server/import/regionNames';
+import { readScore } from '@/server/import/setScores';
 
 const TODAY = '2026-09-01';
 
@@ -55,7 +56,7 @@ describe('dates', () => {
     ['2026-09-02', 'in the future'],
     ['', 'empty'],
   ])('%j is refused', (text, cause) => {
-    expect(readDay(text, TODAY).cause).toContain(cause);
+    expect(readDay(text, TODAY).cause.en).toContain(cause);
   });
 
   test('another row settles the order of day and month, unless rows disagree', () => {
@@ -66,7 +67,39 @@ describe('dates', () => {
   });
 });
 
+test.each([
+  ['2025-03-01', '00:00'],
+  ['2025-03-01 09:05', '09:05'],
+  ['2025-03-01T23:30:00', '23:30'],
+  ['2025-03-01 2:30:00 PM', '14:30'],
+  ['2025-03-01 12:00:00 AM', '00:00'],
+  ['2025-03-01 2pm', '14:00'],
+  ['2025-03-01 2:30', '14:30'],
+  ['2025-03-01 02:30', '02:30'],
+  ['2025. 3. 1. 오후 12:10:00', '12:10'],
+  ['2025년 3월 1일 (토) 오후 2시 반', '14:30'],
+  ['2025-03-01 14:00~16:00', '14:00'],
+  ['2025-03-01T01:00:00Z', '10:00'],
+  ['45717.75', '18:00'],
+])('%s is at %s in Korea', (text, time) => {
+  expect(toIso(readMoment(text, TODAY).time)).toBe(toIso(Date.parse(`2025-03-01T${time}+09:00`)));
+});
+
+test.each([
+  ['men', ['남자부', '남자 3부', '남', '남성클럽부', '아버지부', "Men's", 'MALE']],
+  ['women', ['여자부', '여성부', '어머니부', '여', '여 2부', "Women's", 'female']],
+  ['mixed', ['혼성', '혼성부', '남녀 혼성', 'Mixed', 'co-ed']],
+  [null, ['관공서부', '장년부', '3부', '남부리그', '여수', '남자·여자', '']],
+])('labels that name %s', (division, labels) => {
+  expect(labels.map(divisionOfLabel)).toEqual(labels.map(() => division));
+});
+
 describe('sets', () => {
+  test.each(['21-16 16-21 21-19', '21-23 21-14 15-12', '15-9 15-13', '25-20 23-25 25-20', '3-1', '0-2'])(
+    '%s needs no flag',
+    (text) => expect(scoreToText(readScore(text))).toBe(text),
+  );
+
   test.each([
     '25-20 23-25 15-12',
     '25:20, 23:25, 15:12',
@@ -74,22 +107,27 @@ describe('sets', () => {
     '25 - 20\n23 - 25\n15 - 12',
     '２５：２０ ２３：２５ １５：１２',
     '2:1 (25-20, 23-25, 15-12)',
+    '25-20 23-25 15-12 (2-1)',
+    '25:20:00 23:25:00 15:12:00',
+    '25-20,23-25,15-12,0-0,NA',
+    '1세트 25-20, 2세트 23-25, 3세트 15-12',
   ])('%j is read', (text) => {
-    expect(setsToText(readSets(text))).toBe('25-20 23-25 15-12');
+    expect(scoreToText(readScore(text))).toBe('25-20 23-25 15-12');
   });
 
   test.each([
     ['25-24 25-20', 'at set 1: A set must be won by a 2-point margin'],
-    ['21-15 21-10', 'played to 25'],
+    ['25-15 21-10', 'played to 25'],
     ['25-20', 'The winner needs 2 sets'],
-    ['25-20 23-25 25-20', 'at set 3'],
-    ['3-1', "Give each set's points"],
+    ['25-20 23-25 21-10', 'at set 3'],
+    ['1-1', 'A match ends 2-0'],
+    ['Nov-25 25-20', 'turned a score into a date'],
     ['2-0 (20-25 20-25)', 'add up to 0-2'],
     ['25-20 25-20 기권', 'cannot be read'],
     ['25-2025-20', 'cannot be read'],
     ['', 'cannot be read'],
   ])('%j is refused', (text, cause) => {
-    expect(readSets(text).cause).toContain(cause);
+    expect(readScore(text).cause.en).toContain(cause);
   });
 });
 
@@ -125,10 +163,19 @@ describe('regions', () => {
     expect(readDistrict(province, district)).toBe(code);
   });
 
+  test.each([
+    ['(04000) 서울 마포구 가상로 1', '11440'],
+    ['경기도 수원시 장안구 가상로 1', '41110'],
+    ['세종특별자치시 가상대로 1', '36110'],
+    ['마포구 가상동', '11440'],
+  ])('the address %j is in %s', (address, code) => {
+    expect(readAddress(address)).toBe(code);
+  });
+
   test('the former Gwangju is not the city in Gyeonggi', () => {
     for (const province of ['광주광역시', '광주시', '광주'])
       expect(placeName(readDistrict(province, '서구'), 'ko')).toBe('전남광주 서구');
-    expect(readDistrict('광주시', '').cause).toContain('needs its district');
+    expect(readDistrict('광주시', '').cause.en).toContain('needs its district');
     expect([readRegion('광주'), readRegion('광주시')]).toEqual(['12', '41610']);
   });
 
@@ -140,7 +187,7 @@ describe('regions', () => {
     ['서울', '', 'needs its district'],
     ['', '', 'empty'],
   ])('%j, %j is refused', (province, district, cause) => {
-    expect(readDistrict(province, district).cause).toContain(cause);
+    expect(readDistrict(province, district).cause.en).toContain(cause);
   });
 });
 
@@ -167,9 +214,9 @@ test('any text gives a sound value or a fault', () => {
   const texts = fc.oneof(fc.string({ unit: 'binary' }), fc.string({ unit: pieces, maxLength: 14 }));
   fc.assert(
     fc.property(texts, texts, (text, other) => {
-      const [day, sets, code] = [readDay(text, TODAY), readSets(text), readDistrict(text, other)];
+      const [day, sets, code] = [readDay(text, TODAY), readScore(text), readDistrict(text, other)];
       expect(day instanceof Fault || (isDay(day) && day <= TODAY)).toBe(true);
-      expect(sets instanceof Fault || sets.length >= 2).toBe(true);
+      expect(sets instanceof Fault || checkScore(sets) === null).toBe(true);
       expect(code instanceof Fault || findRegion(code).parentCode !== null).toBe(true);
     }),
     { numRuns: 2000 },

@@ -4,10 +4,13 @@ import { createServer } from 'node:net';
 
 import { expect, onTestFinished, test } from 'vitest';
 
-import { withDatabase } from '@/cli/database';
+import { withDatabase, withUnmigrated } from '@/cli/database';
+import { formatOfDatabase } from '@/server/db/migrate';
 import { sqliteFile } from '@/server/db/sqlite';
 
+import { TEAMS } from './samples';
 import { failsWith, openTerminal, spawnVolleyrank, testFolder, volleyrank } from '../support/command';
+import { releasedWorldUnderTest } from '../support/released';
 
 /** A port of our own that hangs up on everyone. */
 async function deadEnd() {
@@ -25,6 +28,12 @@ test.each([
   'verify',
   'grant',
   'grant manager',
+  'revoke manager',
+  'matches',
+  'void',
+  'correct',
+  'merge',
+  'link',
   'backup',
   'copy-to-postgres',
 ])('%s explains itself', async (command) => {
@@ -45,6 +54,16 @@ test('commands that only read make no database', async () => {
   const terminal = await openTerminal();
   for (const command of ['rankings', 'verify', 'rankings'])
     expect(await terminal.run(command)).toEqual(failsWith('There is no league'));
+});
+
+test('commands that only read leave a database of the last format as it is', async () => {
+  const released = await releasedWorldUnderTest();
+  onTestFinished(released.remove);
+  const terminal = await openTerminal({ env: released.options.env });
+  for (const args of [['rankings'], ['verify'], ['matches', '한강']])
+    expect(await terminal.run(...args)).toEqual(failsWith('has format 1'));
+  expect(await terminal.import({ teams: TEAMS }, '--dry-run')).toEqual(failsWith('has format 1'));
+  expect(await withUnmigrated(terminal.env, formatOfDatabase)).toBe(1);
 });
 
 test('a database from a newer release is refused', async () => {

@@ -59,3 +59,49 @@ test('a bad contact, an unknown team and a name that two teams have had are refu
   await world.team('한강');
   expect(await terminal.run('grant', 'manager', 'a@example.com', '한강')).toEqual(failsWith('Give its id'));
 });
+
+test('revoking undoes each grant, and is audited', async () => {
+  const world = await openWorld();
+  const terminal = await openTerminal({ env: world.env });
+  await terminal.import({ teams: TEAMS });
+  const person = await world.person();
+  for (const verb of ['grant', 'revoke']) {
+    await terminal.run(verb, 'curator', person.contact);
+    await terminal.run(verb, 'manager', person.contact, '한강');
+  }
+  const { role, memberships } = await person.get('/me');
+  expect(role).toBe('user');
+  expect(memberships.filter(({ status }) => status === 'active')).toEqual([]);
+  expect((await terminal.run('revoke', 'curator', person.contact)).out).toContain('is not a curator');
+  expect((await terminal.run('revoke', 'manager', person.contact, '한강')).out).toContain('is not a manager');
+  expect(await terminal.run('revoke', 'curator', 'nobody@example.com')).toEqual(failsWith('No account'));
+  const log = await world
+    .db()
+    .selectFrom('auditLog')
+    .select('action')
+    .where('action', 'like', 'revoke%')
+    .orderBy('action')
+    .execute();
+  expect(log).toEqual([{ action: 'revokeCurator' }, { action: 'revokeManager' }]);
+});
+
+test('a team that people rely on keeps its last manager', async () => {
+  const world = await openWorld();
+  const terminal = await openTerminal({ env: world.env });
+  await terminal.import({ teams: TEAMS });
+  const [founded, captain, player] = [
+    await world.team('마포배구'),
+    await world.person(),
+    await world.person(),
+  ];
+  expect(await terminal.run('revoke', 'manager', founded.manager.contact, founded.id)).toEqual(
+    failsWith('last manager'),
+  );
+
+  await terminal.run('grant', 'manager', captain.contact, '한강');
+  await world.join({ id: (await captain.get('/me')).memberships[0].teamId, manager: captain }, player);
+  expect(await terminal.run('revoke', 'manager', captain.contact, '한강')).toEqual(failsWith('last manager'));
+  await terminal.run('grant', 'manager', player.contact, '한강');
+  expect((await terminal.run('revoke', 'manager', captain.contact, '한강')).code).toBe(0);
+  expect((await captain.get('/me')).memberships).toMatchObject([{ role: 'member', status: 'active' }]);
+});

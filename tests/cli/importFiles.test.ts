@@ -80,7 +80,7 @@ test.each([
   ['a column twice', { teams: csv('name,province,district,Name') }, 'Two columns are titled "Name"'],
   ['nothing in it', { teams: '' }, 'must name these columns'],
   ['a workbook in it', { teams: Buffer.from('504b030414000600', 'hex') }, 'Save its sheet as CSV'],
-  ['too many rows', { teams: TEAMS + 'a,,,x\n'.repeat(TEAMS_LAYOUT.maxRows) }, 'at most 200000 rows'],
+  ['too many rows', { teams: TEAMS + 'a,,,x\n'.repeat(TEAMS_LAYOUT.maxRows) }, 'at most 200,000 rows'],
 ])('a file with %s is refused with its cause', async (_, files, cause) => {
   const terminal = await openTerminal();
   expect(await terminal.import(files)).toMatchObject({ code: 1, err: expect.stringContaining(cause) });

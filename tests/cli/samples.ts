@@ -16,3 +16,19 @@ export const TABLE = [
   ['2', '똠방 VC', '962', '0-2', '-4', '0', '경기 수원시'],
   ['-', '갈매기', '1000', '0-0', '0', '부산 중구'],
 ];
+
+/** Each ranked team's score and record, as `1020 1-0`. */
+export const recordsOf = async (terminal, ...args) =>
+  Object.fromEntries(
+    (await terminal.table(...args))
+      .filter(([rank]) => rank !== '-')
+      .map(([, name, score, record]) => [name, `${score} ${record}`]),
+  );
+
+/** The rows that `matches` prints, each as its cells. */
+export const matchesListed = async (terminal, team) =>
+  (await terminal.run('matches', team)).out
+    .trim()
+    .split('\n')
+    .slice(2)
+    .map((line) => line.split(/ {2,}/));

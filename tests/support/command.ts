@@ -14,7 +14,8 @@ import { scratchDatabase, scratchFolder } from './database';
 export async function volleyrank(env, ...args) {
   const printed = { out: '', err: '' };
   const into = (stream) => ({ write: (text) => (printed[stream] += text) });
-  const code = await run(args, { env, stdout: into('out'), stderr: into('err') });
+  const language = env.LANG?.startsWith('ko') ? 'ko' : 'en';
+  const code = await run(args, { env, language, stdout: into('out'), stderr: into('err') });
   return { code, ...printed };
 }
 
@@ -48,14 +49,14 @@ export async function openTerminal({ env = undefined, postgres = undefined } = {
     folder,
     run: (...args) => volleyrank(env, ...args),
     /** Imports files given as text or bytes. Their names are `teams.csv` and `matches.csv` in messages. */
-    async import(files) {
+    async import(files, ...options) {
       const prefix = join(folder, newId());
       const args = Object.entries(files).flatMap(([kind, content]) => {
         writeFileSync(`${prefix}${kind}.csv`, content);
         return [`--${kind}`, `${prefix}${kind}.csv`];
       });
-      const result = await terminal.run('import', ...args);
-      return { ...result, err: result.err.replaceAll(prefix, '') };
+      const result = await terminal.run('import', ...args, ...options);
+      return { ...result, out: result.out.replaceAll(prefix, ''), err: result.err.replaceAll(prefix, '') };
     },
     /** The rows that `rankings` prints, each as its cells. */
     async table(...args) {
