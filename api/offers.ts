@@ -1,3 +1,5 @@
+import type { Core } from '@/server/core';
+import { viewHome } from '@/server/home';
 import { savePlayerList } from '@/server/matches/appearances';
 import { listBoard } from '@/server/matches/board';
 import { bookOffer, cancelOffer, postOffer, repostOffer } from '@/server/matches/booking';
@@ -9,6 +11,7 @@ import { listTeamOffers } from '@/server/matches/teamOffers';
 import { loadViewer } from '@/server/matches/viewer';
 import { found } from '@/server/refusal';
 import { IdParams, LimitQuery, listOf } from '@/types/common';
+import { Home } from '@/types/home';
 import {
   AsTeam,
   Board,
@@ -25,7 +28,15 @@ import {
 
 import type { Api } from './plumbing/context';
 
-export function offerRoutes(api: Api): void {
+export function offerRoutes(api: Api, _core?: Core): void {
+  if (!api.hasRoute({ method: 'GET', url: '/api/home' })) {
+    api.get(
+      '/home',
+      { schema: { summary: 'What Home shows', querystring: ForTeam, response: { 200: Home } } },
+      ({ caller, query }) => viewHome(caller.read(), caller.userId, query.teamId),
+    );
+  }
+
   api.get(
     '/offers',
     {
