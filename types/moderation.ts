@@ -44,6 +44,7 @@ export const ReviewItem = z.object({
   reason: z.string().nullable(),
   reporter: Account.nullable().describe("Hidden from a curator of the team's own"),
   narrowRecord: NarrowRecord.nullable(),
+  mostBeaten: Named.nullable().describe('For a narrow record, the team that it has beaten most'),
   isOwnTeam: z.boolean().describe('Another curator must act on it'),
   createdAt: Time,
 });

@@ -4,6 +4,6 @@ import type { ReactNode } from 'react';
 import { CreateTeam } from '@/components/team/CreateTeam';
 
 export default function CreateTeamRoute(): ReactNode {
-  const { code } = useLocalSearchParams<{ code?: string }>();
-  return <CreateTeam regionCode={code} />;
+  const { code, division } = useLocalSearchParams<{ code?: string; division?: string }>();
+  return <CreateTeam regionCode={code} division={division} />;
 }

@@ -8,23 +8,37 @@ import { commonWords } from '@/lib/i18n/common';
 import { formatDate } from '@/lib/i18n/dates';
 import { moderationWords } from '@/lib/i18n/moderation';
 import { joined, useLanguage, useWords } from '@/lib/i18n/words';
+import { colors } from '@/lib/theme/tokens';
 import type { MatchSummary, ReviewItem } from '@/types/moderation';
 
 import { Remedy } from './Remedy';
 import { narrowText } from '../team/TrustSigns';
 import { Card } from '../ui/Card';
 import { Chip, Pill } from '../ui/Chip';
+import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
-import { ListItem } from '../ui/ListItem';
 import { Text } from '../ui/Text';
+
+/** A row set into the card. */
+function Subject({ title, detail, path }: { title: string; detail?: string; path: string }): ReactNode {
+  return (
+    <Card style={[layout.looseRow, { backgroundColor: colors.page }]} onPress={() => router.push(path)}>
+      <View style={layout.grow}>
+        <Text variant="row">{title}</Text>
+        {detail ? <Text variant="meta">{detail}</Text> : null}
+      </View>
+      <Icon name="chevron-forward" size={16} />
+    </Card>
+  );
+}
 
 function MatchLink({ match, source }: { match: MatchSummary; source?: string }): ReactNode {
   const language = useLanguage();
   return (
-    <ListItem
+    <Subject
       title={moderationWords[language].versus(match.teams.map((team) => team.name))}
       detail={joined(source, formatDate(match.playedAt, language), match.sets)}
-      onPress={() => router.push(`/match/${match.id}`)}
+      path={`/match/${match.id}`}
     />
   );
 }
@@ -35,8 +49,11 @@ function Actions({ item }: { item: ReviewItem }): ReactNode {
   const { noName } = useWords(commonWords);
   const { dismiss, block } = useModerationWrites();
   const { run } = useAction();
-  const { reporter } = item;
-  const teams = item.matches[0]?.teams ?? [{ id: item.teamId, name: item.teamName }];
+  const { reporter, mostBeaten } = item;
+  const teams = item.matches[0]?.teams ?? [
+    { id: item.teamId, name: item.teamName },
+    ...(mostBeaten ? [mostBeaten] : []),
+  ];
   const question = {
     title: words.dismissTitle(item.teamName),
     hint: words.dismissHint,
@@ -84,9 +101,7 @@ export function ReviewCard({ item }: { item: ReviewItem }): ReactNode {
           )}
         </Text>
       </View>
-      {item.matches.length === 0 && (
-        <ListItem title={item.teamName} onPress={() => router.push(`/team/${item.teamId}`)} />
-      )}
+      {item.matches.length === 0 && <Subject title={item.teamName} path={`/team/${item.teamId}`} />}
       {item.matches.map((match, index) => (
         <MatchLink key={match.id} match={match} source={sources[index]} />
       ))}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { DIVISIONS } from '@/domain/division';
 import { findRegion, provinceOf } from '@/domain/regions';
 import { useAccount } from '@/lib/hooks/useAccount';
 import { useMe } from '@/lib/hooks/useMe';
@@ -15,8 +16,14 @@ import { TeamForm } from './TeamForm';
 import { FormPage } from '../shell/FormBody';
 import { Frame } from '../shell/Screen';
 
-/** Starts in the region that invited it, or else in the player's own. */
-export function CreateTeam({ regionCode = '' }: { regionCode?: string }): ReactNode {
+/** Starts in the list that invited it, or else in the player's own region. */
+export function CreateTeam({
+  regionCode = '',
+  division,
+}: {
+  regionCode?: string;
+  division?: string;
+}): ReactNode {
   const words = useWords(teamWords);
   const account = useAccount();
   const teams = useTeamWrites();
@@ -39,6 +46,7 @@ export function CreateTeam({ regionCode = '' }: { regionCode?: string }): ReactN
             name: '',
             provinceCode: provinceOf(region?.code ?? ''),
             districtCode: region?.parentCode ? region.code : '',
+            division: DIVISIONS.find((one) => one === division),
           }}
           action={words.create}
           onSave={create}

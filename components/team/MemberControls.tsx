@@ -23,7 +23,8 @@ export function JoinRequest({ player }: { player: Player }): ReactNode {
   );
 }
 
-export function ManagedMember({ player }: { player: Player }): ReactNode {
+/** The last of the `managers` cannot step down. */
+export function ManagedMember({ player, managers }: { player: Player; managers: number }): ReactNode {
   const words = useWords(teamWords);
   const { noName } = useWords(commonWords);
   const isMe = useAccount().session.userId === player.userId;
@@ -41,10 +42,12 @@ export function ManagedMember({ player }: { player: Player }): ReactNode {
   return (
     <PlayerLine player={player}>
       {isMe ? (
-        <Chip
-          label={words.stepDown}
-          onPress={() => run(() => setRole(player, 'member'), { question: stepDown })}
-        />
+        managers > 1 && (
+          <Chip
+            label={words.stepDown}
+            onPress={() => run(() => setRole(player, 'member'), { question: stepDown })}
+          />
+        )
       ) : (
         <>
           <Chip

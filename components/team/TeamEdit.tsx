@@ -38,6 +38,7 @@ function Editor({ team }: { team: Team }): ReactNode {
     await teams.delete(team.id);
     router.dismissTo('/');
   }
+  const managers = team.roster.filter((player) => player.role === 'manager').length;
   const question = {
     title: words.deleteTitle(team.name),
     hint: words.deleteHint,
@@ -57,7 +58,7 @@ function Editor({ team }: { team: Team }): ReactNode {
       <Section title={words.members}>
         <Text variant="meta">{words.membersHint}</Text>
         {team.roster.map((player) => (
-          <ManagedMember key={player.id} player={player} />
+          <ManagedMember key={player.id} player={player} managers={managers} />
         ))}
       </Section>
       <Button

@@ -18,6 +18,7 @@ import { ReportButton } from '../curator/ReportButton';
 import { Forecast } from '../rankings/Forecast';
 import { LedgerRow } from '../rankings/LedgerRow';
 import { RankCard } from '../rankings/RankCard';
+import { ShareTeam } from '../rankings/Share';
 import { Screen } from '../shell/Screen';
 import { Card } from '../ui/Card';
 import { ListItem } from '../ui/ListItem';
@@ -70,7 +71,7 @@ export function TeamPage({ teamId }: { teamId: string }): ReactNode {
 
   // The card and the forecast come from the table, so they show for a team that was never opened online.
   return (
-    <Screen title={words.team}>
+    <Screen title={words.team} action={<ShareTeam teamId={teamId} />}>
       <RankCard teamId={teamId} fallback={team} isMine={isMine} />
       <Loaded read={read}>{(loaded) => <About team={loaded} />}</Loaded>
       {isCurator && (

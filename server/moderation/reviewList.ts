@@ -8,7 +8,9 @@ import { requireCurator } from '../accounts/users';
 import type { Reader } from '../db/database';
 import { toPage } from '../util/paging';
 
-type Entry = Omit<ReviewItem, 'matches' | 'narrowRecord' | 'isOwnTeam'> & { otherMatchId?: string | null };
+type Entry = Omit<ReviewItem, 'matches' | 'narrowRecord' | 'mostBeaten' | 'isOwnTeam'> & {
+  otherMatchId?: string | null;
+};
 
 /** Oldest first. */
 async function disputes({ db }: Reader, limit: number): Promise<Entry[]> {
@@ -53,6 +55,24 @@ async function openItems({ db }: Reader, limit: number): Promise<Entry[]> {
   }));
 }
 
+async function mostBeatenBy(
+  { db }: Reader,
+  teamIds: string[],
+): Promise<Map<string, ReviewItem['mostBeaten']>> {
+  if (teamIds.length === 0) return new Map();
+  const leastFirst = await db
+    .selectFrom('ledger')
+    .innerJoin('teams', 'teams.id', 'ledger.opponentId')
+    .select(['teamId', 'teams.id', 'name'])
+    .where('teamId', 'in', teamIds)
+    .where('change', '>', 0)
+    .groupBy(['teamId', 'teams.id', 'name'])
+    .orderBy((eb) => eb.fn.countAll())
+    .orderBy('teams.id')
+    .execute();
+  return new Map(leastFirst.map(({ teamId, ...opponent }) => [teamId, opponent]));
+}
+
 const matchIdsOf = ({ matchId, otherMatchId }: Entry): string[] =>
   [matchId, otherMatchId].flatMap((id) => id ?? []);
 
@@ -68,9 +88,10 @@ export async function listForReview(
     limit,
   );
   const narrowIds = items.filter(({ kind }) => kind === 'narrow').map(({ teamId }) => teamId);
-  const [summaries, narrow, ownIds] = await Promise.all([
+  const [summaries, narrow, mostBeaten, ownIds] = await Promise.all([
     matchSummaries(reader, items.flatMap(matchIdsOf)),
     narrowRecords(reader, narrowIds),
+    mostBeatenBy(reader, narrowIds),
     teamsWithAStake(reader, userId),
   ]);
 
@@ -78,12 +99,14 @@ export async function listForReview(
     const matches = matchIdsOf(item).flatMap((id) => summaries.get(id) ?? []);
     const isOwnTeam =
       ownIds.has(item.teamId) || (matches[0]?.teams.some(({ id }) => ownIds.has(id)) ?? false);
+    const isNarrow = item.kind === 'narrow';
     return {
       ...item,
       matches,
       isOwnTeam,
       reporter: isOwnTeam ? null : item.reporter,
-      narrowRecord: item.kind === 'narrow' ? (narrow.get(item.teamId) ?? null) : null,
+      narrowRecord: (isNarrow && narrow.get(item.teamId)) || null,
+      mostBeaten: (isNarrow && mostBeaten.get(item.teamId)) || null,
     };
   }
   return { items: items.map(complete), more };

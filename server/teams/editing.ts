@@ -13,6 +13,7 @@ import { audit } from '../audit';
 import { requireUnchanged } from '../conflicts';
 import type { Reader, Tx } from '../db/database';
 import type { TeamRow } from '../db/schema';
+import { announceOpenOffers } from '../matches/offerRecords';
 import { selectOffersOfTeam } from '../matches/teamOffers';
 import { Refusal, refuseIf } from '../refusal';
 import { changedFields } from '../util/changedFields';
@@ -90,7 +91,6 @@ export async function editTeam(
     ...(changes.name !== undefined && (await rename(tx, team, changes.name))),
     ...(changes.districtCode !== undefined && (await moveHome(tx, team))),
   });
-  const userIds = await memberIds(tx, id);
-  announceTeam(tx, id, userIds);
-  if (changes.division !== undefined) tx.announce({ kind: 'stale', topics: ['offers'], userIds });
+  announceTeam(tx, id, await memberIds(tx, id));
+  if (changes.division !== undefined) await announceOpenOffers(tx, id);
 }

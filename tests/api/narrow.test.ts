@@ -31,7 +31,7 @@ describe('a record is narrow', () => {
     const narrowRecord = { wins: 7, winsOverOneTeam: 7, winsOverIsolatedTeams: 7 };
     expect(await recordOf(teams[0])).toEqual(narrowRecord);
     expect((await curator.get('/reports')).items).toMatchObject([
-      { kind: 'narrow', teamId: teams[0].id, teamName: '팀0', narrowRecord },
+      { kind: 'narrow', teamId: teams[0].id, teamName: '팀0', narrowRecord, mostBeaten: teams[1] },
     ]);
     expect(await alertsOf(curator)).toEqual(['reviewNeeded 팀0']);
   });

@@ -1,4 +1,4 @@
-import { button, byId, choice, field, rowOf, shown } from './support/actions';
+import { button, byId, choice, doubleTap, field, rowOf, shown } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { redImage } from '../support/images';
 
@@ -46,7 +46,7 @@ test('acceptance check 10: deleting a team with a booked match is blocked with a
   await expect(shown(page, 'Create or join a team')).toBeVisible();
 });
 
-test('a logo is uploaded, and shows in the ranking', async ({ world, phone }) => {
+test('a logo is uploaded, shows in the ranking, and is removed', async ({ world, phone }) => {
   const team = await world.team('강남배구');
   const page = await phone(team.manager, { path: `/team/${team.id}/edit` });
   const choosing = page.waitForEvent('filechooser');
@@ -58,6 +58,11 @@ test('a logo is uploaded, and shows in the ranking', async ({ world, phone }) =>
 
   await page.goto('/rankings');
   await expect(rowOf(page, '강남배구').locator('img')).toHaveJSProperty('naturalWidth', 256);
+
+  await page.goto(`/team/${team.id}/edit`);
+  await button(page, 'Remove logo').click();
+  await byId(page, 'go-ahead').click();
+  await expect(page.locator('img[src*="/logo/"]')).toHaveCount(0);
 });
 
 test("a refusal shows the server's message, and leaving a form asks first", async ({ world, phone }) => {
@@ -89,4 +94,78 @@ test('acceptance check 7: the Insight Report needs three matches', async ({ worl
   await choice(page, 'All time').click();
   await expect(shown(page, 'Sets won–lost').locator('..')).toContainText('6–9');
   await expect(page.getByRole('img', { name: /Score over time: from 1000 to 954/ })).toBeVisible();
+});
+
+test("a new name keeps a co-manager's new intro, and a clash over the intro keeps both texts on screen", async ({
+  world,
+  phone,
+}) => {
+  const team = await world.team('강남배구');
+  const path = `/teams/${team.id}`;
+  const page = await phone(team.manager, {
+    path: `/team/${team.id}/edit`,
+    // With no socket, the form hears of nothing until it saves.
+    prepare: (deaf) => deaf.routeWebSocket('**/api/live', () => undefined),
+  });
+  await field(page, 'Team name').fill('강남파워');
+  await team.manager.patch(path, { intro: '동료의 소개' });
+  await byId(page, 'submit').click();
+  await expect(field(page, 'Intro (optional)')).toHaveValue('동료의 소개');
+
+  await field(page, 'Intro (optional)').fill('나의 소개');
+  await team.manager.patch(path, { intro: '동료의 새 소개' });
+  await byId(page, 'submit').click();
+  await expect(byId(page, 'theirs')).toContainText('동료의 새 소개');
+  await expect(field(page, 'Intro (optional)')).toHaveValue('나의 소개');
+  expect(await team.manager.get(path)).toMatchObject({ name: '강남파워', intro: '동료의 새 소개' });
+});
+
+test('a second tap approves, promotes and withdraws nobody else', async ({ world, phone }) => {
+  const [team, other] = [await world.team('강남배구'), await world.team('마포배구')];
+  await world.join(team, await world.person({ nickname: '고참' }));
+  for (const nickname of ['첫째', '둘째'])
+    await (await world.person({ nickname })).post(`/teams/${team.id}/members`);
+  const page = await phone(team.manager, { path: `/team/${team.id}/edit` });
+
+  await doubleTap(button(page, 'Approve').first());
+  await expect(button(page, 'Make manager')).toHaveCount(2);
+  await doubleTap(button(page, 'Make manager').last());
+  await expect(button(page, 'Make member')).toHaveCount(1);
+  await page.goto(`/team/${other.id}`);
+  await doubleTap(button(page, 'Request to join'));
+  await expect(button(page, 'Withdraw request')).toBeVisible();
+
+  expect(await team.manager.get(`/teams/${team.id}`)).toMatchObject({
+    roster: [
+      { role: 'manager' },
+      { nickname: '첫째', role: 'manager' },
+      { nickname: '고참', role: 'member' },
+    ],
+    joinRequests: [{ nickname: '둘째' }],
+  });
+  expect((await other.manager.get(`/teams/${other.id}`)).joinRequests).toHaveLength(1);
+});
+
+test('a founder whose reply was lost tries again and gets the team', async ({ world, phone }) => {
+  const page = await phone(await world.person(), { path: '/team/new?division=women' });
+  await page.route('**/api/teams', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await field(page, 'Team name').fill('강남배구');
+  await byId(page, 'submit').click();
+  await expect(shown(page, 'Cannot reach the server')).toBeVisible();
+  await byId(page, 'submit').click();
+  await expect(byId(page, 'rank-card')).toContainText("Women's");
+});
+
+test('asking to join an imported team says that it has no manager, and its page says when it is gone', async ({
+  world,
+  phone,
+}) => {
+  const [team] = await world.bareTeams(['효돈동호회']);
+  const page = await phone(await world.person(), { path: `/team/${team.id}` });
+  await button(page, 'Request to join').click();
+  await expect(shown(page, 'Your request will wait until this team has a manager')).toBeVisible();
+
+  await (await world.curator()).post(`/teams/${team.id}/remove`, { reason: '해체' });
+  await expect(shown(page, 'This is no longer here')).toBeVisible();
+  await expect(byId(page, 'rank-card')).toBeHidden();
 });
