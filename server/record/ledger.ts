@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import { NO_TOTALS, type Totals } from '@/domain/elo';
 import { koreaDay, startOfDay, toIso } from '@/domain/koreaTime';
 import { teamIdsOfMatch } from '@/domain/record';
@@ -26,21 +28,18 @@ async function insertRows(db: Db, rows: readonly LedgerRow[]): Promise<void> {
   }
 }
 
-/** An upsert changes many rows in one statement on both databases, and leaves the indexes alone. */
+const OVERWRITE_COLUMNS = ['matchNumber', 'isHost', ...FIGURES] as const;
+
+/** Changes many rows in one statement. Every value is an integer, and goes in as text, which spares both databases the parameters. */
 async function overwriteRows(db: Db, rows: readonly LedgerRow[]): Promise<void> {
+  const names = sql.join(OVERWRITE_COLUMNS.map((column) => sql.id(column)));
+  const assignments = sql.join(FIGURES.map((column) => sql`${sql.id(column)} = ${sql.id('fresh', column)}`));
   const pace = pacer();
   for (const batch of chunksOf(rows, STATEMENT_ROWS)) {
-    await db
-      .insertInto('ledger')
-      .values(batch)
-      .onConflict((conflict) =>
-        conflict
-          .columns(['teamId', 'matchesPlayed'])
-          .doUpdateSet((eb) =>
-            Object.fromEntries(FIGURES.map((column) => [column, eb.ref(`excluded.${column}`)])),
-          ),
-      )
-      .execute();
+    const values = batch.map((row) => `(${OVERWRITE_COLUMNS.map((column) => Number(row[column])).join()})`);
+    await sql`with fresh (${names}) as (values ${sql.raw(values.join())})
+      update ledger set ${assignments} from fresh
+      where ledger."matchNumber" = fresh."matchNumber" and ledger."isHost" = fresh."isHost"`.execute(db);
     await pace();
   }
 }

@@ -15,7 +15,7 @@ const isLastManager = (person, team) =>
 
 export const opponentOf = (offer, team) => sides(offer).find((side) => side !== team);
 
-function scoreChange(team, opponent, won, lost) {
+export function scoreChange(team, opponent, won, lost) {
   const expected = 1 / (1 + 10 ** ((opponent.score - team.score) / 400));
   const k = team.wins + team.losses < 10 ? 32 : 20;
   const change = k * (Number(won > lost) - expected) + (4 * (won - lost)) / (won + lost);
