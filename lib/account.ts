@@ -146,7 +146,7 @@ export class Account {
     else if (message.type === 'version') this.rankings.receiveVersion(message, message.spreadMs);
     else {
       if (message.answer) this.watches.answered();
-      this.reads.receiveStale(message, message.spreadMs);
+      this.reads.receiveStale(message);
     }
     this.reads.receivePosition(message.position, this.watches.isSettled);
   }

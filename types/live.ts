@@ -88,6 +88,8 @@ export interface StaleTopics {
   topics: Topic[];
   /** The position of each one's newest change. A read from there on already has it. */
   changedAt: Partial<Record<Topic, number>>;
+  /** Offers among the watch's `offerIds` that have left the board. They do not make `board` stale. */
+  goneOfferIds?: string[];
   /** This answers a watch. `missed`: the server cannot say what came after its `since`. */
   answer?: 'complete' | 'missed';
 }

@@ -7,6 +7,8 @@ import type { StaleTopics, Topic } from '@/types/live';
 /** A bigger change reaches a program that watches nothing as a new version of the table alone. */
 const MAX_TOPICS_UNASKED = 100;
 
+export type Untold = Omit<StaleTopics, 'topics'> & { spreadMs: number };
+
 /** A signed-in socket: what its phone shows, and what it has yet to be told. */
 export interface Listener {
   readonly socket: WebSocket;
@@ -17,7 +19,7 @@ export interface Listener {
   wantsTableAtOnce: boolean;
   /** The version of the table that it was last told of. */
   version: number;
-  untold: (Omit<StaleTopics, 'topics'> & { spreadMs: number }) | undefined;
+  untold: Untold | undefined;
 }
 
 function addTo<Key>(groups: Map<Key, Set<Listener>>, key: Key, listener: Listener): void {

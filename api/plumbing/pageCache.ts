@@ -6,6 +6,8 @@ import { tableTag } from '@/domain/tableFormat';
 import type { Core } from '@/server/core';
 import type { TableStamp } from '@/types/rankings';
 
+import { takesGzip } from './compression';
+
 const MAX_BYTES = 32 * 1024 * 1024;
 /** Counted against the budget for each page, so that tiny pages cannot pile up without end. */
 const PAGE_OVERHEAD = 1024;
@@ -25,9 +27,6 @@ interface Slot {
   building: Promise<Page>;
   page?: Page;
 }
-
-const takesGzip = (request: IncomingMessage): boolean =>
-  /\bgzip(?!\s*;\s*q=0(\.0*)?\s*(,|$))/.test(request.headers['accept-encoding'] ?? '');
 
 async function buildPage(stamp: TableStamp, json: Promise<Buffer>, isZipped: boolean): Promise<Page> {
   const body = isZipped ? await compress(await json) : await json;

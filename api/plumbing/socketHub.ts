@@ -7,7 +7,7 @@ import type { Core } from '@/server/core';
 import { staleTopics, type News } from '@/server/live/news';
 import type { Hello, LiveContent, LiveMessage, Topic, Watch } from '@/types/live';
 
-import { Listeners, type Listener } from './listeners';
+import { Listeners, type Listener, type Untold } from './listeners';
 import { Turns } from './turns';
 
 const SOCKETS_PER_ACCOUNT = 20;
@@ -17,7 +17,7 @@ const MAX_UNSENT_BYTES = 512 * 1024;
 const MAX_TEAMS_PER_MESSAGE = 100;
 
 /** When many phones are to do one thing, each is given this much of the time over which they spread it. */
-const MS_PER_PHONE = { refetch: 10, fetchTable: 3, reconnect: 2 };
+const MS_PER_PHONE = { refetch: 10, fetchTable: 3, reconnect: 3 };
 const MAX_SPREAD_MS = 120_000;
 /** So few phones need not wait. */
 const MIN_CROWD = 50;
@@ -92,7 +92,11 @@ export class SocketHub {
 
   private startWatch(listener: Listener, { topics, board, since, showsRankings = false }: Watch): void {
     const { recent } = this.core;
-    const interest = { userId: listener.session.userId, topics: new Set(topics), board };
+    const interest = {
+      userId: listener.session.userId,
+      topics: new Set(topics),
+      board: board && { ...board, offerIds: new Set(board.offerIds) },
+    };
     this.listeners.setInterest(listener, interest);
     listener.wantsTableAtOnce = showsRankings;
 
@@ -100,7 +104,8 @@ export class SocketHub {
     // A recent position that the log never had means a restore, which every phone meets together.
     const isRestored = !unheard && (since ?? 0) > recent.start;
     listener.untold = {
-      changedAt: listener.untold?.changedAt ?? {},
+      changedAt: {},
+      ...listener.untold,
       spreadMs: isRestored ? spreadFor(this.listeners.all.size, 'refetch') : 0,
       answer: unheard ? 'complete' : 'missed',
     };
@@ -111,17 +116,22 @@ export class SocketHub {
     const audience = this.listeners.audienceOf(news);
     const spreadMs = spreadFor(audience.size, 'refetch');
     for (const [listener, topics] of audience) {
-      this.note(listener, topics, news.position, spreadMs);
       this.turns.atOnce(listener);
+      if (news.hasLeft && news.offer && listener.interest?.board) {
+        (this.note(listener, [], news.position, spreadMs).goneOfferIds ??= []).push(news.offer.id);
+        continue;
+      }
+      this.note(listener, topics, news.position, spreadMs);
       // It will fetch its offers and then watch again. More news of the board before that would tell it nothing.
-      if (topics.includes('board') && listener.interest) this.listeners.mute(listener, 'board');
+      if (topics.includes('board')) this.listeners.mute(listener, 'board');
     }
   }
 
-  private note(listener: Listener, topics: readonly Topic[], position: number, spreadMs: number): void {
+  private note(listener: Listener, topics: readonly Topic[], position: number, spreadMs: number): Untold {
     const untold = (listener.untold ??= { changedAt: {}, spreadMs });
     untold.spreadMs = Math.min(untold.spreadMs, spreadMs);
     for (const topic of topics) untold.changedAt[topic] = position;
+    return untold;
   }
 
   /** Topics first: each message's position says that nothing before it is left untold. */
@@ -132,10 +142,10 @@ export class SocketHub {
 
   private tellStale(listener: Listener): void {
     if (!listener.untold) return;
-    const { changedAt, answer, spreadMs } = listener.untold;
+    const { spreadMs, ...untold } = listener.untold;
     listener.untold = undefined;
-    const topics = Object.keys(changedAt) as Topic[];
-    this.send(listener, this.encode({ type: 'stale', topics, changedAt, answer }, spreadMs));
+    const topics = Object.keys(untold.changedAt) as Topic[];
+    this.send(listener, this.encode({ type: 'stale', topics, ...untold }, spreadMs));
   }
 
   /** Built once for all the listeners that hold the same version. */

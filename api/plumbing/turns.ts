@@ -1,5 +1,5 @@
 /** Requests are served between slices, so a crowd being told holds none of them up for longer. */
-const SLICE_MS = 20;
+const SLICE_MS = 40;
 const TICK_MS = 50;
 /** 1,000 a second: at once on a quiet server, and within ten seconds however many phones it can hold. */
 const UNHURRIED_PER_TICK = 50;

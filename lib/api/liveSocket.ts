@@ -8,6 +8,9 @@ const PING_AFTER_MS = 15_000;
 const ANSWER_WITHIN_MS = 8000;
 const FIRST_RETRY_MS = 500;
 const MAX_RETRY_MS = 20_000;
+const MAX_SPREAD_MS = 12_000;
+/** About how long a server takes to start. A crowd that tries sooner only has to try again. */
+const RESTART_MS = 2000;
 
 export interface LiveListener {
   /** The first message on each new socket. */
@@ -80,7 +83,9 @@ export class LiveSocket {
     this.close();
     const ceiling = Math.min(MAX_RETRY_MS, FIRST_RETRY_MS * 2 ** this.failures);
     this.failures += 1;
-    this.after(ceiling / 2 + (ceiling / 2 + this.reconnectMs) * Math.random(), () => this.connect());
+    const spreadMs = Math.min(MAX_SPREAD_MS, this.reconnectMs);
+    const soonestMs = ceiling / 2 + Math.min(RESTART_MS, spreadMs);
+    this.after(soonestMs + (ceiling / 2 + spreadMs) * Math.random(), () => this.connect());
     if (!wasConnected) this.listener.onUnreachable();
   }
 

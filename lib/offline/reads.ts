@@ -1,6 +1,6 @@
 import { POSITION_HEADER } from '@/domain/liveProtocol';
 import { createSignal, type Signal } from '@/store/signal';
-import type { StaleTopics } from '@/types/live';
+import type { LiveMessage } from '@/types/live';
 
 import { SavedReads } from './savedReads';
 import type { DeviceStorage } from './storage';
@@ -49,6 +49,8 @@ interface Entry {
   /** When it was last fetched for a change to the board, or is next to be. */
   boardFetchAt: number;
 }
+
+type StaleMessage = Extract<LiveMessage, { type: 'stale' }>;
 
 const isBehind = ({ position = 0, changedAt }: Entry): boolean => position < changedAt;
 
@@ -141,16 +143,12 @@ export class Reads {
   }
 
   /** Fetches the watched reads that lack these changes. One that was fetched after them is left alone. */
-  receiveStale({ changedAt, answer }: StaleTopics, spreadMs = 0): void {
+  receiveStale(message: StaleMessage): void {
+    const { position, goneOfferIds, spreadMs = 0 } = message;
+    if (message.answer === 'missed') return this.startOver(spreadMs);
     for (const entry of this.entries.values()) {
-      if (answer === 'missed') {
-        // Positions from before a restore mean nothing now.
-        entry.position = undefined;
-        entry.changedAt = UNKNOWN_CHANGE;
-        this.outdate(entry);
-        this.fetchIn(entry, Math.random() * spreadMs);
-        continue;
-      }
+      const mustFetchOffers = goneOfferIds && !this.dropOffers(entry, goneOfferIds);
+      const changedAt = mustFetchOffers ? { ...message.changedAt, board: position } : message.changedAt;
       const topics = entry.resource.topics.filter((topic) => (changedAt[topic] ?? 0) > (entry.position ?? 0));
       if (topics.length === 0) continue;
       entry.changedAt = Math.max(entry.changedAt, ...topics.map((topic) => changedAt[topic] ?? 0));
@@ -159,7 +157,10 @@ export class Reads {
       else this.fetchForBoard(entry, Math.random() * Math.min(spreadMs, MAX_BOARD_SPREAD_MS));
     }
     // Having told of the board, the server says no more of it until the next watch.
-    if (changedAt.board && !this.watchedEntries().some((entry) => entry.resource.onBoard && isBehind(entry)))
+    if (
+      message.changedAt.board &&
+      !this.watchedEntries().some((entry) => entry.resource.onBoard && isBehind(entry))
+    )
       this.watchAgain();
   }
 
@@ -201,6 +202,25 @@ export class Reads {
   private outdate(entry: Entry): void {
     entry.freshUntil = 0;
     entry.isOvertaken = true;
+  }
+
+  /** The server cannot say what has changed, and positions from before a restore mean nothing now. */
+  private startOver(spreadMs: number): void {
+    for (const entry of this.entries.values()) {
+      entry.position = undefined;
+      entry.changedAt = UNKNOWN_CHANGE;
+      this.outdate(entry);
+      this.fetchIn(entry, Math.random() * spreadMs);
+    }
+  }
+
+  /** Says whether the read is now right without a fetch. One under way might bring the offers back. */
+  private dropOffers(entry: Entry, ids: readonly string[]): boolean {
+    const state = entry.state.get();
+    const data =
+      state.data && !entry.fetching && entry.watchers > 0 && entry.resource.withoutOffers?.(state.data, ids);
+    if (data) this.store(entry, data);
+    return Boolean(data);
   }
 
   private fetchForBoard(entry: Entry, delayMs: number): void {

@@ -11,8 +11,8 @@ export type Change =
   | { kind: 'teams'; teamIds: string[] }
   /** The table is now this day's, which gives these teams another week-ago snapshot. */
   | { kind: 'day'; day: Day; teamIds: string[] }
-  /** This offer came onto the board or left it. */
-  | { kind: 'board'; offer: BoardOffer }
+  /** This offer came onto the board or changed on it, or else has left it. */
+  | { kind: 'board'; offer: BoardOffer; hasLeft?: boolean }
   /** Some of this user's sessions have ended. */
   | { kind: 'sessions'; userId: string }
   /** Reads on these topics are out of date, for these users or else for whoever has one on screen. */

@@ -1,5 +1,5 @@
-import { isInReach, type BoardOffer } from '@/domain/boardReach';
-import type { Topic, Watch } from '@/types/live';
+import { isInReach, type BoardOffer, type Reach } from '@/domain/boardReach';
+import type { Topic } from '@/types/live';
 
 import { Trail } from './trail';
 import { latestChanges, LOG_START, type LoggedChange } from '../db/changes';
@@ -17,13 +17,14 @@ export interface News {
   /** Whom it is for, unless it is for anyone. */
   userIds?: ReadonlySet<string>;
   offer?: BoardOffer;
+  hasLeft?: boolean;
 }
 
 /** What one socket's phone shows. */
 export interface Interest {
   userId: string;
   topics: ReadonlySet<Topic>;
-  board?: Watch['board'];
+  board?: { offerIds: ReadonlySet<string>; reach: readonly Reach[] };
 }
 
 const NO_TOPICS: ReadonlySet<Topic> = new Set();
@@ -37,17 +38,17 @@ export function newsOf(change: LoggedChange): News {
     case 'teams':
       return { position, topics: new Set(change.teamIds.map((id) => `team:${id}` as const)) };
     case 'board':
-      return { position, topics: BOARD, offer: change.offer };
+      return { position, topics: BOARD, offer: change.offer, hasLeft: change.hasLeft };
     default:
       return { position, topics: NO_TOPICS };
   }
 }
 
 /** Whether news on a topic that a phone watches can change what that phone shows. */
-export function concerns({ userIds, offer }: News, { userId, board }: Interest): boolean {
+export function concerns({ userIds, offer, hasLeft }: News, { userId, board }: Interest): boolean {
   if (userIds) return userIds.has(userId);
   if (!offer || !board) return true;
-  return board.reach.some((reach) => isInReach(offer, reach)) || board.offerIds.includes(offer.id);
+  return board.offerIds.has(offer.id) || (!hasLeft && board.reach.some((reach) => isInReach(offer, reach)));
 }
 
 export function staleTopics(news: News, interest: Interest): Topic[] {

@@ -7,5 +7,7 @@ export interface Resource<Data> {
   topics: Topic[];
   /** For the `board` topic: the open offers that a reply shows, and where new ones could enter it. */
   onBoard?(data: Data): { offers: readonly { id: string }[]; reach?: readonly Reach[] };
+  /** The reply once these offers have left the board. Undefined if it has to be fetched instead. */
+  withoutOffers?(data: Data, ids: readonly string[]): Data | undefined;
   type?: Data;
 }
