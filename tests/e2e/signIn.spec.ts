@@ -1,4 +1,15 @@
-import { button, byId, choice, field, rowOf, rows, shown, storedKeys } from './support/actions';
+import {
+  button,
+  byId,
+  choice,
+  doubleTap,
+  field,
+  holdCalls,
+  rowOf,
+  rows,
+  shown,
+  storedKeys,
+} from './support/actions';
 import { expect, signIn, test } from './support/fixtures';
 import { longLeague, smallLeague } from './support/leagues';
 
@@ -49,6 +60,57 @@ test('an unreachable server gives a retry prompt', async ({ world, phone }) => {
   await world.start();
   await button(page, 'Try again').click();
   await expect(byId(page, 'code-input')).toBeVisible();
+});
+
+test('a double tap sends one code, and lost replies cost neither the code nor the sign-in', async ({
+  world,
+  phone,
+}) => {
+  const page = await phone();
+  const [asks, answers] = [await holdCalls(page, '**/auth/code'), await holdCalls(page, '**/auth/verify')];
+  const loseReply = async (route) => route.fetch().then(() => route.abort());
+
+  await byId(page, 'contact-input').fill('\u202d010-1234-5678\u202c');
+  await doubleTap(byId(page, 'send-code'));
+  await loseReply(await asks.next());
+  await button(page, 'I have received a code').click();
+  expect(world.logs).toEqual([expect.stringContaining('Sign-in code for +821012345678')]);
+
+  await byId(page, 'code-input').fill(world.lastCode());
+  await byId(page, 'verify-code').click();
+  await loseReply(await answers.next());
+  await expect(shown(page, 'Cannot reach the server')).toBeVisible();
+  await byId(page, 'verify-code').click();
+  await (await answers.next()).continue();
+  await expect(shown(page, 'Profile Setup')).toBeVisible();
+});
+
+test('the privacy page is open to everyone, names the operator, and leaves what was typed', async ({
+  world,
+  phone,
+}) => {
+  await world.stop();
+  Object.assign(world.env, { OPERATOR_NAME: '<b>배구협회</b>', OPERATOR_CONTACT: 'privacy@example.com' });
+  await world.start();
+  const page = await phone();
+  await expect(shown(page, '14 or older')).toBeVisible();
+  await byId(page, 'contact-input').fill('010-1234');
+  await button(page, 'Privacy notice').click();
+  await expect(byId(page, 'operator')).toContainText('<b>배구협회</b> privacy@example.com');
+  await button(page, 'Back').click();
+  await expect(byId(page, 'contact-input')).toHaveValue('010-1234');
+
+  await page.goto('/privacy');
+  await expect(shown(page, 'How long it is kept')).toBeVisible();
+  await button(page, 'Back').click();
+  await signIn(page, world, (await world.person()).contact);
+  await page.getByTestId('tab-me').click();
+  await world.stop();
+  await button(page, 'Privacy notice').click();
+  await expect(shown(page, 'need a connection')).toBeVisible();
+  await world.start();
+  await button(page, 'Try again').click();
+  await expect(byId(page, 'operator')).toContainText('privacy@example.com');
 });
 
 test('a 401 returns to Sign-in, from a screen above the tabs too', async ({ world, phone }) => {
