@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { expectedChance, isProvisional, NO_TOTALS, playMatch, rate } from '@/domain/elo';
-import { scoreFromText, scoreOfSets } from '@/domain/matchScore';
+import { decimalsThatAddUp, expectedChance, isProvisional, NO_TOTALS, playMatch, rate } from '@/domain/elo';
+import { scoreFromText, scoreOfSets, TALLIES } from '@/domain/matchScore';
+import { signed } from '@/domain/numbers';
 import { setsFromText, swapSides } from '@/domain/sets';
 
 import { anyMatch } from '../support/arbitraries';
@@ -97,4 +98,21 @@ describe('for any two teams and any match', () => {
     forAll((host, guest) => {
       expect(changes(host, guest)[0]).toBeGreaterThanOrEqual(4);
     }));
+});
+
+it('prints two terms that round to the change, for every gap, K and tally', () => {
+  const misprinted = [];
+  for (let gap = -800; gap <= 800; gap += 1) {
+    for (const { host: setsWon, guest: setsLost } of TALLIES) {
+      for (const matchesPlayed of [0, 10]) {
+        const rating = rate(team(1000, matchesPlayed), 1000 + gap, { setsWon, setsLost });
+        const printed = (term) => Number(signed(term, decimalsThatAddUp(rating)).replace('−', '-'));
+        const sum = Number((printed(rating.resultPoints) + printed(rating.setBonus)).toFixed(9));
+        if (Math.sign(sum) * Math.round(Math.abs(sum)) !== rating.change) misprinted.push(rating);
+      }
+    }
+  }
+  expect(misprinted).toEqual([]);
+  expect(decimalsThatAddUp({ resultPoints: 16, setBonus: 4, change: 20 })).toBe(1);
+  expect(decimalsThatAddUp({ resultPoints: 15.46, setBonus: 4, change: 19 })).toBe(2);
 });

@@ -1,1 +1,0 @@
-export { verifyLedger } from '../record/verify';
