@@ -1,5 +1,5 @@
-import { sidesOf } from '@/domain/offer';
 import { toIso } from '@/domain/koreaTime';
+import { sidesOf } from '@/domain/offer';
 import { teamIdsOfMatch } from '@/domain/record';
 import type { NewReport, Report } from '@/types/moderation';
 

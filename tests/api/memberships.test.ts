@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
+import { DAY, toIso } from '@/domain/koreaTime';
 import { ensureUser } from '@/server/accounts/users';
 import { addMembership } from '@/server/teams/roster';
 
-import { DAY, toIso } from '@/domain/koreaTime';
 
 import { openWorld, refused } from '../support/openWorld';
 import { alertsOf, pageOf, tally, twoTeams } from '../support/scenes';
