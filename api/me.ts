@@ -1,11 +1,9 @@
 import { deleteAccount } from '@/server/accounts/deletion';
 import { editProfile, viewMe } from '@/server/accounts/users';
-import { viewHome } from '@/server/home';
 import { matchesPlayedBy } from '@/server/matches/appearances';
 import { Me, ProfileEdit } from '@/types/accounts';
 import { LimitQuery, Nothing, pageOf } from '@/types/common';
-import { Home } from '@/types/home';
-import { ForTeam, MyMatch } from '@/types/matches';
+import { MyMatch } from '@/types/matches';
 
 import type { Api } from './plumbing/context';
 
@@ -42,11 +40,5 @@ export function meRoutes(api: Api): void {
       },
     },
     ({ caller, query }) => matchesPlayedBy(caller.read(), caller.userId, query.limit),
-  );
-
-  api.get(
-    '/home',
-    { schema: { summary: 'What Home shows', querystring: ForTeam, response: { 200: Home } } },
-    ({ caller, query }) => viewHome(caller.read(), caller.userId, query.teamId),
   );
 }
