@@ -13,6 +13,7 @@ import { SERVER_ORIGIN } from '@/lib/platform/server';
 
 import { listName } from './listName';
 import { rankText, standingInTable } from './teamStanding';
+import { scopeName } from '../ui/ScopePicker';
 
 /** About what a chat bubble shows without being opened. */
 const SHARED_ROWS = 10;
@@ -55,9 +56,7 @@ export function listText({ league, checkedAt, language }: Source, list: ListChoi
 export function teamText({ league, checkedAt, language }: Source, team: Entrant): string {
   const words = rankingWords[language];
   const { ranks, overall, division } = standingInTable(league, team);
-  const places = ranks.map(
-    (place) => `${listName({ ...place, division: null }, language)} ${rankText(place, language)}`,
-  );
+  const places = ranks.map((place) => `${scopeName(place.scopeCode, language)} ${rankText(place, language)}`);
   return lines(
     `🏐 ${joined(team.name, placeName(team.districtCode, language))}`,
     `${figuresOf(team, language)} (${formatDay(koreaDay(checkedAt), language)})`,

@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { DAY, HOUR } from '@/domain/koreaTime';
 import { decodeTeams } from '@/domain/tableFormat';
 
+import { divisionLeague } from '../e2e/support/leagues';
 import { openWorld, refused } from '../support/openWorld';
 import { fourTeams } from '../support/scenes';
 import { MAPO, regionOf, SUWON, SWEEP } from '../support/world';
@@ -92,6 +93,48 @@ describe('order', () => {
     const { reader } = await fourTeams();
     expect(await reader.call('GET', `/rankings?${query}`)).toMatchObject(refused(400, 'region_unknown'));
   });
+});
+
+describe('divisions', () => {
+  it('keep the order, renumbered from 1 in each scope, with trends of their own', async () => {
+    const world = await openWorld();
+    const teams = await divisionLeague(world, world.now() - 9 * DAY);
+    const reader = teams.mine.manager;
+    await world.record([teams.mine, teams.suwon]);
+    const places = (query) => read(reader, ['rank', 'name', 'division', 'trend'], query);
+
+    expect(await places('division=women')).toEqual([
+      [1, '강남여성', 'women', 2],
+      [2, '수원여성', 'women', -1],
+      [3, '강남어머니', 'women', -1],
+    ]);
+    expect(await places('scope=district&code=11680&division=women')).toEqual([
+      [1, '강남여성', 'women', 1],
+      [2, '강남어머니', 'women', -1],
+    ]);
+    expect(await places('scope=province&code=41&division=men')).toEqual([]);
+    expect(await places('division=')).toHaveLength(5);
+    expect((await reader.call('GET', '/rankings?division=seniors')).status).toBe(400);
+  });
+});
+
+it('marks a team dormant from the 365th day after its last match, and leaves its rank', async () => {
+  const {
+    world,
+    teams: [a, b, c],
+  } = await fourTeams();
+  await world.record([a, b, SWEEP, world.now() - 364 * DAY]);
+  const reader = await world.person();
+  const dormant = async () => (await read(reader, ['rank', 'name', 'dormant'])).filter((row) => row[2]);
+  expect(await dormant()).toEqual([]);
+
+  await world.pass(DAY);
+  expect(await dormant()).toEqual([
+    [1, '가람', true],
+    [2, '나래', true],
+  ]);
+  await world.record([c, b]);
+  expect(await dormant()).toEqual([[1, '가람', true]]);
 });
 
 describe('trend', () => {

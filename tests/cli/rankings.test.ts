@@ -1,10 +1,13 @@
+import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 
 import { formatTable } from '@/cli/table';
 import { koreaDay } from '@/domain/koreaTime';
 
 import { MATCHES, TABLE, TEAMS } from './samples';
+import { divisionLeague } from '../e2e/support/leagues';
 import { failsWith, openTerminal } from '../support/command';
+import { openWorld } from '../support/openWorld';
 
 async function sampleLeague(moreMatches = '') {
   const terminal = await openTerminal();
@@ -38,6 +41,42 @@ test('--on gives the table at the end of that day', async () => {
     ['2', '똠방 VC', '980', '1', '-2', '경기 수원시'],
   ]);
   expect(await terminal.run('rankings', '--on', '2999-01-01')).toEqual(failsWith('in the future'));
+});
+
+async function divisionTerminal() {
+  const world = await openWorld();
+  await divisionLeague(world, Date.parse('2025-03-01T03:00:00Z'));
+  return { world, terminal: await openTerminal({ env: world.env }) };
+}
+
+test('--division renumbers one division, named in either language', async () => {
+  const { terminal } = await divisionTerminal();
+  for (const division of ['women', '여자부', '여성부'])
+    expect(await terminal.table('강남구', '--division', division)).toEqual([
+      ['1', '강남어머니', '983', '0-1', '-1', '0', '서울 강남구', '여자부'],
+      ['2', '강남여성', '980', '0-1', '-2', '0', '서울 강남구', '여자부'],
+    ]);
+  expect((await terminal.run('rankings', '--division', 'mixed')).out).toBe('Nationwide, Mixed: 0 teams\n');
+  expect(await terminal.run('rankings', '--division', '관공서부')).toEqual(failsWith('men, women or mixed'));
+});
+
+test('--csv is marked as UTF-8 for Excel, with one plain number a cell', async () => {
+  const { terminal } = await divisionTerminal();
+  expect((await terminal.run('rankings', '서울', '--division', 'women', '--csv')).out).toBe(
+    '\ufeffrank,name,province,district,division,score,matchesPlayed,wins,losses,setDifference,trend,dormant\r\n' +
+      '1,강남어머니,서울,강남구,여자부,983,1,0,1,-1,0,1\r\n' +
+      '2,강남여성,서울,강남구,여자부,980,1,0,1,-2,0,1\r\n',
+  );
+});
+
+test('--csv keeps every name as text', async () => {
+  const { world, terminal } = await divisionTerminal();
+  const risky = ['=1+1', '+82팀', '-블록-', '@SUM(A1)', '＝2+2', '007', '3-1', '1E5', '3월 1일'];
+  const plain = ['1번 코트', '가,"나"', 'A=B'];
+  await world.bareTeams([...risky, ...plain], () => '50110');
+  const { out } = await terminal.run('rankings', '제주', '--csv');
+  const names = Papa.parse(out.trim(), { header: true }).data.map((row) => row.name);
+  expect(names.sort()).toEqual([...risky.map((name) => `'${name}`), ...plain].sort());
 });
 
 test('columns line up where Hangul and emoji take two cells', () => {

@@ -1,4 +1,4 @@
-import { byId, choice, rowOf, rows, scrollList } from './support/actions';
+import { button, byId, choice, rowOf, rows, scrollList } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { longLeague, smallLeague } from './support/leagues';
 import { MAPO } from '../support/world';
@@ -70,4 +70,22 @@ test('with several teams all are marked, and the chosen one is pinned even while
   await expect(rowOf(page, '마포신생')).toContainText('My team');
   await page.getByTestId('tab-home').click();
   await expect(byId(page, 'rank-card')).toContainText('마포신생');
+});
+
+test('rows that move while a Team Page hides the list leave it showing the same teams', async ({
+  world,
+  phone,
+}) => {
+  const teams = await longLeague(world, 800);
+  const page = await phone(await world.person(), { path: '/rankings' });
+  await rows(page).first().waitFor();
+  await scrollList(page, 600 * 68);
+  await rowOf(page, '클럽 00603').click();
+  await expect(byId(page, 'rank-card')).toContainText('클럽 00603');
+
+  // Thirty teams from below it win, and so move above it.
+  await world.record(...teams.slice(700, 730).map((winner, index) => [winner, teams[750 + index]]));
+  await expect(byId(page, 'rank-card')).toContainText('#431');
+  await button(page, 'Back').click();
+  await expect(rowOf(page, '클럽 00603')).toBeInViewport();
 });

@@ -1,6 +1,19 @@
+import sharp from 'sharp';
+
 import { DAY } from '@/domain/koreaTime';
 
-import { button, byId, choice, chooseScope, expectListed, field, rowOf, shown } from './support/actions';
+import {
+  button,
+  byId,
+  choice,
+  chooseScope,
+  expectListed,
+  field,
+  goOffline,
+  rowOf,
+  rows,
+  shown,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 import { smallLeague } from './support/leagues';
 import { SWEEP } from '../support/world';
@@ -46,6 +59,49 @@ test('the scope has one-tap chips, is in the address and is remembered', async (
   await expect(choice(page, 'Nationwide')).toBeChecked();
 });
 
+test('Sejong, with one district, has one chip and one rank', async ({ world, phone }) => {
+  const mine = await world.team('세종배구', '36110');
+  await world.record([mine, ...(await world.bareTeams(['가람']))]);
+  const page = await phone(mine.manager, { path: '/rankings?code=36110' });
+  await expect(page.getByRole('radio')).toHaveText([/Nationwide/, /Sejong/]);
+  await expect(choice(page, 'Sejong')).toBeChecked();
+  await rowOf(page, '세종배구').click();
+  await expect(byId(page, 'rank-card')).toHaveText(/1020#1Nationwide#1SejongNEW/);
+});
+
+test('a dormant team is marked, offline too, and keeps its rank', async ({ world, phone }) => {
+  const { mine, mapo } = await smallLeague(world, world.now() - 400 * DAY);
+  await world.record([mine, mapo]);
+  const page = await phone(mine.manager, { path: '/rankings' });
+  await goOffline(page);
+  await page.reload();
+  await expect(rows(page).filter({ hasText: 'Dormant' })).toHaveText([/^1.*수원스파이크/, /강남블루/]);
+  await rowOf(page, '수원스파이크').click();
+  await expect(byId(page, 'rank-card')).toContainText('Dormant');
+});
+
+test('initials stand in for a logo only while it cannot be shown', async ({ world, phone }) => {
+  const { mine } = await smallLeague(world);
+  await world.write(async (tx) => {
+    await tx.db
+      .updateTable('teams')
+      .set({ logoId: 'a1b2c3', name: '강남 화이팅' })
+      .where('id', '=', mine.id)
+      .execute();
+    tx.announce({ kind: 'teams', teamIds: [mine.id] });
+  });
+  const page = await phone(mine.manager, { path: '/rankings' });
+  const initials = rowOf(page, '강남 화이팅').getByText('화이', { exact: true });
+  await expect(initials).toBeVisible();
+
+  const clear = sharp({ create: { width: 8, height: 8, channels: 4, background: '#0000' } });
+  const body = await clear.png().toBuffer();
+  await page.context().route('**/logo/*', (route) => route.fulfill({ contentType: 'image/png', body }));
+  await page.reload();
+  await expect(rowOf(page, '강남 화이팅').locator('img')).toBeAttached();
+  await expect(initials).toHaveCount(0);
+});
+
 test('an empty region says so and invites its first team', async ({ world, phone }) => {
   await smallLeague(world);
   const page = await phone(await world.person(), { path: '/rankings?code=50110' });
@@ -66,11 +122,14 @@ test('two pairs of new teams rank 1, 1, 3, 3, and each row reads as a sentence',
     'Rank 3, 라온',
     'Unranked, 마루',
   ]);
-  await expect(rowOf(page, '다온')).toHaveText(/=3.*NEW.*Provisional.*Shared rank.*980.*0W 1L/);
+  await expect(rowOf(page, '다온')).toHaveText(/=3.*NEW.*980.*Provisional.*0W 1L.*Shared rank/);
   await expect(rowOf(page, '가람')).toHaveAccessibleName(
-    'Rank 1, 가람, Gangnam-gu, Seoul, 1020 points, 1 win, 0 losses, newly ranked, Provisional, Shared rank',
+    'Rank 1, 가람, Gangnam-gu, Seoul, 1020 points, 1 win, 0 losses, newly ranked, Provisional, Tie: set difference +2 · Shared rank',
   );
   await expect(page.getByRole('heading', { name: 'Unranked' })).toBeVisible();
+
+  await rowOf(page, '다온').click();
+  await expect(byId(page, 'rank-card')).toContainText('Shared #3Nationwide');
 });
 
 test('rows on the same score say what separated them', async ({ world, phone }) => {
@@ -85,8 +144,8 @@ test('rows on the same score say what separated them', async ({ world, phone }) 
     await tx.db.updateTable('teams').set({ setsWon: 2, matchesPlayed: 3 }).where('id', '=', b.id).execute();
     tx.announce({ kind: 'teams', teamIds: [b.id] });
   });
-  await expect(rowOf(page, '가람')).toHaveAccessibleName(/^Rank 1, .*Fewer matches first: 1$/);
-  await expect(rowOf(page, '나래')).toHaveAccessibleName(/^Rank 2, .*Fewer matches first: 3$/);
+  await expect(rowOf(page, '가람')).toHaveAccessibleName(/^Rank 1, .*Tie: set difference \+2 · 1 match$/);
+  await expect(rowOf(page, '나래')).toHaveAccessibleName(/^Rank 2, .*Tie: set difference \+2 · 3 matches$/);
 });
 
 test('an idle team that is overtaken keeps its score, and its arrow shows one place down', async ({

@@ -1,10 +1,11 @@
-import { beforeEach, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { SavedTable } from '@/lib/offline/savedTable';
 import { accountStorage, READ_KEYS } from '@/lib/offline/storage';
 import { generateLeague } from '@/server/demo/league';
 
 import { fakeStore } from './fakeStore';
+import { releasedPhone } from '../support/released';
 
 vi.mock('@react-native-async-storage/async-storage', async () => ({
   default: (await import('./fakeStore')).fakeStore,
@@ -73,4 +74,35 @@ it('takes a table with one changed character for none, and can then save that ve
 
   await open().save(copyOf(10, 1));
   expect((await open().load()).teams).toEqual(copyOf(10, 1).teams);
+});
+
+describe('a table that format 1 saved', () => {
+  const { userId } = JSON.parse(releasedPhone['v1:session'].slice(8));
+  const released = () => new SavedTable(accountStorage(userId));
+  beforeEach(() => Object.entries(releasedPhone).forEach((entry) => fakeStore.entries.set(...entry)));
+
+  it('is shown as it was, and passes for older than any version', async () => {
+    const { stamp, checkedAt, teams } = await released().load();
+    expect([stamp.version, checkedAt, teams.length]).toEqual([0, 1798545600000, 3]);
+    const merit = { score: 1020, setDifference: 2, matchesPlayed: 1 };
+    expect(teams[0]).toEqual({
+      ...{ id: 'w1tn7j', name: '강남배구', logoId: 'b6ceec', districtCode: '11680', wins: 1, ...merit },
+      ...{ division: null, lastPlayedDay: null, earlier: merit },
+    });
+  });
+
+  it('is replaced, even by a table of the same version', async () => {
+    const stamp = { version: 208160000000041, updatedAt: '2026-12-20T06:00:00.000Z' };
+    const fresh = { ...copyOf(10, 1), stamp };
+    await released().save(fresh);
+    expect(await released().load()).toEqual(fresh);
+    expect(await accountStorage(userId).keys('table:chunk')).toHaveLength(1);
+  });
+});
+
+it('takes a table of a later format for none', async () => {
+  await open().save(copyOf(10, 1));
+  const storage = accountStorage('me');
+  await storage.write('table:head', { ...(await storage.read('table:head')), format: 3 });
+  expect(await open().load()).toBeUndefined();
 });
