@@ -1,7 +1,8 @@
 import { expect, it } from 'vitest';
 
-import { DAY, HOUR, toIso } from '@/domain/koreaTime';
+import { DAY, HOUR, koreaDay, toIso } from '@/domain/koreaTime';
 import { setsFromText } from '@/domain/sets';
+import { TABLE_FORMAT } from '@/domain/tableFormat';
 
 import { formWith, redImage } from '../support/images';
 import { openWorld } from '../support/openWorld';
@@ -17,6 +18,13 @@ const allBut = (...roles) => SIGNED_IN.filter((role) => !roles.includes(role));
 
 const why = () => ({ reason: '사유' });
 const asUs = ({ ours }) => ({ teamId: ours.id });
+const playedYesterday = ({ world, ours, theirs }) => ({
+  teamId: ours.id,
+  opponentId: theirs.id,
+  day: koreaDay(world.now() - DAY),
+  format: 'bo3',
+  sets: setsFromText('25-10 25-10'),
+});
 
 /**
  * Every route, in an order that leaves each something to act on, with who may use it. Roles are named
@@ -38,7 +46,7 @@ const ROUTES = [
   ['GET /notifications', SIGNED_IN],
   ['POST /notifications/read', SIGNED_IN, { body: () => ({ upTo: 1 }) }],
   ['GET /rankings', SIGNED_IN],
-  ['GET /rankings/table', SIGNED_IN],
+  [`GET /rankings/table?format=${TABLE_FORMAT}`, SIGNED_IN],
   ['GET /home', SIGNED_IN],
   ['GET /home?teamId={id}', MEMBERS, { of: 'ours' }],
 
@@ -66,6 +74,13 @@ const ROUTES = [
     MANAGER,
     { of: 'started', body: (scene) => ({ ...asUs(scene), sets: setsFromText(SWEEP) }) },
   ],
+  ['POST /offers/{id}/repost', MANAGER, { of: 'cancelled', body: asUs }],
+  [
+    'POST /offers/{id}/players',
+    MANAGER,
+    { of: 'confirmed', body: (scene) => ({ ...asUs(scene), playerIds: [] }) },
+  ],
+  ['POST /offers/played', MANAGER, { body: playedYesterday }],
   ['POST /results/{id}/confirm', ['otherManager'], { of: 'enteredByUs' }],
   ['POST /results/{id}/dispute', MANAGER, { of: 'enteredByThem', body: () => ({ reason: '다릅니다' }) }],
   ['GET /matches/{id}', SIGNED_IN, { of: 'confirmed' }],
@@ -105,7 +120,7 @@ const ROUTES = [
   ['POST /auth/sign-out', SIGNED_IN],
 ];
 
-/** Not in the table or the OpenAPI document: its token comes in the first message. */
+/** Not in the table: its token comes in the first message. */
 const SOCKET = 'GET /live';
 
 async function busyLeague() {
@@ -129,10 +144,12 @@ async function busyLeague() {
   world.skip(3 * HOUR);
   const inDays = (days) => ({ startAt: toIso(world.now() + days * DAY) });
   await world.offer(theirs, inDays(3));
+  const cancelled = await world.booked(ours, theirs, inDays(4));
+  await theirs.manager.post(`/offers/${cancelled.id}/cancel`, { teamId: theirs.id });
   const dummy = await world.team('가짜팀');
 
   return {
-    ...{ world, people, logo, disputed, started, dummy },
+    ...{ world, people, logo, disputed, started, dummy, theirs, cancelled },
     cheat: dummy.manager,
     report: await theirs.manager.post('/reports', { teamId: dummy.id, ...why() }),
     ours: { ...ours, logoId: logoUrl.split('/').at(-1) },
@@ -155,7 +172,7 @@ it('has every route of the OpenAPI document in its table', async () => {
   const documented = Object.entries(paths).flatMap(([path, methods]) =>
     Object.keys(methods).map((method) => `${method.toUpperCase()} ${path.replace('/api', '')}`),
   );
-  expect(new Set(ROUTES.map(([route]) => route.split('?')[0]))).toEqual(new Set(documented));
+  expect(new Set([SOCKET, ...ROUTES.map(([route]) => route.split('?')[0])])).toEqual(new Set(documented));
 });
 
 it.each(ANYONE)(

@@ -128,6 +128,6 @@ describe('deleting a team', () => {
     await remove(host);
 
     for (const { id } of offers) expect((await guest.manager.get(`/offers/${id}`)).status).toBe('cancelled');
-    expect(await alertsOf(guest.manager)).toEqual(['matchCancelled 강남배구']);
+    expect(await alertsOf(guest.manager)).toEqual(['proposalDeclined 강남배구']);
   });
 });
