@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { FormPage } from '@/components/shell/FormBody';
@@ -7,14 +6,14 @@ import { Notice } from '@/components/ui/Notice';
 import { commonWords } from '@/lib/i18n/common';
 import { useWords } from '@/lib/i18n/words';
 import { takeLink } from '@/lib/links';
-import { currentAccount } from '@/lib/session';
+import { startAt } from '@/lib/navigation';
 
 export default function NotFoundRoute(): ReactNode {
   const words = useWords(commonWords);
   async function goHome(): Promise<void> {
     // Or signing in would lead back here.
     await takeLink();
-    router.replace(currentAccount.get() ? '/' : '/sign-in');
+    startAt();
   }
   return (
     <FormPage>

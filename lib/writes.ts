@@ -9,6 +9,9 @@ import { showFailure } from './toast';
 
 type Method = 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
+/** A path such as `/teams`. */
+const COLLECTION = /^\/[^/]+$/;
+
 /** A write that the server may or may not have done. */
 interface Doubt {
   key: string;
@@ -57,7 +60,7 @@ export class Writes {
   }
 
   private async sendWithKey<Reply>(method: Method, url: string, data?: object): Promise<Reply> {
-    const wouldAdd = method === 'POST' && data !== undefined && !(data instanceof FormData);
+    const wouldAdd = method === 'POST' && COLLECTION.test(url);
     const key = this.doubts.get(url)?.key ?? newIdempotencyKey();
     try {
       const reply = await this.request<Reply>({ method, url, data, headers: { 'Idempotency-Key': key } });

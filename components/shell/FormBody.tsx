@@ -29,11 +29,12 @@ export function FormPage({ children }: { children: ReactNode }): ReactNode {
 interface SubmitProps {
   form: FormStatus;
   label: string;
+  look?: 'destructive';
   onPress: () => void;
 }
 
 /** A form's button, under the reason its last save failed. It scrolls to what is wrong, and guards unsaved text. */
-export function Submit({ form, label, onPress }: SubmitProps): ReactNode {
+export function Submit({ form, ...button }: SubmitProps): ReactNode {
   const errors = useContext(PageErrorsContext);
   useLeaveGuard(form);
   useEffect(() => {
@@ -43,7 +44,7 @@ export function Submit({ form, label, onPress }: SubmitProps): ReactNode {
   return (
     <View style={layout.stack}>
       <ErrorText>{form.failure}</ErrorText>
-      <Button testID="submit" label={label} isBusy={form.isBusy} onPress={onPress} />
+      <Button {...button} testID="submit" isBusy={form.isBusy} />
     </View>
   );
 }

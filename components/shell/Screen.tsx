@@ -18,6 +18,7 @@ import { colors, space, TOUCH_TARGET } from '@/lib/theme/tokens';
 
 import { AlertsBell } from '../alerts/AlertsBell';
 import { IconButton } from '../ui/Button';
+import { PageErrorsContext, usePageErrors } from '../ui/errorsInView';
 import { layout } from '../ui/layout';
 import { Mark } from '../ui/Mark';
 import { Text } from '../ui/Text';
@@ -91,15 +92,17 @@ export function useContentStyle(extraRoom = 0): object {
 }
 
 export function Screen({ children, floating, ...frame }: FrameProps & { floating?: ReactNode }): ReactNode {
+  const [errors, scrolling] = usePageErrors();
   return (
     <Frame {...frame}>
       <ScrollView
+        {...scrolling}
         tabIndex={0}
         refreshControl={usePullToRefresh()}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={useContentStyle(floating ? FLOATING_ROOM : 0)}
       >
-        {children}
+        <PageErrorsContext value={errors}>{children}</PageErrorsContext>
       </ScrollView>
       {floating}
     </Frame>

@@ -75,7 +75,8 @@ export function useForm<Values extends object, Fields extends object = Values>(
     isOpen.current = true;
     return () => void (isOpen.current = false);
   }, []);
-  if (!isSame(record, draft.given)) setDraft(follow(draft, record));
+  // During a save the record may show the save itself, which can still be refused.
+  if (!isBusy && !isSame(record, draft.given)) setDraft(follow(draft, record));
 
   const { values, saved, seen } = draft;
   const problems = isChecked ? check(values) : undefined;

@@ -24,7 +24,7 @@ export const commonWords = defineWords(
     offline: 'Offline. Showing what is saved on this device.',
     unreachable: 'Cannot reach the server. Check your connection and try again.',
     timedOut: 'The server took too long to answer. Try again.',
-    noReply: 'If it was saved after all, it will not be done twice.',
+    noReply: 'It may have been saved all the same, and will not be done twice.',
     uploadStalled: 'The upload stopped. Check your connection and try again.',
     earlierTrySaved:
       'Your earlier try was saved after all, and this one was not. Sending it again will add a second one.',
@@ -85,7 +85,7 @@ export const commonWords = defineWords(
     offline: '오프라인입니다. 저장된 내용을 보여 드립니다.',
     unreachable: '서버에 연결할 수 없습니다. 연결을 확인하고 다시 시도하세요.',
     timedOut: '서버 응답이 너무 늦습니다. 다시 시도하세요.',
-    noReply: '이미 저장되었더라도 두 번 처리되지 않습니다.',
+    noReply: '이미 저장되었을 수도 있으며, 다시 시도해도 두 번 처리되지 않습니다.',
     uploadStalled: '업로드가 중단되었습니다. 연결을 확인하고 다시 시도하세요.',
     earlierTrySaved:
       '앞서 보낸 내용이 이미 저장되어 이번 내용은 저장하지 않았습니다. 다시 보내면 하나 더 등록됩니다.',

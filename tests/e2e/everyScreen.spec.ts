@@ -12,12 +12,14 @@ const LOCALES = { ko: 'ko-KR', en: 'en-US' };
 
 /** A curator who manages a team with something on every screen, and the path of each screen that reads data. */
 async function busyAccount(world) {
-  world.skip(-7 * HOUR);
+  world.skip(-10 * HOUR);
   await longLeague(world, 20);
   const { mine, suwon, blue } = await smallLeague(world);
   await world.record([mine, suwon], [mine, blue]);
   await world.write(({ db }) => db.updateTable('users').set({ role: 'curator' }).execute());
   const rival = await world.team('이름이 아주 길어서 줄이 넘는 배구단');
+  const answered = await world.entered(rival, mine);
+  await mine.manager.post(`/results/${answered.id}/confirm`);
   const pending = await world.entered(rival, mine, '25-20 20-25 25-23 23-25 15-13');
   const started = await world.booked(mine, rival, { format: 'bo5' });
   world.skip(4 * HOUR);
@@ -28,13 +30,26 @@ async function busyAccount(world) {
     tournamentFields(world, 2, { rulesText: '# 요강\n- [접수](https://example.com)' }),
   );
 
+  const [{ matchId }] = (await mine.manager.get(`/teams/${suwon.id}/history`)).items.slice(-1);
+  await rival.manager.post('/reports', { teamId: suwon.id, reason: '같은 팀끼리만 경기합니다' });
+
   const readPaths = [
     ...['/', '/rankings', '/matches', '/tournaments', '/me', '/alerts', '/team/find', '/curator/disputes'],
     ...[`/team/${rival.id}`, ...['history', 'edit', 'insights'].map((part) => `/team/${mine.id}/${part}`)],
     ...[`/match/${open.id}`, `/match/${pending.offerId}/result`, `/match/${started.id}/result`],
+    ...['', '/correct', '/void'].map((step) => `/match/${matchId}${step}`),
+    ...[`/match/${answered.offerId}/players`, `/curator/team/${rival.id}`],
     ...[`/tournament/${tournament.id}`, `/curator/tournament?id=${tournament.id}`],
   ];
-  return { person: mine.manager, readPaths };
+  const otherPaths = [
+    '/profile',
+    '/team/new',
+    '/match/new',
+    '/match/played',
+    `/report?teamId=${rival.id}`,
+    '/privacy',
+  ];
+  return { person: mine.manager, readPaths, otherPaths };
 }
 
 async function expectSound(page) {
@@ -67,13 +82,13 @@ for (const [language, locale] of Object.entries(LOCALES)) {
     phone,
   }) => {
     test.slow();
-    const { person, readPaths } = await busyAccount(world);
+    const { person, readPaths, otherPaths } = await busyAccount(world);
     const signedOut = await phone(undefined, { locale, width: 320 });
     await byId(signedOut, 'contact-input').waitFor();
     await expectSound(signedOut);
 
     const page = await phone(person, { locale, width: 320 });
-    for (const path of [...readPaths, '/profile', '/team/new', '/match/new']) {
+    for (const path of [...readPaths, ...otherPaths]) {
       await page.goto(path);
       await page.getByRole('heading').first().waitFor();
       await expectSound(page);

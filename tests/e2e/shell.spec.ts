@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+
 import { HOUR } from '@/domain/koreaTime';
 
 import {
@@ -46,6 +48,23 @@ test.describe('a link', () => {
     await signIn(page, world, manager.contact);
     await expect(page).toHaveURL('/rankings?code=11680');
     await expect(byId(page, 'ranking-row')).toHaveCount(1);
+  });
+
+  test('to the privacy page needs no account, and leads back to Sign-in', async ({ phone }) => {
+    const page = await phone(undefined, { path: '/privacy' });
+    await button(page, 'Back').click();
+    await expect(byId(page, 'contact-input')).toBeVisible();
+  });
+
+  test('to any other page needs an account', async ({ phone }) => {
+    const page = await phone(undefined);
+    const files = readdirSync('app', { recursive: true }).filter((file) =>
+      /^[^+]*\/?(?<!_layout)\.tsx$/.test(file),
+    );
+    for (const file of files.filter((name) => name !== 'privacy.tsx')) {
+      await page.goto(`/${file.replace(/\(\w+\)\/|(index)?\.tsx$/g, '').replace('[id]', 'some')}`);
+      await expect(byId(page, 'contact-input'), file).toBeVisible();
+    }
   });
 
   test('to something that is gone says so', async ({ world, phone }) => {

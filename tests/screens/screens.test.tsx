@@ -33,7 +33,7 @@ it("saves a first profile through the platform's picker, and reaches Home", asyn
 
 it("shows the server's ranking, with my team pinned", async () => {
   const [{ rows }, { teamName }] = [await captain('GET', '/rankings?limit=1'), await captainsTeam()];
-  await openApp('captain', '/rankings');
+  await openApp('captain', '/rankings?division=all');
   expect((await screen.findAllByTestId('ranking-row'))[0]).toHaveAccessibleName(
     new RegExp(`^Rank 1, ${rows[0].name}`),
   );
