@@ -108,7 +108,7 @@ export function RankingControls({
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: space.gutter, paddingBottom: space.gap, gap: 2 },
-  search: { flex: 1, minWidth: 96 },
+  search: { flex: 1, minWidth: 84 },
   shortcuts: { flexDirection: 'row', marginRight: -space.gap, marginTop: space.tight },
   summary: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.gap },
 });

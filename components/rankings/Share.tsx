@@ -1,4 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useAccount } from '@/lib/hooks/useAccount';
 import { useListChoice } from '@/lib/hooks/useListChoice';
@@ -7,6 +8,7 @@ import { useTable } from '@/lib/hooks/useRankings';
 import { rankingWords } from '@/lib/i18n/rankings';
 import { useLanguage, useWords } from '@/lib/i18n/words';
 import { shareText } from '@/lib/platform/share';
+import { TOUCH_TARGET } from '@/lib/theme/tokens';
 import { showToast } from '@/lib/toast';
 
 import { listText, teamText, type Source } from './shareText';
@@ -58,7 +60,8 @@ export function ShareList(): ReactNode {
   const league = useTable()?.league;
   const list = useListChoice(league);
   const { chosen } = useMyTeams();
-  if (!league) return null;
+  // Its room is kept, so that the bell beside it does not move when the table arrives.
+  if (!league) return <View style={{ width: TOUCH_TARGET }} />;
   const write = (source: Source): string => listText(source, list, chosen && league.team(chosen.teamId));
   return <ShareButton league={league} label={shareList} write={write} />;
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { colors, CONTROL_HEIGHT, radius, space } from '@/lib/theme/tokens';
 
@@ -7,6 +7,9 @@ import { Icon } from './Icon';
 import { layout } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Below this width, at the usual text size, the words need the arrow's room. */
+const MIN_WIDTH_FOR_ARROW = 360;
 
 interface Props {
   label: string;
@@ -18,12 +21,13 @@ interface Props {
 
 /** Opens a choice. It is as wide as its text, so that two of them and a search box fit one line. */
 export function FilterButton({ label, text, ...touchable }: Props): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Touchable {...touchable} aria-label={`${label}: ${text}`} style={styles.button}>
       <Text variant="row" numberOfLines={1} style={layout.shrink}>
         {text}
       </Text>
-      <Icon name="chevron-down" size={14} />
+      {width / fontScale >= MIN_WIDTH_FOR_ARROW && <Icon name="chevron-down" size={14} />}
     </Touchable>
   );
 }
@@ -33,12 +37,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexShrink: 1,
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'center',
     gap: 2,
-    minWidth: 76,
+    minWidth: 64,
     minHeight: CONTROL_HEIGHT,
-    paddingLeft: space.loose,
-    paddingRight: space.gap,
+    paddingHorizontal: 10,
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
