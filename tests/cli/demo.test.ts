@@ -116,6 +116,9 @@ test('a newcomer can try the whole loop alone, whatever the real settings are', 
   expect(team.joinRequests).toHaveLength(1);
   expect(team.divisionRanks.provinceRank).toSatisfy((rank) => rank >= 2 && rank <= 5);
 
+  const unread = (await captain.get('/notifications')).items.filter((alert) => !alert.read);
+  expect(unread.length).toBeLessThan(9);
+
   const { items: offers } = await captain.get(`/teams/${captain.teamId}/offers`);
   const awaiting = (step) => offers.find((offer) => offer.awaits === step);
   await captain.post(`/offers/${awaiting('book').id}/book`, { teamId: captain.teamId });
