@@ -17,7 +17,7 @@ const MAX_UNSENT_BYTES = 512 * 1024;
 const MAX_TEAMS_PER_MESSAGE = 100;
 
 /** When many phones are to do one thing, each is given this much of the time over which they spread it. */
-const MS_PER_PHONE = { refetch: 10, fetchTable: 3, reconnect: 3 };
+const MS_PER_PHONE = { refetch: 10, fetchBoard: 3, fetchTable: 3, reconnect: 3 };
 const MAX_SPREAD_MS = 120_000;
 /** So few phones need not wait. */
 const MIN_CROWD = 50;
@@ -114,7 +114,10 @@ export class SocketHub {
 
   private spread(news: News): void {
     const audience = this.listeners.audienceOf(news);
-    const spreadMs = spreadFor(audience.size, 'refetch');
+    // On a busy server another offer is seldom far behind, and a Board that waits takes both in one fetch.
+    const spreadMs = news.offer
+      ? spreadFor(this.listeners.all.size, 'fetchBoard')
+      : spreadFor(audience.size, 'refetch');
     for (const [listener, topics] of audience) {
       this.turns.atOnce(listener);
       if (news.hasLeft && news.offer && listener.interest?.board) {

@@ -11,7 +11,7 @@ import type { Resource } from '../api/resources';
 const FRESH_MS = 1500;
 /** However busy the board is, a list of its offers is fetched for it this often at most, and is never older. */
 const BOARD_PAUSE_MS = 10_000;
-const MAX_BOARD_SPREAD_MS = 8000;
+const MAX_BOARD_SPREAD_MS = 9500;
 /** For a read that the server failed, while it stays on screen. */
 const RETRY_MS = 10_000;
 /** Before every real position, so any fetch has it. */
@@ -154,7 +154,7 @@ export class Reads {
       entry.changedAt = Math.max(entry.changedAt, ...topics.map((topic) => changedAt[topic] ?? 0));
       entry.freshUntil = 0;
       if (topics.some((topic) => topic !== 'board')) this.fetchIn(entry, Math.random() * spreadMs);
-      else this.fetchForBoard(entry, Math.random() * Math.min(spreadMs, MAX_BOARD_SPREAD_MS));
+      else this.fetchForBoard(entry, (0.5 + Math.random() / 2) * Math.min(spreadMs, MAX_BOARD_SPREAD_MS));
     }
     // Having told of the board, the server says no more of it until the next watch.
     if (

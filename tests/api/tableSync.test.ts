@@ -59,7 +59,10 @@ describe('the changes since a version', () => {
     await restore();
     await world.record([teams[2], teams[3]]);
     expect((await reader.get(TABLE)).version).toBeGreaterThan(lost.version);
-    expect([await since(reader, lost.version), await since(reader, kept.version)]).toEqual(['all 4', '다온,라온']);
+    expect([await since(reader, lost.version), await since(reader, kept.version)]).toEqual([
+      'all 4',
+      '다온,라온',
+    ]);
 
     await world.pass(29 * DAY);
     await restart(world);
@@ -74,7 +77,9 @@ it('tells an app that reads another format to update, and sends its socket no li
   const { world, reader, teams } = await fourTeams();
   await reader.get(TABLE);
   for (const query of ['', '?format=1', '?format=3'])
-    expect(await reader.call('GET', `/rankings/table${query}`)).toMatchObject(refused(426, 'update_required'));
+    expect(await reader.call('GET', `/rankings/table${query}`)).toMatchObject(
+      refused(426, 'update_required'),
+    );
 
   const sockets = [await reader.socket(), await reader.socket({ tableFormat: 1 })];
   await world.record([teams[0], teams[1]]);
@@ -118,7 +123,10 @@ describe('a clock that steps back', () => {
     const trendAfter = async (ms) => {
       world.skip(ms);
       await world.server.core.catchUp();
-      return { ...world.server.core.table.stamp, earlier: world.server.core.table.league.team(teams[0].id).earlier };
+      return {
+        ...world.server.core.table.stamp,
+        earlier: world.server.core.table.league.team(teams[0].id).earlier,
+      };
     };
     const [wrong, right] = [await trendAfter(365 * DAY), await trendAfter(-365 * DAY)];
 

@@ -25,7 +25,9 @@ async function watching(person, watch) {
   const welcome = await take();
   async function news() {
     ws.send(PING);
-    return (await take()).flatMap(({ topics = [], goneOfferIds = [] }) => [...topics, ...goneOfferIds]).sort();
+    return (await take())
+      .flatMap(({ topics = [], goneOfferIds = [] }) => [...topics, ...goneOfferIds])
+      .sort();
   }
   return { ...socket, welcome, news };
 }
@@ -33,7 +35,10 @@ async function watching(person, watch) {
 it('tells a phone of what it watches and of nothing else', async () => {
   const { world, host, guest } = await twoTeams();
   const topics = ['alerts', 'match:one', `team:${host.id}`];
-  const [mine, theirs] = [await watching(host.manager, { topics }), await watching(guest.manager, { topics })];
+  const [mine, theirs] = [
+    await watching(host.manager, { topics }),
+    await watching(guest.manager, { topics }),
+  ];
 
   await announce(
     world,
@@ -46,7 +51,10 @@ it('tells a phone of what it watches and of nothing else', async () => {
 
 it('tells a Board of offers in its reach, once for each watch, and names those that left it', async () => {
   const { world, reader } = await fourTeams();
-  const watch = { topics: ['board'], board: { offerIds: ['shown'], reach: [{ minScore: 990, maxScore: 1010 }] } };
+  const watch = {
+    topics: ['board'],
+    board: { offerIds: ['shown'], reach: [{ minScore: 990, maxScore: 1010 }] },
+  };
   const { ws, news } = await watching(reader, watch);
   const after = (...changes) => announce(world, ...changes).then(news);
 
@@ -94,11 +102,15 @@ it('asks a crowd to spread its fetches, and not one person among it', async () =
   const { world, reader } = await fourTeams();
   const sockets = [await watching(reader, { topics: ['tournaments', 'me'] })];
   for (const person of [await world.person(), await world.person(), await world.person()])
-    sockets.push(...(await Promise.all(Array.from({ length: 20 }, () => watching(person, { topics: ['tournaments'] })))));
+    sockets.push(
+      ...(await Promise.all(Array.from({ length: 20 }, () => watching(person, { topics: ['tournaments'] })))),
+    );
   const [{ messages }] = sockets;
 
   await announce(world, stale('tournaments'));
-  await expect.poll(() => messages.at(-1)).toMatchObject({ topics: ['tournaments'], spreadMs: 610, reconnectMs: 183 });
+  await expect
+    .poll(() => messages.at(-1))
+    .toMatchObject({ topics: ['tournaments'], spreadMs: 610, reconnectMs: 183 });
   await announce(world, stale('me', [reader.id]));
   await expect.poll(() => messages.at(-1).topics).toEqual(['me']);
   expect(messages.at(-1).spreadMs).toBeUndefined();
@@ -116,7 +128,8 @@ it.each([{ topics: 'me' }, { topics: Array(61).fill('me') }, { topics: ['t'.repe
 it('compresses a long read for a client that asks', async () => {
   const { world, host } = await twoTeams();
   for (let count = 0; count < 3; count += 1) await world.offer(host);
-  const read = (encoding) => host.manager.call('GET', `/teams/${host.id}/offers`, undefined, { 'accept-encoding': encoding });
+  const read = (encoding) =>
+    host.manager.call('GET', `/teams/${host.id}/offers`, undefined, { 'accept-encoding': encoding });
   const [zipped, plain] = [await read('gzip'), await read('identity')];
 
   expect([zipped, plain].map(({ headers }) => headers.get('content-encoding'))).toEqual(['gzip', null]);

@@ -24,6 +24,7 @@ vi.mock('@/lib/platform/server', () => ({
   },
 }));
 vi.mock('@/lib/platform/host', () => ({ onWake: (listener) => ((device.wake = listener), () => undefined) }));
+vi.mock('@/lib/notifier/device', () => ({}));
 vi.mock('@/lib/toast', () => ({}));
 vi.mock('@/lib/notifier/localNotifier', () => ({
   LocalNotifier: class {
@@ -60,7 +61,13 @@ async function startApp(world, team) {
   const { resources } = await import('@/lib/api/resources');
   const asked = [];
   function note({ request: { url, headers } }) {
-    if (headers[APP_FORMAT_HEADER]) asked.push(url.slice('/api'.length).replace(team.id, ':id').replace(/\d{16}/, 'N'));
+    if (headers[APP_FORMAT_HEADER])
+      asked.push(
+        url
+          .slice('/api'.length)
+          .replace(team.id, ':id')
+          .replace(/\d{16}/, 'N'),
+      );
   }
   subscribe('http.server.request.start', note);
   const account = new Account({ token: team.manager.token, userId: team.manager.id }, vi.fn());
@@ -68,13 +75,20 @@ async function startApp(world, team) {
   onTestFinished(close);
 
   await account.open();
-  const watch = (resource) => (account.reads.watch(resource), () => account.reads.signal(resource).get().data);
+  const watch = (resource) => (
+    account.reads.watch(resource),
+    () => account.reads.signal(resource).get().data
+  );
   const app = {
     resources,
     watch,
     close,
     page: watch(resources.team(team.id)),
-    scores: () => account.rankings.table.get()?.league.standings(NATIONWIDE).order.map(({ score }) => score),
+    scores: () =>
+      account.rankings.table
+        .get()
+        ?.league.standings(NATIONWIDE)
+        .order.map(({ score }) => score),
     /** Once the server knows all that is watched and no fetch is under way: the paths asked for since last time. */
     async requests() {
       const isQuiet = () =>
@@ -158,7 +172,9 @@ it('refreshes a Team Page and its history after a change to over 1,000 teams, an
 
   const everyone = [host, ...others];
   await world.record(...Array.from({ length: 551 }, (_, pair) => everyone.slice(2 * pair, 2 * pair + 2)));
-  await expect.poll(() => [app.page().score, history().items.length, app.scores()[0]], SOON).toEqual([1020, 1, 1020]);
+  await expect
+    .poll(() => [app.page().score, history().items.length, app.scores()[0]], SOON)
+    .toEqual([1020, 1, 1020]);
   await app.requests();
 
   await world.pass(7 * DAY);
@@ -170,7 +186,8 @@ it('refreshes a Team Page and its history after a change to over 1,000 teams, an
 it('shows a new offer on the Board, and takes a booked one off it with no request', async () => {
   const { world, host, guest } = await twoTeams();
   const rival = await world.team('수원배구');
-  for (let days = 1; days <= 3; days += 1) await world.offer(guest, { startAt: new Date(world.now() + days * DAY) });
+  for (let days = 1; days <= 3; days += 1)
+    await world.offer(guest, { startAt: new Date(world.now() + days * DAY) });
   const app = await startApp(world, rival);
   const board = app.watch(app.resources.board({ teamId: rival.id, gap: 150, limit: 30 }));
   await app.requests();

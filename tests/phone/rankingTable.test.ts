@@ -34,7 +34,10 @@ const sinces = () => server.urls.map((url) => new URLSearchParams(url.split('?')
 
 function shown() {
   const { league, stamp: held } = rankings.table.get();
-  return `${held.version}: ${league.standings(NATIONWIDE).order.map(({ id, score }) => `${id} ${score}`).join(', ')}`;
+  return `${held.version}: ${league
+    .standings(NATIONWIDE)
+    .order.map(({ id, score }) => `${id} ${score}`)
+    .join(', ')}`;
 }
 
 async function startWith(version) {
@@ -109,7 +112,11 @@ it('after a restore takes no update for its lost table, nor calls it fresh, unti
   await pass(1);
   await server.fail(503);
   rankings.receive(update(3, 9, { c: 1000 }));
-  expect([shown(), rankings.checkedAt.get(), rankings.error.get().status]).toEqual(['5: a 1020, b 980', 1, 503]);
+  expect([shown(), rankings.checkedAt.get(), rankings.error.get().status]).toEqual([
+    '5: a 1020, b 980',
+    1,
+    503,
+  ]);
 
   await server.answer(whole(9, { a: 1000, c: 1000 }));
   expect([shown(), rankings.error.get()]).toEqual(['9: a 1000, c 1000', undefined]);
@@ -124,7 +131,8 @@ it('keeps its table when a reply is in another format', async () => {
 
 it('saves a run of live changes once', async () => {
   await startWith(5);
-  for (let version = 5; version < 10; version += 1) rankings.receive(update(version, version + 1, { a: 1000 }));
+  for (let version = 5; version < 10; version += 1)
+    rankings.receive(update(version, version + 1, { a: 1000 }));
   await pass(1000);
   expect(saved.save.mock.calls.map(([copy]) => copy.stamp.version)).toEqual([10]);
 });

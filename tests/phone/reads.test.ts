@@ -73,7 +73,9 @@ describe('the device', () => {
     reads = new Reads(accountStorage('me'), server.send);
     await reads.restore();
 
-    const kept = [resources.me(), resources.team('t4'), resources.team('t5')].map((read) => stateOf(read).data);
+    const kept = [resources.me(), resources.team('t4'), resources.team('t5')].map(
+      (read) => stateOf(read).data,
+    );
     expect(kept).toEqual(['me', undefined, 5]);
   });
 });
@@ -186,7 +188,10 @@ describe('the board', () => {
     await tell({}, { goneOfferIds: ['o1'], position: 11 });
 
     const { items, recommended } = stateOf(BOARD).data;
-    expect([items, recommended].map((list) => list.map(({ id }) => id).join())).toEqual(['o0,o2', 'o0,o2,o3']);
+    expect([items, recommended].map((list) => list.map(({ id }) => id).join())).toEqual([
+      'o0,o2',
+      'o0,o2,o3',
+    ]);
     expect(server.urls).toHaveLength(1);
   });
 
