@@ -132,3 +132,32 @@ test('with sockets blocked, a screen refreshes on focus', async ({ world, phone 
   await expect(rowOf(page, '강남배구')).toContainText('1002', { timeout: 5000 });
   await expect(page.getByTestId('offline-strip')).toBeHidden();
 });
+
+test('when a hung link returns, the list catches up as the offline strip clears', async ({
+  world,
+  phone,
+}) => {
+  const { mine, suwon } = await smallLeague(world);
+  let isHung = false;
+  const prepare = (page) =>
+    page.routeWebSocket(/live/, (socket) => (isHung ? socket.close() : socket.connectToServer()));
+  const page = await phone(mine.manager, { path: '/rankings', prepare });
+  await expect(rowOf(page, '강남배구')).toContainText('980');
+
+  // The first call fails, which raises the strip. The next is never answered.
+  let calls = 0;
+  await page.route('**/api/rankings/table?*', (route) => {
+    if (!isHung) return route.fallback();
+    if ((calls += 1) === 1) return route.abort();
+  });
+  isHung = true;
+  await page.evaluate(() => dispatchEvent(new Event('offline')));
+  await expect(page.getByTestId('offline-strip')).toBeVisible();
+  await expect.poll(() => calls).toBe(2);
+  await world.record([mine, suwon]);
+
+  isHung = false;
+  await page.evaluate(() => dispatchEvent(new Event('online')));
+  await expect(page.getByTestId('offline-strip')).toBeHidden();
+  await expect(rowOf(page, '강남배구')).toContainText('1002', { timeout: 5000 });
+});

@@ -1,5 +1,6 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 
+import fakeStore from '@react-native-async-storage/async-storage';
 import { afterEach, beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
 
@@ -7,7 +8,6 @@ import { APP_FORMAT_HEADER } from '@/domain/appFormat';
 import { DAY, MINUTE } from '@/domain/koreaTime';
 import { NATIONWIDE } from '@/domain/regions';
 
-import { fakeStore } from './fakeStore';
 import { backUp } from '../support/restore';
 import { twoTeams } from '../support/scenes';
 
