@@ -68,9 +68,9 @@ async function expectSound(page) {
     .toBe(0);
 }
 
-/** Forgets every saved read but the profile. */
+/** Forgets every saved read but the profile, at each load. */
 const forgetReads = (page) =>
-  page.evaluate(() =>
+  page.addInitScript(() =>
     Object.keys(localStorage).forEach((key) => /read:|table:/.test(key) && localStorage.removeItem(key)),
   );
 
@@ -112,16 +112,19 @@ for (const [language, locale] of Object.entries(LOCALES)) {
   }) => {
     test.slow();
     const { person, readPaths } = await busyAccount(world);
-    const page = await phone(person, { locale });
-    await goOffline(page);
-    await forgetReads(page);
+    const offline = await phone(person, { locale });
+    await goOffline(offline);
+    await forgetReads(offline);
     for (const path of readPaths) {
-      await page.goto(path);
-      await expect(shown(page, words.notSavedTitle), path).toBeVisible();
+      await offline.goto(path);
+      await expect(shown(offline, words.notSavedTitle), path).toBeVisible();
     }
 
     let answer;
+    const page = await phone(person, { locale, serviceWorkers: 'block' });
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
     await page.goto('about:blank');
+    await forgetReads(page);
     await page.routeWebSocket(/live/, () => undefined);
     await page.route('**/api/**', async (route) =>
       route.fulfill(await answer.promise).catch(() => undefined),
@@ -129,7 +132,6 @@ for (const [language, locale] of Object.entries(LOCALES)) {
     for (const path of readPaths) {
       answer = {};
       answer.promise = new Promise((resolve) => (answer.give = resolve));
-      await page.context().setOffline(false);
       await page.goto(path);
       await expect(page.getByRole('progressbar'), path).toBeVisible();
       answer.give({ status: 500, json: { code: 'internal', message: 'The fault' } });

@@ -111,7 +111,8 @@ test.describe('a new release', () => {
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     webRoot: async ({}, provide) => {
       const folder = scratchFolder();
-      cpSync(WEB_ROOT, folder.path, { recursive: true });
+      // Without the compressed copies, which would be served in place of an edited file.
+      cpSync(WEB_ROOT, folder.path, { recursive: true, filter: (file) => !/\.(br|gz)$/.test(file) });
       await provide(folder.path);
       folder.remove();
     },

@@ -4,9 +4,9 @@ import {
   button,
   byId,
   choice,
+  cutLink,
   endSessions,
   field,
-  goOffline,
   goOnline,
   holdCalls,
   postOffer,
@@ -24,8 +24,9 @@ const venues = async (world) =>
   );
 
 async function offlineOnMatches(world, phone, team) {
-  const page = await phone(team.manager, { path: '/matches' });
-  await goOffline(page);
+  const page = await phone(team.manager, { path: '/matches', serviceWorkers: 'block' });
+  await expect.poll(async () => (await storedKeys(page)).join()).toContain(`read:/teams/${team.id}/offers`);
+  await cutLink(page);
   await postOffer(page, world, '첫 체육관');
   await expect(byId(page, 'toast')).toContainText('Will send when online');
   await expect(page).toHaveURL('/matches');
@@ -74,7 +75,7 @@ test('a result is entered with no signal; queued writes go in order, and a refus
   await typeSets(page, '25-20 25-20');
   await button(page, 'Send result').click();
   await expect(waiting(page)).toHaveCount(1);
-  await page.goto('/matches');
+  await button(page, 'Back').click();
   await postOffer(page, world, '둘째 체육관');
   await expect(waiting(page)).toHaveCount(3);
 

@@ -1,4 +1,7 @@
+import { randomBytes } from 'node:crypto';
 import { readdirSync } from 'node:fs';
+
+import sharp from 'sharp';
 
 import { HOUR } from '@/domain/koreaTime';
 
@@ -159,3 +162,22 @@ for (const [way, goBack] of [
     await expect(page).toHaveURL('/');
   });
 }
+
+test('a 3.6 MB logo goes up at 1.5 Mbit/s, which takes longer than any other call may', async ({
+  world,
+  phone,
+}) => {
+  const team = await world.team('에이팀');
+  const page = await phone(team.manager, { path: `/team/${team.id}/edit`, serviceWorkers: 'block' });
+  const noise = sharp(randomBytes(1100 * 1100 * 3), { raw: { width: 1100, height: 1100, channels: 3 } });
+  const photo = { name: 'logo.png', mimeType: 'image/png', buffer: await noise.png().toBuffer() };
+  page.on('filechooser', (chooser) => chooser.setFiles(photo));
+  await button(page, 'Change logo').waitFor();
+  const devTools = await page.context().newCDPSession(page);
+  const link = { offline: false, latency: 0, downloadThroughput: -1, uploadThroughput: 1_500_000 / 8 };
+  await devTools.send('Network.enable');
+  await devTools.send('Network.emulateNetworkConditions', link);
+
+  await button(page, 'Change logo').click();
+  await expect(button(page, 'Remove logo')).toBeVisible({ timeout: 60_000 });
+});

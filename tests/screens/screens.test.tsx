@@ -46,6 +46,7 @@ it('renders every other screen with its data', async () => {
   const { awaiting } = await captain('GET', '/home');
   const offerFor = (step) => awaiting.find((offer) => offer.awaits === step).id;
   const [tournament] = (await captain('GET', '/tournaments')).items;
+  const [lastMatch] = (await captain('GET', `/teams/${teamId}/history`)).items;
   await openApp('captain');
   expect(await screen.findByText('Next match')).toBeOnTheScreen();
 
@@ -66,6 +67,11 @@ it('renders every other screen with its data', async () => {
     [`/tournament/${tournament.id}`, 'Entry period'],
     ['/alerts', /proposed a match/],
     ['/profile', 'Years played'],
+    ['/match/played', 'Opponent'],
+    [`/match/${lastMatch.matchId}`, 'Report this match'],
+    [`/match/${lastMatch.matchId}/players`, 'Players'],
+    [`/report?teamId=${teamId}`, 'Send report'],
+    ['/privacy', /14/],
   ]) {
     act(() => router.navigate(path));
     expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
@@ -73,10 +79,20 @@ it('renders every other screen with its data', async () => {
 });
 
 it("renders the curator's screens", async () => {
+  const { teamId } = await captainsTeam();
+  const [{ matchId }] = (await captain('GET', `/teams/${teamId}/history`)).items;
   await openApp('curator', '/curator/disputes');
   expect(await screen.findAllByTestId('review-item')).not.toHaveLength(0);
-  act(() => router.navigate('/curator/tournament'));
-  expect(await screen.findByText('Entry closes')).toBeOnTheScreen();
+
+  for (const [path, text] of [
+    ['/curator/tournament', 'Entry closes'],
+    [`/curator/team/${teamId}`, 'Reset name'],
+    [`/match/${matchId}/correct`, 'Now recorded as'],
+    [`/match/${matchId}/void`, /different score|will change/],
+  ]) {
+    act(() => router.navigate(path));
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  }
 });
 
 it('offers to open Settings when photo permission is refused', async () => {

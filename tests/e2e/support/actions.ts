@@ -53,6 +53,11 @@ export const storedKeys = (page) => page.evaluate(() => Object.keys(localStorage
 export async function goOffline(page) {
   await page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));
   await expect.poll(() => storedKeys(page)).toContainEqual(expect.stringContaining('table:head'));
+  await cutLink(page);
+}
+
+/** Cuts the network under a page that will not be loaded again until it is back. */
+export async function cutLink(page) {
   await page.context().setOffline(true);
   await expect(page.getByTestId('offline-strip')).toBeVisible();
 }

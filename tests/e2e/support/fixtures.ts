@@ -29,16 +29,29 @@ export const test = base.extend({
     expect(world.logs.filter((line) => line.startsWith('ERROR'))).toEqual([]);
   },
 
-  /** Opens a phone-sized browser of its own, far from Korea's time zone. `prepare` runs before the app loads. */
+  /**
+   * Opens a phone-sized browser of its own, far from Korea's time zone. `prepare` runs before the app loads.
+   * A test that intercepts the first calls after a load blocks `serviceWorkers`, or it can miss them.
+   */
   phone: async ({ browser, world }, provide) => {
     const contexts = [];
     const crashes = [];
     await provide(
-      async (person, { path = undefined, width = 390, locale = 'en-US', prepare = undefined } = {}) => {
+      async (
+        person,
+        {
+          path = undefined,
+          width = 390,
+          locale = 'en-US',
+          prepare = undefined,
+          serviceWorkers = 'allow',
+        } = {},
+      ) => {
         const context = await browser.newContext({
           baseURL: world.url(),
           viewport: { width, height: 844 },
           locale,
+          serviceWorkers,
           timezoneId: 'America/Los_Angeles',
         });
         contexts.push(context);

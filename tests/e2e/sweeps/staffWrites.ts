@@ -149,7 +149,8 @@ export const STAFF_WRITES = {
       ...{ person, path: `/curator/team/${team.id}`, tap: first('Lift block'), asks: true },
       beside: alike(
         () => other.delete(block),
-        () => world.anonymous.post('/auth/code', { contact: team.manager.contact }),
+        async () =>
+          expect((await other.get(`/teams/${team.id}/case`)).people).toMatchObject([{ isBlocked: false }]),
       ),
     };
   },

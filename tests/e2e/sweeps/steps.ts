@@ -37,7 +37,7 @@ export async function openWrite(phone, scene) {
     if (scene.upload) page.on('filechooser', (chooser) => chooser.setFiles(scene.upload));
   }
 
-  const page = await phone(scene.person, { path: scene.path, prepare });
+  const page = await phone(scene.person, { path: scene.path, prepare, serviceWorkers: 'block' });
   await scene.fill?.(page);
   await expect(scene.tap(page)).toBeEnabled();
   return { page, link };
