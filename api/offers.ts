@@ -1,71 +1,28 @@
 import type { Core } from '@/server/core';
-import { viewHome } from '@/server/home';
 import { savePlayerList } from '@/server/matches/appearances';
-import { listBoard } from '@/server/matches/board';
 import { bookOffer, cancelOffer, postOffer, repostOffer } from '@/server/matches/booking';
+import { LiveBoard } from '@/server/matches/liveBoard';
 import { viewOffer } from '@/server/matches/offerPage';
-import { completeOffers } from '@/server/matches/offerRecords';
 import { recordPlayedMatch } from '@/server/matches/playedElsewhere';
-import { recommendOffers } from '@/server/matches/recommendations';
 import { listTeamOffers } from '@/server/matches/teamOffers';
 import { loadViewer } from '@/server/matches/viewer';
 import { found } from '@/server/refusal';
-import { IdParams, LimitQuery, listOf } from '@/types/common';
-import { Home } from '@/types/home';
+import { IdParams, LimitQuery } from '@/types/common';
 import {
   AsTeam,
-  Board,
-  BoardQuery,
   Cancellation,
-  ForTeam,
   NewOffer,
-  Offer,
   OfferDetail,
   PlayedMatch,
   PlayerList,
   TeamOffers,
 } from '@/types/matches';
 
+import { boardRoutes } from './board';
 import type { Api } from './plumbing/context';
 
-export function offerRoutes(api: Api, _core?: Core): void {
-  if (!api.hasRoute({ method: 'GET', url: '/api/home' })) {
-    api.get(
-      '/home',
-      { schema: { summary: 'What Home shows', querystring: ForTeam, response: { 200: Home } } },
-      ({ caller, query }) => viewHome(caller.read(), caller.userId, query.teamId),
-    );
-  }
-
-  api.get(
-    '/offers',
-    {
-      schema: {
-        summary: 'The Match Board, closest score first',
-        querystring: BoardQuery,
-        response: { 200: Board },
-      },
-    },
-    ({ caller, query }) => listBoard(caller.read(), caller.userId, query),
-  );
-
-  api.get(
-    '/offers/recommended',
-    {
-      schema: {
-        summary: 'Offers recommended for my team',
-        querystring: ForTeam,
-        response: { 200: listOf(Offer) },
-      },
-    },
-    async ({ caller, query }) => {
-      const reader = caller.read();
-      const viewer = await loadViewer(reader, caller.userId, query.teamId);
-      return {
-        items: viewer ? await completeOffers(reader, (await recommendOffers(reader, viewer)).rows) : [],
-      };
-    },
-  );
+export function offerRoutes(api: Api, core: Core): void {
+  boardRoutes(api, new LiveBoard(core));
 
   api.get(
     '/teams/:id/offers',

@@ -2,9 +2,9 @@ import { toIso } from '@/domain/koreaTime';
 import type { Home } from '@/types/home';
 
 import type { Reader } from './db/database';
-import type { OfferRow } from './db/schema';
+import type { OpenOffers } from './matches/openOffers';
 import { recommendOpponents } from './matches/recommendations';
-import { selectOffersOfTeam, toTeamOffers } from './matches/teamOffers';
+import { selectOffersOfTeam, selectProposalsTo, toTeamOffers } from './matches/teamOffers';
 import { loadViewer, type Viewer } from './matches/viewer';
 import { closingSoonPage } from './tournaments/listing';
 import { toPage } from './util/paging';
@@ -24,17 +24,6 @@ const NO_NEWS: TeamNews = {
   reach: [],
 };
 
-const proposalsTo = ({ db, now }: Reader, teamId: string): Promise<OfferRow[]> =>
-  db
-    .selectFrom('offers')
-    .selectAll()
-    .where('invitedTeamId', '=', teamId)
-    .where('status', '=', 'open')
-    .where('startAt', '>', toIso(now))
-    .orderBy('startAt')
-    .limit(MAX_AWAITING + 1)
-    .execute();
-
 async function countJoinRequests({ db }: Reader, teamId: string): Promise<number> {
   const { count } = await db
     .selectFrom('memberships')
@@ -45,24 +34,28 @@ async function countJoinRequests({ db }: Reader, teamId: string): Promise<number
   return Number(count);
 }
 
-async function teamNews(reader: Reader, viewer: Viewer): Promise<TeamNews> {
+async function teamNews(reader: Reader, open: OpenOffers, viewer: Viewer): Promise<TeamNews> {
   const teamId = viewer.team.id;
   const isManager = viewer.managedIds.includes(teamId);
-  const [matches, proposals, joinRequests, { rows: recommended, reach }] = await Promise.all([
+  const [matches, proposals, joinRequests, { offers: recommended, reach }] = await Promise.all([
     selectOffersOfTeam(reader, teamId, ['booked', 'resultPending'])
       .orderBy('startAt')
       .limit(MAX_MATCHES_READ)
       .execute(),
-    isManager ? proposalsTo(reader, teamId) : [],
+    isManager
+      ? selectProposalsTo(reader, teamId)
+          .limit(MAX_AWAITING + 1)
+          .execute()
+      : [],
     isManager ? countJoinRequests(reader, teamId) : 0,
-    recommendOpponents(reader, viewer),
+    recommendOpponents(reader, open, viewer),
   ]);
   const now = toIso(reader.now);
   const started = isManager ? matches.filter(({ startAt }) => startAt <= now) : [];
   const next = matches.filter(({ startAt }) => startAt > now).slice(0, 1);
 
   // Results come before proposals, since a result that nobody answers confirms itself.
-  const offers = await toTeamOffers(reader, viewer, [...recommended, ...next, ...started, ...proposals]);
+  const offers = await toTeamOffers(reader, viewer, [...next, ...started, ...proposals]);
   const awaiting = toPage(
     offers.filter((offer) => offer.awaits),
     MAX_AWAITING,
@@ -72,16 +65,21 @@ async function teamNews(reader: Reader, viewer: Viewer): Promise<TeamNews> {
     moreAwaiting: awaiting.more,
     joinRequests,
     nextMatch: offers.find(({ id }) => id === next[0]?.id) ?? null,
-    recommended: offers.slice(0, recommended.length),
+    recommended,
     reach,
   };
 }
 
-export async function viewHome(reader: Reader, userId: string, chosenTeamId?: string): Promise<Home> {
+export async function viewHome(
+  reader: Reader,
+  open: OpenOffers,
+  userId: string,
+  chosenTeamId?: string,
+): Promise<Home> {
   const viewer = await loadViewer(reader, userId, chosenTeamId);
   const { items, more } = await closingSoonPage(reader, userId);
   return {
-    ...(viewer ? await teamNews(reader, viewer) : NO_NEWS),
+    ...(viewer ? await teamNews(reader, open, viewer) : NO_NEWS),
     closingSoon: items,
     moreClosingSoon: more,
   };

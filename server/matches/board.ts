@@ -1,23 +1,21 @@
-import type { Reach } from '@/domain/boardReach';
+import { isInReach, type Reach } from '@/domain/boardReach';
 import { DAY, startOfDay, toIso } from '@/domain/koreaTime';
-import { provinceOf } from '@/domain/regions';
-import type { Board, BoardQuery } from '@/types/matches';
+import { Offer, type Board, type BoardQuery } from '@/types/matches';
 
-import { completeOffers } from './offerRecords';
-import { closest, distanceFrom, openOffers, openTo, scoresAround } from './openOffers';
-import { recommendOffers } from './recommendations';
-import type { OfferQuery } from './teamOffers';
-import { loadViewer, type Viewer } from './viewer';
 import type { Reader } from '../db/database';
-import type { OfferRow } from '../db/schema';
 import { toPage } from '../util/paging';
+import { completeOffers, toBoardOffer } from './offerRecords';
+import { scoresAround, take, type Listed, type OpenOffers } from './openOffers';
+import { recommendOffers } from './recommendations';
+import { selectProposalsTo } from './teamOffers';
+import { loadViewer, type Viewer } from './viewer';
 
 /** Past this, a time is written with a sign and no longer compares as text. */
 const LAST_DAY = '9999-12-30';
 
 interface Listing {
   /** One more than the limit, if there are that many. */
-  rows: OfferRow[];
+  offers: Offer[];
   reach: Reach;
 }
 
@@ -27,52 +25,56 @@ const filterOf = ({ from, to, code }: BoardQuery): Reach => ({
   maxStartAt: to && to < LAST_DAY ? toIso(startOfDay(to) + DAY - 1) : undefined,
 });
 
-function filtered(reader: Reader, { code, minStartAt, maxStartAt }: Reach): OfferQuery {
-  let query = openOffers(reader);
-  if (minStartAt) query = query.where('startAt', '>=', minStartAt);
-  if (maxStartAt) query = query.where('startAt', '<=', maxStartAt);
-  return code ? query.where(provinceOf(code) === code ? 'provinceCode' : 'districtCode', '=', code) : query;
+function firstWithin({ now }: Reader, listed: Iterable<Listed>, filter: Reach, count: number): Offer[] {
+  const after = toIso(now);
+  const isWanted = ({ offer }: Listed): boolean =>
+    offer.startAt > after && isInReach(toBoardOffer(offer), filter);
+  return take(listed, count, isWanted).map(({ offer }) => offer);
 }
 
-async function byStart(reader: Reader, query: BoardQuery): Promise<Listing> {
+function byStart(reader: Reader, open: OpenOffers, query: BoardQuery): Listing {
   const filter = filterOf(query);
-  const rows = await openTo(filtered(reader, filter), null)
-    .orderBy('startAt')
-    .limit(query.limit + 1)
-    .execute();
-  return { rows, reach: { ...filter, maxStartAt: rows[query.limit]?.startAt ?? filter.maxStartAt } };
+  const offers = firstWithin(reader, open.soonest(), filter, query.limit + 1);
+  return { offers, reach: { ...filter, maxStartAt: offers[query.limit]?.startAt ?? filter.maxStartAt } };
 }
 
 /** Proposals to the team come first, whatever their gap and division. */
-async function byScore(reader: Reader, { team }: Viewer, query: BoardQuery): Promise<Listing> {
-  const filter = filterOf(query);
-  const open = filtered(reader, filter);
-  const gap = query.gap === 'any' ? Infinity : query.gap;
-  const wanted = query.limit + 1;
-  const proposals = await open
-    .where('invitedTeamId', '=', team.id)
-    .orderBy('startAt')
-    .limit(wanted)
-    .execute();
-  const offers = await closest(openTo(open, team.division), team.score, gap, wanted - proposals.length);
+async function byScore(
+  reader: Reader,
+  open: OpenOffers,
+  { team }: Viewer,
+  query: BoardQuery,
+): Promise<Listing> {
+  const received = await completeOffers(reader, await selectProposalsTo(reader, team.id).execute());
+  const proposals = received.filter((offer) => isInReach(toBoardOffer(offer), filterOf(query)));
 
-  const rows = [...proposals, ...offers];
-  const firstLeftOut = rows.length === wanted ? offers.at(-1) : undefined;
-  const farthest = firstLeftOut ? distanceFrom(team.score, firstLeftOut) : gap;
-  return { rows, reach: { ...filter, division: team.division, ...scoresAround(team.score, farthest) } };
+  const filter = { ...filterOf(query), division: team.division };
+  const gap = query.gap === 'any' ? Infinity : query.gap;
+  const wanted = query.limit + 1 - proposals.length;
+  const closest = firstWithin(reader, open.closestTo(team.score, gap), filter, wanted);
+  const firstLeftOut = closest[wanted - 1];
+  const farthest = firstLeftOut ? Math.abs(firstLeftOut.host.score - team.score) : gap;
+  return {
+    offers: [...proposals.map((offer) => Offer.parse(offer)), ...closest],
+    reach: { ...filter, ...scoresAround(team.score, farthest) },
+  };
 }
 
-/** By closeness of score or, with no team, by start. */
-export async function listBoard(reader: Reader, userId: string, query: BoardQuery): Promise<Board> {
+/** By closeness of score or, with no team, by start. The reply holds no field that its schema does not name. */
+export async function listBoard(
+  reader: Reader,
+  open: OpenOffers,
+  userId: string,
+  query: BoardQuery,
+): Promise<Board> {
   const viewer = await loadViewer(reader, userId, query.teamId);
-  const listing = await (viewer ? byScore(reader, viewer, query) : byStart(reader, query));
-  const strip = viewer && query.recommended ? await recommendOffers(reader, viewer) : { rows: [], reach: [] };
-  const { items, more } = toPage(listing.rows, query.limit);
-  const offers = await completeOffers(reader, [...items, ...strip.rows]);
+  const { offers, reach } = viewer
+    ? await byScore(reader, open, viewer, query)
+    : byStart(reader, open, query);
+  const strip = viewer && query.recommended ? await recommendOffers(reader, open, viewer) : undefined;
   return {
-    items: offers.slice(0, items.length),
-    more,
-    recommended: offers.slice(items.length),
-    reach: [listing.reach, ...strip.reach],
+    ...toPage(offers, query.limit),
+    recommended: strip?.offers ?? [],
+    reach: [reach, ...(strip?.reach ?? [])],
   };
 }

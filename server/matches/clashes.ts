@@ -14,22 +14,22 @@ export async function loadClashes(
   teamIds: readonly string[],
   startTimes: readonly string[],
 ): Promise<IsBusy> {
-  const starts = startTimes.map(Date.parse);
-  const [asHost, asGuest] = (['hostTeamId', 'guestTeamId'] as const).map((column) =>
-    db
+  const earliest = toIso(Math.min(...startTimes.map(Date.parse)) - OVERLAP);
+  const startsOf = new Map<string | null, number[]>();
+  for (const column of ['hostTeamId', 'guestTeamId'] as const) {
+    const matches = await db
       .selectFrom('offers')
       .select([`${column} as teamId`, 'startAt'])
       .where(column, 'in', [...new Set(teamIds)])
       .where('status', 'in', AGREED)
-      .where('startAt', '>', toIso(Math.min(...starts) - OVERLAP))
+      .where('startAt', '>', earliest)
       .where('arrangedElsewhere', '=', 0)
-      .execute(),
-  );
-  const matches = (await Promise.all([asHost, asGuest])).flatMap((rows) => rows ?? []);
+      .execute();
+    for (const { teamId, startAt } of matches)
+      startsOf.set(teamId, [...(startsOf.get(teamId) ?? []), Date.parse(startAt)]);
+  }
   return (teamId, startAt) =>
-    matches.some(
-      (match) => match.teamId === teamId && overlaps(Date.parse(match.startAt), Date.parse(startAt)),
-    );
+    startsOf.get(teamId)?.some((start) => overlaps(start, Date.parse(startAt))) ?? false;
 }
 
 /** Booking or cancelling a match changes whether its teams' open offers near that time can be booked. */

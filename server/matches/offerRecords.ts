@@ -1,4 +1,5 @@
 import type { AlertKind } from '@/domain/alerts';
+import type { BoardOffer } from '@/domain/boardReach';
 import { koreaDay } from '@/domain/koreaTime';
 import { sidesOf } from '@/domain/offer';
 import { OFFER_PROBLEMS } from '@/domain/offerProblems';
@@ -69,16 +70,19 @@ export async function loadOffer(reader: Reader, id: string): Promise<Offer> {
   return found((await completeOffers(reader, rows))[0], MATCH);
 }
 
+export const toBoardOffer = ({ id, host, districtCode, startAt }: Omit<Offer, 'result'>): BoardOffer => ({
+  id,
+  hostScore: host.score,
+  division: host.division,
+  districtCode,
+  startAt,
+});
+
 /** Refreshes the offer's page wherever it is open, and the board if the offer is or was on it. */
 export function announceToReaders(tx: Tx, offer: Omit<Offer, 'result'>): void {
-  const { id, host, districtCode, startAt } = offer;
-  tx.announce({ kind: 'stale', topics: [`match:${id}`] });
-  if (offer.status === 'open' && offer.invitedTeamId === null) {
-    tx.announce({
-      kind: 'board',
-      offer: { id, hostScore: host.score, division: host.division, districtCode, startAt },
-    });
-  }
+  tx.announce({ kind: 'stale', topics: [`match:${offer.id}`] });
+  if (offer.status === 'open' && offer.invitedTeamId === null)
+    tx.announce({ kind: 'board', offer: toBoardOffer(offer) });
 }
 
 /** The same, and the lists of both teams' members. */

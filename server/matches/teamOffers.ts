@@ -1,5 +1,6 @@
 import type { SelectQueryBuilder } from 'kysely';
 
+import { toIso } from '@/domain/koreaTime';
 import { awaitedStep, UNSETTLED, type OfferStatus } from '@/domain/offer';
 import { DEFAULT_SET_RULE, type SetRule } from '@/domain/sets';
 import { compareCodePoints } from '@/domain/text';
@@ -20,16 +21,32 @@ export function selectOffersOfTeam(
   { db }: Reader,
   teamId: string,
   statuses: readonly OfferStatus[],
+  startsAfter = '',
 ): OfferQuery {
   const idsAs = (
     column: 'hostTeamId' | 'guestTeamId' | 'invitedTeamId',
   ): SelectQueryBuilder<Schema, 'offers', { id: string }> =>
-    db.selectFrom('offers').select('id').where(column, '=', teamId).where('status', 'in', statuses);
+    db
+      .selectFrom('offers')
+      .select('id')
+      .where(column, '=', teamId)
+      .where('status', 'in', statuses)
+      .where('startAt', '>', startsAfter);
   return db
     .selectFrom('offers')
     .selectAll()
     .where('id', 'in', idsAs('hostTeamId').unionAll(idsAs('guestTeamId')).unionAll(idsAs('invitedTeamId')));
 }
+
+/** The open proposals that the team has received, soonest first. */
+export const selectProposalsTo = ({ db, now }: Reader, teamId: string): OfferQuery =>
+  db
+    .selectFrom('offers')
+    .selectAll()
+    .where('invitedTeamId', '=', teamId)
+    .where('status', '=', 'open')
+    .where('startAt', '>', toIso(now))
+    .orderBy('startAt');
 
 export const offersOfTeam = async (
   reader: Reader,

@@ -17,7 +17,7 @@ export async function loadViewer(
 ): Promise<Viewer | undefined> {
   const memberships = await membershipsOf(reader, userId);
   const chosen =
-    memberships.find((membership) => membership.teamId === teamId) ??
+    memberships.find((membership) => membership.teamId === (teamId ?? membership.teamId)) ??
     (await chosenMembership(reader, userId, teamId));
   if (!chosen) return undefined;
   return {

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { DAY, HOUR, toIso } from '@/domain/koreaTime';
+import { Board } from '@/types/matches';
 
 import { openWorld } from '../support/openWorld';
 import { attempt, setDivision } from '../support/scenes';
@@ -60,6 +61,18 @@ describe('the Match Board', () => {
     const [sparring] = await world.bareTeams(['연습상대']);
     await world.record([rivals[1005], sparring]);
     expect(await venues('/offers')).toBe('990 1005');
+  });
+
+  it("follows a host's name, and holds nothing but an offer's own fields", async () => {
+    const { world, mine, rivals } = await boardOf(1000);
+    const first = async () => (await mine.manager.get('/offers')).items[0];
+    expect((await first()).host.name).toBe('점수1000');
+    await rivals[1000].manager.patch(`/teams/${rivals[1000].id}`, { name: '새이름' });
+    await world.offer(rivals[1000], { invitedTeamId: mine.id });
+
+    const board = await mine.manager.get('/offers?recommended=true');
+    expect(board.items.map((offer) => offer.host.name)).toEqual(['새이름', '새이름']);
+    expect(board).toEqual(Board.parse(board));
   });
 
   it('drops offers that are booked, cancelled or started', async () => {
@@ -147,15 +160,21 @@ describe('recommendations', () => {
       expect(await venuesIn(path)).toEqual(['1100', '1140', '수원']);
   });
 
-  it("leave out offers too near my match or the host's, however many come first", async () => {
+  it("leave out offers too near my match or the host's, for as long as that match stands", async () => {
     const { world, mine, rivals, venues } = await boardOf(1000, 1010);
     const [third, fourth] = [await world.team('셋째팀'), await world.team('넷째팀')];
     const inDays = (days) => ({ startAt: toIso(world.now() + days * DAY) });
     await world.booked(third, mine, inDays(1));
     await world.booked(fourth, rivals[1000], inDays(2));
-    for (let count = 0; count < 15; count += 1) await world.offer(rivals[1000], inDays(2));
+    await world.offer(rivals[1000], { venue: '겹침', ...inDays(3) });
+    await world.offer(rivals[1000], inDays(2));
     await world.offer(rivals[1010], inDays(1));
+    expect(await venues('/offers/recommended')).toBe('겹침 1000 1010');
+
+    const match = await world.booked(fourth, rivals[1000], inDays(3));
     expect(await venues('/offers/recommended')).toBe('1000 1010');
+    await attempt('cancel', match, fourth);
+    expect(await venues('/offers/recommended')).toBe('겹침 1000 1010');
   });
 
   it('name three different opponents on Home, however many offers the closest has', async () => {

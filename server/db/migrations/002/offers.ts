@@ -26,6 +26,9 @@ export const offers: Migration = async (db) => {
     alter table offers add column "postedByUserId" text references users (id);
     alter table offers add column "bookedByUserId" text references users (id);
     alter table offers add column "bookedAt" text;
+    drop index offers_by_score;
+    drop index offers_by_province;
+    drop index offers_by_district;
     create index offers_by_answer_due on offers (status, "answerDueAt");
     create index offers_by_poster on offers ("postedByUserId", status, "createdAt");
     create index offers_by_booker on offers ("bookedByUserId", status, "bookedAt");
