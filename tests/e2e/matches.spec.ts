@@ -32,7 +32,7 @@ test('acceptance checks 2 and 5: two new captains play a whole match, and the ra
   await expect(shown(b, /20:00$/)).toBeVisible();
   await button(b, 'Book').click();
   await expect(button(b, 'Cancel')).toBeVisible();
-  await expect(shown(a, 'Your match against 비팀 is booked.')).toBeVisible();
+  await expect(shown(a, /Your match against 비팀 on .* is booked\./)).toBeVisible();
 
   const start = startOfDay(day) + 20 * HOUR;
   expect(await world.db().selectFrom('offers').select('startAt').execute()).toEqual([
