@@ -78,18 +78,18 @@ export const toBoardOffer = ({ id, host, districtCode, startAt }: Omit<Offer, 'r
   startAt,
 });
 
-/** Refreshes the offer's page wherever it is open, and the board if the offer is or was on it. */
-export function announceToReaders(tx: Tx, offer: Omit<Offer, 'result'>): void {
+/** Refreshes the offer's page wherever it is open, and the board if the offer is on it or `hasLeft` it. */
+export function announceToReaders(tx: Tx, offer: Omit<Offer, 'result'>, hasLeft = false): void {
   tx.announce({ kind: 'stale', topics: [`match:${offer.id}`] });
   if (offer.status === 'open' && offer.invitedTeamId === null)
-    tx.announce({ kind: 'board', offer: toBoardOffer(offer) });
+    tx.announce({ kind: 'board', offer: toBoardOffer(offer), hasLeft });
 }
 
 /** The same, and the lists of both teams' members. */
-export async function announceOffer(tx: Tx, offer: Omit<Offer, 'result'>): Promise<void> {
+export async function announceOffer(tx: Tx, offer: Omit<Offer, 'result'>, hasLeft = false): Promise<void> {
   const members = await Promise.all(sidesOf(offer).map((teamId) => memberIds(tx, teamId)));
   tx.announce({ kind: 'stale', topics: ['offers'], userIds: members.flat() });
-  announceToReaders(tx, offer);
+  announceToReaders(tx, offer, hasLeft);
 }
 
 export async function moveOffer(
@@ -98,7 +98,11 @@ export async function moveOffer(
   columns: Pick<OfferRow, 'status'> & Partial<OfferRow>,
 ): Promise<void> {
   await tx.db.updateTable('offers').set(columns).where('id', '=', offer.id).execute();
-  await announceOffer(tx, { ...offer, guestTeamId: columns.guestTeamId ?? offer.guestTeamId });
+  await announceOffer(
+    tx,
+    { ...offer, guestTeamId: columns.guestTeamId ?? offer.guestTeamId },
+    columns.status !== 'open',
+  );
 }
 
 interface Audience {

@@ -3,6 +3,7 @@ import type { Home } from '@/types/home';
 import type { Board, BoardQuery, MyMatch, Offer, OfferDetail, TeamOffers } from '@/types/matches';
 
 import { withQuery } from '../client';
+import { BOARD_UPKEEP, HOME_UPKEEP } from './offerLists';
 import type { Resource } from './resource';
 import { teamPath } from './teams';
 
@@ -20,12 +21,12 @@ export const offerResources = {
   home: (teamId?: string): Resource<Home> => ({
     path: withQuery('/home', { teamId }),
     topics: ['board', 'offers', 'tournaments', `team:${teamId}`],
-    onBoard: ({ recommended, reach }) => ({ offers: recommended, reach }),
+    ...HOME_UPKEEP,
   }),
   board: (query: Omit<BoardQuery, 'recommended'>): Resource<Board> => ({
     path: withQuery('/offers', { ...query, recommended: 'true' }),
     topics: ['board', 'offers', `team:${query.teamId}`],
-    onBoard: ({ items, recommended, reach }) => ({ offers: [...items, ...recommended], reach }),
+    ...BOARD_UPKEEP,
   }),
   teamOffers: (id: string, limit: number): Resource<TeamOffers> => ({
     path: withQuery(`${teamPath(id)}/offers`, { limit }),
