@@ -2,7 +2,7 @@ import { addDays, DAY, HOUR, koreaDay, MINUTE, startOfDay, toIso } from '@/domai
 
 import { button, byId, choice, field, pickDay, shown } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { attempt, pageOf, setDivision } from '../support/scenes';
+import { attempt, pageOf, setDivision } from '../support/steps';
 
 const twoTeams = async (world) => [await world.team('에이팀'), await world.team('비팀')];
 

@@ -14,7 +14,7 @@ import {
   typeSets,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { enter } from '../support/scenes';
+import { enter } from '../support/steps';
 import { SWEEP } from '../support/world';
 
 const LOSS = '25-20 20-25 10-15';

@@ -1,8 +1,10 @@
 import { HOUR } from '@/domain/koreaTime';
-import { setsFromText } from '@/domain/sets';
 
 import { openWorld } from './openWorld';
-import { GANGNAM, MAPO, SUWON, SWEEP } from './world';
+import { pageOf } from './steps';
+import { GANGNAM, MAPO, SUWON } from './world';
+
+export * from './steps';
 
 /** A world with two new teams, `host` and `guest`. */
 export async function twoTeams(options?) {
@@ -20,13 +22,7 @@ export async function fourTeams(options?) {
   return { world, reader: await world.person(), teams };
 }
 
-/** Books or cancels as a team's manager, and gives the whole reply. */
-export const attempt = (step, offer, team, person = team.manager) =>
-  person.call('POST', `/offers/${offer.id}/${step}`, { teamId: team.id });
-
 export const statusOf = async (offerId, person) => (await person.get(`/offers/${offerId}`)).status;
-
-export const pageOf = (team) => team.manager.get(`/teams/${team.id}`);
 
 export const scoresOf = (...teams) => Promise.all(teams.map(async (team) => (await pageOf(team)).score));
 
@@ -44,10 +40,6 @@ export function tally(replies) {
   return counts;
 }
 
-/** Enters a result as a team's manager, and gives the whole reply. */
-export const enter = (team, offerId, sets = SWEEP, fields = {}, person = team.manager) =>
-  person.call('POST', `/offers/${offerId}/result`, { teamId: team.id, sets: setsFromText(sets), ...fields });
-
 /** Two teams whose booked match has started. */
 export async function matchStarted(fields?) {
   const scene = await twoTeams();
@@ -55,5 +47,3 @@ export async function matchStarted(fields?) {
   scene.world.skip(3 * HOUR);
   return { ...scene, offerId: id };
 }
-
-export const setDivision = (team, division) => team.manager.patch(`/teams/${team.id}`, { division });
