@@ -1,7 +1,5 @@
-import type { Core } from '@/server/core';
 import { savePlayerList } from '@/server/matches/appearances';
 import { bookOffer, cancelOffer, postOffer, repostOffer } from '@/server/matches/booking';
-import { LiveBoard } from '@/server/matches/liveBoard';
 import { viewOffer } from '@/server/matches/offerPage';
 import { recordPlayedMatch } from '@/server/matches/playedElsewhere';
 import { listTeamOffers } from '@/server/matches/teamOffers';
@@ -21,8 +19,8 @@ import {
 import { boardRoutes } from './board';
 import type { Api } from './plumbing/context';
 
-export function offerRoutes(api: Api, core: Core): void {
-  boardRoutes(api, new LiveBoard(core));
+export function offerRoutes(api: Api): void {
+  boardRoutes(api);
 
   api.get(
     '/teams/:id/offers',

@@ -1,16 +1,16 @@
 import { serial } from '@/domain/serial';
 import { Offer } from '@/types/matches';
 
-import type { Core } from '../core';
+import { changesAfter, lastChange, type LoggedChange } from '../db/changes';
 import type { Reader } from '../db/database';
-import type { News } from '../live/news';
 import { chunksOf, yieldToRequests } from '../util/chunks';
 import { loadClashes } from './clashes';
 import { completeOffers } from './offerRecords';
 import { OpenOffers, type Listed } from './openOffers';
 
 const OFFERS_PER_STEP = 250;
-const TEAM_TOPIC = 'team:';
+/** After more changes than this, loading the board afresh is the quicker way. */
+const MAX_CHANGES_BEHIND = 2000;
 
 /** Those of these offers that are open to any team. */
 async function loadListed(reader: Reader, ids: string[]): Promise<Listed[]> {
@@ -39,48 +39,46 @@ async function allOpenIds({ db }: Reader): Promise<string[]> {
 }
 
 /** The offers that came, went or were blocked, and those whose host changed. */
-function touchedIds(news: readonly News[], offers: OpenOffers): string[] {
-  const ids = news.flatMap(({ offer, topics }) =>
-    offer
-      ? [offer.id]
-      : [...topics].flatMap((topic) =>
-          topic.startsWith(TEAM_TOPIC) ? [...offers.idsOf(topic.slice(TEAM_TOPIC.length))] : [],
-        ),
-  );
+function touchedIds(changes: readonly LoggedChange[], offers: OpenOffers): string[] {
+  const ids = changes.flatMap((change) => {
+    if (change.kind === 'board') return [change.offer.id];
+    return change.kind === 'teams' ? change.teamIds.flatMap((teamId) => [...offers.idsOf(teamId)]) : [];
+  });
   return [...new Set(ids)];
 }
 
 /**
  * The open offers in one process's memory, since every phone on Home or the Board asks for them.
- * A read first takes in whatever the process has heard from the change log since the last one.
+ * A read first takes in what the change log has gained since the last one, from any process.
  */
 export class LiveBoard {
   private offers = new OpenOffers();
-  private position: number | undefined;
+  /** The last change that `offers` reflects. */
+  private seq = -Infinity;
   private readonly inTurn = serial();
 
-  constructor(private readonly core: Core) {}
-
-  async current(): Promise<OpenOffers> {
-    if (this.position !== this.core.recent.end) await this.inTurn(() => this.catchUp());
+  async current(reader: Reader): Promise<OpenOffers> {
+    const { seq } = await lastChange(reader.db);
+    if (seq > this.seq) await this.inTurn(() => this.catchUp(reader, seq));
     return this.offers;
   }
 
-  private async catchUp(): Promise<void> {
-    const { recent, database } = this.core;
-    const { end } = recent;
-    const news = this.position === undefined ? undefined : recent.after(this.position);
-    const reader = database.reader();
-    const ids = news ? touchedIds(news, this.offers) : await allOpenIds(reader);
+  private async catchUp(reader: Reader, seq: number): Promise<void> {
+    const behind = seq - this.seq;
+    if (behind <= 0) return;
+    const changes = behind <= MAX_CHANGES_BEHIND ? await changesAfter(reader.db, this.seq, behind) : [];
+    // Pruning leaves gaps among old changes.
+    const hasAll = changes.length === behind && changes.at(-1)?.seq === seq;
+    const ids = hasAll ? touchedIds(changes, this.offers) : await allOpenIds(reader);
 
     const loaded: Listed[] = [];
     for (const step of chunksOf(ids, OFFERS_PER_STEP)) {
       if (loaded.length > 0) await yieldToRequests();
       loaded.push(...(await loadListed(reader, step)));
     }
-    if (!news) this.offers = new OpenOffers();
+    if (!hasAll) this.offers = new OpenOffers();
     for (const id of ids) this.offers.remove(id);
     for (const listed of loaded) this.offers.add(listed);
-    this.position = end;
+    this.seq = seq;
   }
 }

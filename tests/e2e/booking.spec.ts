@@ -87,7 +87,7 @@ test('Home moves on when the next match starts, and its shortcuts are about the 
 
   await byId(page, 'tab-matches').click();
   await choice(page, 'Our matches').click();
-  await byId(page, 'tab-index').click();
+  await byId(page, 'tab-home').click();
   await button(page, /Match Board$/).click();
   await expect(choice(page, 'Match Board')).toBeChecked();
 });

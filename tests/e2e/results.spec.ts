@@ -165,7 +165,7 @@ test('a match arranged elsewhere is recorded, and counts when the other captain 
 
   const other = await phone(guest.manager);
   await byId(other, 'offer-row').click();
-  await expect(shown(other, /It counts only if/)).toBeVisible();
+  await expect(shown(other, /It counts only if the other team/)).toBeVisible();
   await button(other, 'Confirm or dispute').click();
   await button(other, 'Confirm').click();
   await expect(byId(other, 'scoreboard')).toHaveText(/^Confirmed.*1017 pts.*983 pts/);
