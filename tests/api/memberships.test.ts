@@ -4,7 +4,6 @@ import { DAY, toIso } from '@/domain/koreaTime';
 import { ensureUser } from '@/server/accounts/users';
 import { addMembership } from '@/server/teams/roster';
 
-
 import { openWorld, refused } from '../support/openWorld';
 import { alertsOf, pageOf, tally, twoTeams } from '../support/scenes';
 
