@@ -4,13 +4,15 @@ import websocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
-import { MAX_SOCKET_MESSAGE_BYTES } from '@/domain/liveProtocol';
+import { MAX_SOCKET_MESSAGE_BYTES, POSITION_HEADER } from '@/domain/liveProtocol';
 import type { Core } from '@/server/core';
 import { Refusal, updateRequired } from '@/server/refusal';
 import type { Settings } from '@/server/settings';
 
 import { authRoutes } from './auth';
+import { boardRoutes } from './board';
 import { healthRoutes } from './health';
+import { historyRoutes } from './history';
 import { liveRoutes } from './live';
 import { logoRoutes } from './logos';
 import { matchRoutes } from './matches';
@@ -18,6 +20,7 @@ import { meRoutes } from './me';
 import { notificationRoutes } from './notifications';
 import { offerRoutes } from './offers';
 import { acceptJson, acceptUploads } from './plumbing/bodies';
+import { compressReads } from './plumbing/compression';
 import type { Api } from './plumbing/context';
 import { Gate, isFromOldApp } from './plumbing/gate';
 import { describeApi } from './plumbing/openapi';
@@ -27,7 +30,9 @@ import { SocketHub } from './plumbing/socketHub';
 import { validatorCompiler } from './plumbing/validation';
 import { serveWebApp } from './plumbing/webApp';
 import { rankingRoutes } from './rankings';
+import { reportRoutes } from './reports';
 import { resultRoutes } from './results';
+import { tableRoutes } from './table';
 import { teamRoutes } from './teams';
 import { tournamentRoutes } from './tournaments';
 
@@ -54,15 +59,22 @@ async function registerApi(
   api.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
     if (isFromOldApp(request.raw)) throw updateRequired();
-    if (!request.routeOptions.config.public) request.caller = await gate.admit(request);
+    if (request.routeOptions.config.public) return;
+    request.caller = await gate.admit(request);
+    // Taken before the route reads anything, so the reply holds every change up to it.
+    reply.header(POSITION_HEADER, core.recent.end);
   });
 
   healthRoutes(api, core);
   authRoutes(api, core, settings);
   meRoutes(api);
   rankingRoutes(api, core, gate, pages);
+  tableRoutes(api, core, gate, pages);
   teamRoutes(api, core);
+  historyRoutes(api);
+  reportRoutes(api);
   logoRoutes(api, core);
+  boardRoutes(api);
   offerRoutes(api);
   resultRoutes(api);
   matchRoutes(api, core);

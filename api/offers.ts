@@ -16,12 +16,9 @@ import {
   TeamOffers,
 } from '@/types/matches';
 
-import { boardRoutes } from './board';
 import type { Api } from './plumbing/context';
 
 export function offerRoutes(api: Api): void {
-  boardRoutes(api);
-
   api.get(
     '/teams/:id/offers',
     {

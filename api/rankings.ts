@@ -7,7 +7,6 @@ import { Ranking, RankingQuery } from '@/types/rankings';
 import type { Api } from './plumbing/context';
 import type { Gate } from './plumbing/gate';
 import { ROWS_PER_REQUEST, sendPage, type PageCache } from './plumbing/pageCache';
-import { tableRoutes } from './table';
 
 /** A page is built once for each version. After that, `createApp` answers from the cache. */
 export function rankingRoutes(api: Api, core: Core, gate: Gate, pages: PageCache): void {
@@ -32,6 +31,4 @@ export function rankingRoutes(api: Api, core: Core, gate: Gate, pages: PageCache
       sendPage(raw, reply.hijack().raw, page);
     },
   );
-
-  tableRoutes(api, core, gate, pages);
 }

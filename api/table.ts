@@ -1,4 +1,3 @@
-import { POSITION_HEADER } from '@/domain/liveProtocol';
 import { NATIONWIDE } from '@/domain/regions';
 import { TABLE_FORMAT } from '@/domain/tableFormat';
 import type { Core } from '@/server/core';
@@ -14,12 +13,6 @@ const WHOLE_TABLE_URL = `/api/rankings/table?format=${TABLE_FORMAT}`;
 
 /** What the app stays current by, beside its socket. */
 export function tableRoutes(api: Api, core: Core, gate: Gate, pages: PageCache): void {
-  // Taken before the route reads anything, so the reply holds every change up to it.
-  api.addHook('onRequest', (request, reply, done) => {
-    if (!request.routeOptions.config.public) reply.header(POSITION_HEADER, core.recent.end);
-    done();
-  });
-
   api.get(
     '/rankings/table',
     {

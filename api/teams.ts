@@ -7,16 +7,11 @@ import { createTeam } from '@/server/teams/teams';
 import { IdParams, Nothing } from '@/types/common';
 import { Membership, MembershipEdit, NewTeam, Team, TeamEdit } from '@/types/teams';
 
-import { historyRoutes } from './history';
 import type { Api, Caller } from './plumbing/context';
-import { reportRoutes } from './reports';
 
 export function teamRoutes(api: Api, core: Core): void {
   const view = (caller: Caller, id: string): Promise<Team> =>
     viewTeam(caller.read(), core.table.league, caller.userId, id);
-
-  historyRoutes(api);
-  reportRoutes(api);
 
   api.post(
     '/teams',

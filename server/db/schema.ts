@@ -2,6 +2,7 @@ import type { Kysely } from 'kysely';
 
 import type { AccountTables } from './tables/accounts';
 import type { AlertTables } from './tables/alerts';
+import type { ModerationTables } from './tables/moderation';
 import type { OfferTables } from './tables/offers';
 import type { RecordTables } from './tables/record';
 import type { SystemTables } from './tables/system';
@@ -11,6 +12,7 @@ import type { TournamentTables } from './tables/tournaments';
 export * from './tables/columns';
 export type * from './tables/accounts';
 export type * from './tables/alerts';
+export type * from './tables/moderation';
 export type * from './tables/offers';
 export type * from './tables/record';
 export type * from './tables/system';
@@ -19,6 +21,7 @@ export type * from './tables/tournaments';
 
 export type Schema = AccountTables &
   AlertTables &
+  ModerationTables &
   OfferTables &
   RecordTables &
   SystemTables &

@@ -2,7 +2,7 @@ import { toIso } from '@/domain/koreaTime';
 
 import { inboxOf } from '../alerts/inbox';
 import type { Tx } from '../db/database';
-import type { ReviewItemRow } from '../db/tables/moderation';
+import type { ReviewItemRow } from '../db/schema';
 import { chunksOf, STATEMENT_ROWS } from '../util/chunks';
 import { newId } from '../util/ids';
 

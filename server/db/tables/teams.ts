@@ -4,7 +4,6 @@ import type { Day } from '@/domain/koreaTime';
 import type { Membership, TeamChange } from '@/types/teams';
 
 import type { Flag, Time } from './columns';
-import type { ModerationTables } from './moderation';
 
 export interface TeamRow extends Totals {
   id: string;
@@ -34,7 +33,7 @@ export interface MembershipRow extends Membership {
   requestedAt: Time;
 }
 
-export interface TeamTables extends ModerationTables {
+export interface TeamTables {
   teams: TeamRow;
   logos: { teamId: string; logoId: string; image: Buffer };
   memberships: MembershipRow;
