@@ -51,6 +51,7 @@ async function registerApi(
   api.setValidatorCompiler(validatorCompiler);
   // Replies are parsed by their schemas, which drops every field that a schema does not name.
   api.setSerializerCompiler(serializerCompiler);
+  compressReads(api);
   acceptJson(api);
   await acceptUploads(api);
   await describeApi(api);
