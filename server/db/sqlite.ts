@@ -5,14 +5,13 @@ import Sqlite from 'better-sqlite3';
 import { sql, SqliteDialect, type SqliteDatabase } from 'kysely';
 
 import { errorCode, type Engine } from './engine';
+import { reusingStatements } from './sqliteStatements';
 
 export const IN_MEMORY = ':memory:';
 
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'volleyrank.sqlite');
 
 const SWITCH_TIMEOUT_MS = 5000;
-const MAX_STATEMENTS = 500;
-const MAX_KEPT_STATEMENT_LENGTH = 2500;
 
 const isLockTaken = (error: unknown): boolean => errorCode(error).startsWith('SQLITE_BUSY');
 
@@ -26,22 +25,6 @@ function switchToWal(connection: Sqlite.Database): void {
       if (!isLockTaken(error) || performance.now() > giveUpAt) throw error;
     }
   }
-}
-
-/** Kysely prepares each query afresh, which costs more than running most of them. */
-function reusingStatements(connection: Sqlite.Database): SqliteDatabase {
-  const statements = new Map<string, Sqlite.Statement>();
-  return {
-    close: () => connection.close(),
-    prepare(text) {
-      const kept = statements.get(text);
-      if (kept && !kept.busy) return kept;
-      if (statements.size >= MAX_STATEMENTS) statements.clear();
-      const statement = connection.prepare(text);
-      if (text.length <= MAX_KEPT_STATEMENT_LENGTH) statements.set(text, statement);
-      return statement;
-    },
-  };
 }
 
 function connect(file: string): SqliteDatabase {
