@@ -7,6 +7,9 @@ import type { StaleTopics, Topic } from '@/types/live';
 /** A bigger change reaches a program that watches nothing as a new version of the table alone. */
 const MAX_TOPICS_UNASKED = 100;
 
+/** A match may be a private proposal, so only someone who has its id hears of it. */
+const isToldUnasked = (topic: Topic): boolean => !topic.startsWith('match:');
+
 export type Untold = Omit<StaleTopics, 'topics'> & { spreadMs: number };
 
 /** A signed-in socket: what its phone shows, and what it has yet to be told. */
@@ -68,7 +71,7 @@ export class Listeners {
   /** Those whom the news concerns, each with the topics that it makes stale for them. */
   audienceOf(news: News): Map<Listener, Topic[]> {
     const audience = new Map<Listener, Topic[]>();
-    const unasked = news.topics.size <= MAX_TOPICS_UNASKED ? [...news.topics] : [];
+    const unasked = news.topics.size <= MAX_TOPICS_UNASKED ? [...news.topics].filter(isToldUnasked) : [];
     const include = (listener: Listener): void => {
       const topics = listener.interest ? staleTopics(news, listener.interest) : unasked;
       if (topics.length > 0) audience.set(listener, topics);

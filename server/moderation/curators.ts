@@ -13,7 +13,8 @@ export type NewReviewItem = Pick<ReviewItemRow, 'kind' | 'teamId'> &
   Partial<Pick<ReviewItemRow, 'matchId' | 'otherMatchId' | 'reporterId' | 'reason'>>;
 
 /** Tells curators' open lists to refresh. */
-export const announceReviewList = (tx: Tx): void => tx.announce({ kind: 'stale', topics: ['reports'] });
+export const announceReviewList = (tx: Tx): void =>
+  tx.announce({ kind: 'stale', topics: ['reports', 'disputes'] });
 
 /** Says that the list has something new about this team, to each curator who has no such alert unread. */
 export async function alertCurators(tx: Tx, teamId: string): Promise<void> {
