@@ -61,7 +61,6 @@ export async function postOffer(tx: Tx, userId: string, input: NewOffer): Promis
   const offer = await insertOffer(tx, {
     ...{ invitedTeamId, note, venue, provinceCode, districtCode, format, ...rule },
     hostTeamId: host.id,
-    hostScore: host.score,
     startAt: toIso(start),
     status: 'open',
     arrangedElsewhere: 0,

@@ -52,7 +52,6 @@ export async function recordPlayedMatch(tx: Tx, userId: string, match: PlayedMat
     hostTeamId: teamId,
     guestTeamId: opponentId,
     invitedTeamId: opponentId,
-    hostScore: host.score,
     startAt: toIso(startOfDay(day)),
     venue: '',
     provinceCode: host.provinceCode,

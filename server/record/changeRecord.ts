@@ -7,7 +7,7 @@ import type { ReworkedTeam } from './ledgerRows';
 import { mergeMatches } from './mergeMatches';
 import { pacer } from './pace';
 import { planRipple } from './ripple';
-import { saveAdjustments, saveHostScores, saveTeams, scoreMoves, type Cause } from './teamTotals';
+import { saveAdjustments, saveTeams, scoreMoves, type Cause } from './teamTotals';
 import type { Tx } from '../db/database';
 import { noteMatches } from '../teams/noteMatches';
 
@@ -81,7 +81,6 @@ export async function changeRecord(
   const { teams, touchedIds } = await reworkLedger(editor, editor.earliest, onProgress);
   const moves = scoreMoves(teams);
   await saveTeams(editor, teams);
-  await saveHostScores(tx.db, moves);
 
   // A team's own new match explains its move. A repair of its match gets a line even if the score ends the same.
   const adjusted = [...teams]

@@ -5,7 +5,7 @@ import type { RecordEditor } from './editor';
 import { isSameTotals, totalsOf, type ReworkedTeam } from './ledgerRows';
 import { pacer } from './pace';
 import type { Tx } from '../db/database';
-import type { AdjustmentRow, Db } from '../db/schema';
+import type { AdjustmentRow } from '../db/schema';
 import { chunksOf, STATEMENT_ROWS } from '../util/chunks';
 
 export type Cause = Pick<AdjustmentRow, 'cause' | 'matchId' | 'reason'>;
@@ -42,24 +42,6 @@ export async function saveTeams(
     }
     await update.execute();
     await pace();
-  }
-}
-
-/** An open offer carries its host's score, which the board is sorted by. */
-export async function saveHostScores(db: Db, moves: readonly ScoreMove[]): Promise<void> {
-  for (const batch of chunksOf(moves, STATEMENT_ROWS)) {
-    await db
-      .updateTable('offers')
-      .set('hostScore', (eb) =>
-        eb.selectFrom('teams').select('score').whereRef('teams.id', '=', 'offers.hostTeamId'),
-      )
-      .where(
-        'hostTeamId',
-        'in',
-        batch.map((move) => move.teamId),
-      )
-      .where('status', '=', 'open')
-      .execute();
   }
 }
 

@@ -101,18 +101,6 @@ async function checkTeams(db: Db, { totals, lastPlayedAt }: Replayed, report: Re
   return teams.length;
 }
 
-async function checkOpenOffers(db: Db, report: Report): Promise<void> {
-  const stale = await db
-    .selectFrom('offers')
-    .innerJoin('teams', 'teams.id', 'offers.hostTeamId')
-    .select(['offers.id', 'hostScore', 'score'])
-    .where('status', '=', 'open')
-    .whereRef('hostScore', '!=', 'score')
-    .execute();
-  for (const { id, hostScore, score } of stale)
-    report(`Offer ${id}: hostScore is ${hostScore}, but its host has ${score}.`);
-}
-
 /** A result is settled exactly when the record has it, and its offer then says what the record and the ledger say. */
 async function checkSettledOffers(db: Db, report: Report): Promise<void> {
   const offers = await db
@@ -180,7 +168,6 @@ export async function verifyLedger(db: Db, onProgress?: (matches: number) => voi
 
   await checkCounts(db, verdict.matches, report);
   verdict.teams = await checkTeams(db, replayed, report);
-  await checkOpenOffers(db, report);
   await checkSettledOffers(db, report);
   return verdict;
 }

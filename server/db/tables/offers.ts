@@ -8,8 +8,6 @@ export interface OfferRow extends SetRule {
   hostTeamId: string;
   guestTeamId: string | null;
   invitedTeamId: string | null;
-  /** The host's score, kept up while the offer is open so that an index can give the closest offers. */
-  hostScore: number;
   startAt: Time;
   venue: string;
   provinceCode: string;

@@ -29,6 +29,7 @@ export const offers: Migration = async (db) => {
     drop index offers_by_score;
     drop index offers_by_province;
     drop index offers_by_district;
+    alter table offers drop column "hostScore";
     create index offers_by_answer_due on offers (status, "answerDueAt");
     create index offers_by_poster on offers ("postedByUserId", status, "createdAt");
     create index offers_by_booker on offers ("bookedByUserId", status, "bookedAt");
