@@ -1,7 +1,7 @@
 import type { Day } from './koreaTime';
 
 /** Their `subject` is the team, and so is their target. */
-export const TEAM_ALERTS = [
+const TEAM_ALERTS = [
   'joinRequested',
   'joinApproved',
   'joinRejected',

@@ -15,8 +15,9 @@ import Papa from 'papaparse';
 
 import type { SignedIn } from '@/types/accounts';
 import type { List } from '@/types/common';
+import type { LedgerEntry } from '@/types/history';
 import type { FullInsights } from '@/types/insights';
-import type { LedgerEntry, Ranking } from '@/types/rankings';
+import type { Ranking } from '@/types/rankings';
 
 type Row = Record<string, string>;
 type Sets = { host: number; guest: number }[];

@@ -31,8 +31,7 @@ export const MatchSummary = z.object({
 });
 export type MatchSummary = z.infer<typeof MatchSummary>;
 
-export const Account = z.object({ userId: Id, nickname: z.string().nullable() });
-export type Account = z.infer<typeof Account>;
+const Account = z.object({ userId: Id, nickname: z.string().nullable() });
 
 export const ReviewItem = z.object({
   id: Id.describe("For a dispute, its match's"),

@@ -49,23 +49,3 @@ export const CompactTable = TableStamp.extend({
     .describe('A line that names the format, then a line a team, as domain/tableFormat.ts writes it'),
 });
 export type CompactTable = z.infer<typeof CompactTable>;
-
-export const LedgerEntry = z.object({
-  matchesPlayed: z.number().describe("The team's count of matches, this one included"),
-  offerId: Id.nullable().describe('Null for an imported match'),
-  playedAt: Time,
-  confirmedAt: Time,
-  opponentId: Id,
-  opponentName: z.string(),
-  opponentDeleted: z.boolean(),
-  sets: z.array(z.object({ host: z.number(), guest: z.number() })).describe('With this team as the host'),
-  scoreBefore: z.number(),
-  opponentScoreBefore: z.number(),
-  expected: z.number(),
-  k: z.number(),
-  resultPoints: z.number(),
-  setBonus: z.number(),
-  change: z.number(),
-  score: z.number().describe('After the match'),
-});
-export type LedgerEntry = z.infer<typeof LedgerEntry>;

@@ -5,7 +5,7 @@ const PLACEHOLDER = /\{\{\s*([^{}]*?)\s*\}\}/g;
 const PLACEHOLDERS = ['to', 'national', 'text', 'code'] as const;
 type Placeholder = (typeof PLACEHOLDERS)[number];
 
-export function parseJson(text: string): unknown {
+function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {

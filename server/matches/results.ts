@@ -116,7 +116,7 @@ export async function enterResult(
 }
 
 /** Puts an entered result in the record. `userId` is whoever confirmed it, if anyone. */
-export async function settle(tx: Tx, offer: Offer, userId?: string): Promise<void> {
+async function settle(tx: Tx, offer: Offer, userId?: string): Promise<void> {
   const { id, hostTeamId, guestTeamId, setPoints, decidingSetPoints, result } = offer;
   if (!guestTeamId || !result) throw new Error('Only a match with a result can be settled');
   await changeRecord(tx, [

@@ -4,7 +4,7 @@ import type { Reader, Tx } from '../db/database';
 import { Refusal } from '../refusal';
 
 /** What one account may do in a Korean day. Each is far above a club's need, and stops a loop. */
-export const MAX_PER_DAY = {
+const MAX_PER_DAY = {
   teamEdits: { max: 100, en: 'changes to teams', ko: '팀 정보 수정은' },
   teamDeletions: { max: 20, en: 'team deletions', ko: '팀 삭제는' },
   joinRequests: { max: 150, en: 'requests to join', ko: '가입 신청은' },

@@ -92,7 +92,7 @@ export async function requestToJoin(tx: Tx, userId: string, teamId: string): Pro
 }
 
 /** Refuses to leave a team without a manager. */
-export async function requireAnotherManager(tx: Tx, team: Pick<TeamRow, 'id' | 'name'>): Promise<void> {
+async function requireAnotherManager(tx: Tx, team: Pick<TeamRow, 'id' | 'name'>): Promise<void> {
   if ((await memberIds(tx, team.id, 'manager')).length > 1) return;
   throw new Refusal(409, {
     code: 'last_manager',
