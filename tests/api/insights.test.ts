@@ -17,6 +17,7 @@ const report = (team, period = 'all') => team.manager.get(`/teams/${team.id}/ins
 it('acceptance check 7: two confirmed matches are not enough, even with a third waiting', async () => {
   const { world, host, guest } = await twoTeams();
   await world.record([host, guest], [guest, host]);
+  world.skip(DAY);
   const third = await world.entered(host, guest);
   expect(await report(host)).toEqual({ enough: false, matches: 2 });
 

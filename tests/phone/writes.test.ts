@@ -26,7 +26,7 @@ function open() {
   const writes = new Writes(accountStorage('me'), request, () => undefined);
   async function lose(...write) {
     isLosing = true;
-    await expect(writes.send(...write)).rejects.toThrow('it will not be done twice');
+    await expect(writes.send(...write)).rejects.toThrow('will not be done twice');
     isLosing = false;
   }
   return { done, lose, send: (...write) => writes.send(...write) };

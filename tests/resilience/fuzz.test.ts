@@ -5,7 +5,9 @@ import fc from 'fast-check';
 import sharp from 'sharp';
 import { expect, it, onTestFinished } from 'vitest';
 
-import { setsFromText } from '@/domain/sets';
+import { koreaDay } from '@/domain/koreaTime';
+import { DEFAULT_SET_RULE, setsFromText } from '@/domain/sets';
+import { TABLE_FORMAT } from '@/domain/tableFormat';
 
 import { seededDice } from './support/dice';
 import { oddValues, toJson, toQuery, validValue } from './support/nearValid';
@@ -87,6 +89,9 @@ async function sceneFor(world, path, number) {
     name: `이름 ${number}`,
     sets: setsFromText(SWEEP),
     playerIds: [curator.id],
+    opponentId: other.id,
+    day: koreaDay(world.now()),
+    ...DEFAULT_SET_RULE,
   };
   const scene = (id, more = {}, caller = curator) => ({ caller, known: { ...known, id, ...more } });
 
@@ -96,8 +101,23 @@ async function sceneFor(world, path, number) {
     return scene(id, {}, await world.curator());
   }
   if (path.startsWith('/results')) return scene((await world.entered(other, team)).id);
-  if (path.endsWith('/result')) return scene((await world.entered(team, other)).offerId);
+  if (/\/(result|players)$/.test(path)) return scene((await world.entered(team, other)).offerId);
   if (path.endsWith('/book')) return scene((await world.offer(other)).id);
+  if (path.endsWith('/repost')) {
+    const { id } = await world.offer(team);
+    await curator.post(`/offers/${id}/cancel`, { teamId: team.id });
+    return scene(id);
+  }
+  if (path.startsWith('/matches')) {
+    const { id, offerId } = await world.entered(other, team, '20-25 20-25');
+    await curator.post(`/results/${id}/confirm`);
+    return scene(offerId, {}, await world.curator());
+  }
+  if (path.endsWith('/dismiss'))
+    return scene((await curator.post('/reports', { teamId: other.id, reason: '신고' })).id);
+  if (/\/(reset|remove)$/.test(path)) return scene(other.id);
+  if (path.endsWith('/block')) return scene(other.manager.id);
+  if (path.endsWith('/table')) return scene('', { format: TABLE_FORMAT });
   if (path.startsWith('/offers')) return scene((await world.offer(team)).id, { code: '11' });
   if (path.startsWith('/members')) return scene((await world.join(team, other.manager)).id);
   if (path.endsWith('/members')) return scene(other.id);
@@ -184,6 +204,7 @@ it(
       'POST /auth/verify',
       'POST /teams/{id}/logo',
       'GET /teams/{id}/logo/{logoId}',
+      'GET /live',
     ]);
   },
 );

@@ -206,13 +206,16 @@ it.each(SEEDS)(
     const record = new PlainRecord();
     const moves = movesOf(world, curator, record, dice);
     const played = new Set();
+    const pack = [];
 
     for (let step = 1; step <= STEPS; step += 1) {
       while (record.living.length < TEAMS) {
         const districtCode = dice.pick([GANGNAM, MAPO]);
         record.teams.push({ ...(await world.team(`팀 ${record.teams.length}`, districtCode)), districtCode });
       }
-      const move = dice.pick(MOVES);
+      // Dealt from a pack, so that no seed can go without the rarer moves.
+      if (pack.length === 0) pack.push(...MOVES);
+      const [move] = pack.splice(dice.below(pack.length), 1);
       if (await moves[move]()) played.add(move);
       await expectAgreement(world, curator, record, `step ${step}, ${move}`);
     }
