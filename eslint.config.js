@@ -77,6 +77,10 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         { selector: 'TSAsExpression > TSAsExpression', message: 'No double casts.' },
+        ...['JSXExpressionContainer > Literal[raw=/^[\'"]/]', 'JSXText[value=/\\S|^ +$/]'].map((text) => ({
+          selector: `JSXElement[openingElement.name.name=/View$|^(Box|Card)$/] > ${text}`,
+          message: 'A phone throws on text outside a Text, where the web draws it.',
+        })),
       ],
     },
   },

@@ -96,7 +96,6 @@ export function RankingControls({
         {PICKER}
         {division !== undefined && <DivisionPicker value={division} />}
         <View style={styles.search}>
-          {' '}
           <SearchBox label={useWords(rankingWords).search} value={query} onChange={onQueryChange} />
         </View>
       </View>
