@@ -49,7 +49,10 @@ export function NoRows({ scopeCode, division, query, onWiden }: Props): ReactNod
       title={words.emptyTitle(place, division ? divisionName(division, language) : undefined)}
       hint={words.emptyHint}
     >
-      <Button label={teamWords[language].create} onPress={() => router.push(`/team/new?code=${scopeCode}`)} />
+      <Button
+        label={teamWords[language].create}
+        onPress={() => router.push(`/team/new?code=${scopeCode}&division=${division ?? ''}`)}
+      />
     </Notice>
   );
 }

@@ -84,6 +84,13 @@ test("Rankings opens on my team's division, which is in the address, is remember
   await expect(shown(page, 'No mixed teams yet')).toBeVisible();
 });
 
+test("an empty list's first team starts in that division", async ({ world, phone }) => {
+  await divisionLeague(world);
+  const page = await phone(await world.person(), { path: '/rankings?code=50110&division=mixed' });
+  await button(page, 'Create a team').click();
+  await expect(choice(page, 'Mixed')).toBeChecked();
+});
+
 test('a league with no divisions has no control for them, whatever the address says', async ({
   world,
   phone,
