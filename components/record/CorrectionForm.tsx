@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { hasPoints, scoreOfTally, scoreToText, TALLIES } from '@/domain/matchScore';
 import { REPAIR_REASON } from '@/domain/record';
-import { formatOfTally, setsFromText, setsToText } from '@/domain/sets';
+import { formatOfTally, setsFromText, setsToText, type SetProblem } from '@/domain/sets';
 import { checkText } from '@/domain/text';
 import { resources } from '@/lib/api/resources';
 import { useForm } from '@/lib/hooks/useForm';
@@ -28,7 +28,7 @@ function Fields({ matchId, match }: { matchId: string; match: RecordedMatch }): 
     sets: typedSets(match.sets),
     reason: '',
   };
-  const checkSets = ({ isTallyOnly, sets, format, rule }: typeof recorded) =>
+  const checkSets = ({ isTallyOnly, sets, format, rule }: typeof recorded): SetProblem | null =>
     isTallyOnly ? null : checkTypedSets(sets, { format, ...ruleOf(rule) });
   const form = useForm(recorded, (values) => ({
     sets: checkSets(values),

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { colors, CONTROL_HEIGHT, radius, space } from '@/lib/theme/tokens';
+import { colors, CONTROL_HEIGHT, radius } from '@/lib/theme/tokens';
 
 import { Icon } from './Icon';
 import { layout } from './layout';

@@ -1,6 +1,6 @@
 import { koreaDay } from '@/domain/koreaTime';
-import { compareCodePoints } from '@/domain/text';
 import { placeOf, rankTeams } from '@/domain/standings';
+import { compareCodePoints } from '@/domain/text';
 
 import type { Database, Tx, Work } from '../db/database';
 import { loadAllEntrants } from '../rankings/entrants';

@@ -2,13 +2,13 @@ import { isInReach, type Reach } from '@/domain/boardReach';
 import { DAY, startOfDay, toIso } from '@/domain/koreaTime';
 import { Offer, type Board, type BoardQuery } from '@/types/matches';
 
-import type { Reader } from '../db/database';
-import { toPage } from '../util/paging';
 import { completeOffers, toBoardOffer } from './offerRecords';
 import { scoresAround, take, type Listed, type OpenOffers } from './openOffers';
 import { recommendOffers } from './recommendations';
 import { selectProposalsTo } from './teamOffers';
 import { loadViewer, type Viewer } from './viewer';
+import type { Reader } from '../db/database';
+import { toPage } from '../util/paging';
 
 /** Past this, a time is written with a sign and no longer compares as text. */
 const LAST_DAY = '9999-12-30';

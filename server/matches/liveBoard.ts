@@ -1,12 +1,12 @@
 import { serial } from '@/domain/serial';
 import { Offer } from '@/types/matches';
 
-import { changesAfter, lastChange, type LoggedChange } from '../db/changes';
-import type { Reader } from '../db/database';
-import { chunksOf, yieldToRequests } from '../util/chunks';
 import { loadClashes } from './clashes';
 import { completeOffers } from './offerRecords';
 import { OpenOffers, type Listed } from './openOffers';
+import { changesAfter, lastChange, type LoggedChange } from '../db/changes';
+import type { Reader } from '../db/database';
+import { chunksOf, yieldToRequests } from '../util/chunks';
 
 const OFFERS_PER_STEP = 250;
 /** After more changes than this, loading the board afresh is the quicker way. */

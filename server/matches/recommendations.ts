@@ -4,10 +4,10 @@ import { DAY, toIso } from '@/domain/koreaTime';
 import { AGREED, overlaps, sidesOf, USUAL_GAP, WIDE_GAP } from '@/domain/offer';
 import type { Offer } from '@/types/matches';
 
-import type { Reader } from '../db/database';
 import { scoresAround, take, type Listed, type OpenOffers } from './openOffers';
 import { selectOffersOfTeam } from './teamOffers';
 import type { Viewer } from './viewer';
+import type { Reader } from '../db/database';
 
 const REMATCH_AFTER = 14 * DAY;
 const MIN_RECOMMENDED = 3;

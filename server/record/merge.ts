@@ -18,15 +18,18 @@ export interface MergeReport {
 
 /** Moves what the app keeps beside the record. An offer between the two teams keeps both, so that it can be read. */
 async function moveOffers({ db }: Tx, fromId: string, intoId: string): Promise<void> {
-  const ofTeam = (column: 'hostTeamId' | 'guestTeamId' | 'invitedTeamId', other: typeof column) =>
-    db
+  for (const [column, opposite] of [
+    ['invitedTeamId', 'hostTeamId'],
+    ['guestTeamId', 'hostTeamId'],
+    ['hostTeamId', 'guestTeamId'],
+  ] as const) {
+    await db
       .updateTable('offers')
       .set({ [column]: intoId })
       .where(column, '=', fromId)
-      .where((eb) => eb(eb.fn.coalesce(other, 'invitedTeamId', eb.val('')), '!=', intoId));
-  await ofTeam('invitedTeamId', 'hostTeamId').execute();
-  await ofTeam('guestTeamId', 'hostTeamId').execute();
-  await ofTeam('hostTeamId', 'guestTeamId').execute();
+      .where((eb) => eb(eb.fn.coalesce(opposite, 'invitedTeamId', eb.val('')), '!=', intoId))
+      .execute();
+  }
 
   const moved = db
     .selectFrom('offers')
