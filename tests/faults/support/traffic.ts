@@ -17,9 +17,8 @@ const RESULTS = ['25-20 25-23', '18-25 25-27', '25-20 20-25 15-10'].map(setsFrom
 /** What time alone refuses, when it has passed while the server was down. */
 const TOO_LATE = ['start_passed', 'offer_closed', 'match_started', 'result_closed', 'result_not_pending'];
 const PAIRS = 12;
-const JOINERS = 2;
 
-export const TEAMS_FOR_TRAFFIC = 2 * PAIRS + JOINERS;
+export const TEAMS_FOR_TRAFFIC = 2 * PAIRS;
 
 /**
  * Mixed writes from many managers at once. Like the phone, each sends a write again under the same
@@ -50,7 +49,7 @@ export function startTraffic(league) {
             if (error.cause?.code !== 'ECONNREFUSED') counts.cutOff += 1;
           }));
       if (reply?.status === 503) counts.unavailable += 1;
-      if (!reply || reply.status === 503) await sleep(20);
+      if (!reply || reply.status === 503 || reply.body?.code === 'daily_limit') await sleep(20);
       else if (TOO_LATE.includes(reply.body?.code)) return undefined;
       else {
         expect(reply.status, `${method} ${path} gave ${reply.text}`).toBeLessThan(300);
@@ -111,9 +110,10 @@ export function startTraffic(league) {
     }
   }
 
-  /** Never pauses, so that some write is under way at almost any moment. */
-  async function foundAndDisband(founder, joiner) {
-    while (isRunning) {
+  /** Hardly pauses, so that some write is under way at almost any moment. Everyone takes turns, for the daily limits. */
+  async function foundAndDisband(people) {
+    for (let turn = 0; isRunning; turn += 1) {
+      const [founder, joiner] = [people[turn % people.length], people[(turn + 1) % people.length]];
       const name = randomUUID().slice(0, 18);
       const { id } = await write(founder, 'POST', '/teams', { name, ...regionOf(GANGNAM) });
       const membership = await write(joiner, 'POST', `/teams/${id}/members`);
@@ -129,7 +129,9 @@ export function startTraffic(league) {
   const { teams } = league;
   const writers = Promise.all([
     ...Array.from({ length: PAIRS }, (_, pair) => playMatches(teams[2 * pair], teams[2 * pair + 1])),
-    ...teams.slice(2 * PAIRS).map((team) => foundAndDisband(team.manager, teams[0].manager)),
+    ...[teams.slice(0, PAIRS), teams.slice(PAIRS)].map((half) =>
+      foundAndDisband(half.map((team) => team.manager)),
+    ),
   ]);
   // A writer's failure is reported by `finish`.
   writers.catch(() => (isRunning = false));
