@@ -5,15 +5,16 @@ import { refuseFaults, type Wording } from './faults';
 import { KnownTeams } from './knownTeams';
 import { findLikelyCorrections } from './likelyCorrections';
 import { importTeams } from './listedTeams';
-import { resultOf, type MatchesFile, type SheetMatch } from './matchesFile';
+import type { MatchesFile } from './matchesFile';
 import { findRecorded } from './recordedMatches';
 import { soundRowsByDay } from './rowTeams';
 import { describeResult, settleCorrections } from './sheetCorrections';
+import { resultOf, type MatchesByDay, type SheetMatch } from './sheetMatches';
 import type { TeamsFile } from './teamsFile';
 import { audit, OPERATOR } from '../audit';
 import type { Tx } from '../db/database';
 import { changeRecord } from '../record/changeRecord';
-import type { RecordChange } from '../record/changes';
+import type { Completion, Correction, RecordChange } from '../record/changes';
 
 /** Past this many, new rows are listed by their lines alone. */
 const MAX_DESCRIBED_ROWS = 100;
@@ -32,10 +33,14 @@ export interface ImportReport {
   matches: { added: number; corrected: number; alreadyThere: number; firstDay?: Day; lastDay?: Day };
 }
 
+function* newRows(days: MatchesByDay): Generator<SheetMatch> {
+  for (const [, rows] of days) yield* rows.filter((row) => !row.remark);
+}
+
 /** Made one at a time, so that a large file's matches are never all in memory in full. */
-function* changesOf(repairs: RecordChange[], added: SheetMatch[], now: number): Generator<RecordChange> {
+function* changesOf(repairs: RecordChange[], days: MatchesByDay, now: number): Generator<RecordChange> {
   yield* repairs;
-  for (const { host, guest, score, moment } of added) {
+  for (const { host, guest, score, moment } of newRows(days)) {
     yield {
       kind: 'add',
       hostTeamId: host.teamId,
@@ -58,6 +63,40 @@ function listRows({ rows, log }: MatchesFile, known: KnownTeams, listsNew = fals
   }
 }
 
+interface Plan {
+  days: MatchesByDay;
+  completions: Completion[];
+  corrections: Correction[];
+  report: ImportReport;
+}
+
+/** Adds the new teams, and works out what each row of the results is. */
+async function planImport(
+  tx: Tx,
+  teamsFile: TeamsFile,
+  matchesFile: MatchesFile,
+  { correctionReason: reason, listsNew }: ImportOptions,
+): Promise<Plan> {
+  const known = await KnownTeams.load(tx.db);
+  const teams = await importTeams(tx, teamsFile, known);
+  const days = soundRowsByDay(matchesFile, known, teams);
+  const { listed, completions } = await findRecorded(tx.db, days);
+  const alreadyThere = listed.size;
+  const likely = await findLikelyCorrections(tx.db, days, listed, known);
+  const corrections = await settleCorrections(tx, likely, { log: matchesFile.log, known, reason });
+  refuseFaults([teamsFile.log.faults, matchesFile.log.faults]);
+  listRows(matchesFile, known, listsNew);
+
+  const matches: ImportReport['matches'] = { added: 0, corrected: corrections.length, alreadyThere };
+  for (const { moment } of newRows(days)) {
+    matches.added += 1;
+    matches.firstDay ??= moment.day;
+    matches.lastDay = moment.day;
+  }
+  const report = { teams: { added: teams.added, alreadyThere: teams.alreadyThere }, matches };
+  return { days, completions, corrections, report };
+}
+
 /**
  * Adds what is new in the two files, and leaves a remark in their logs on every row that it does not add.
  * If any row is at fault it refuses, which undoes the write.
@@ -66,38 +105,14 @@ export async function importLeague(
   tx: Tx,
   teamsFile: TeamsFile,
   matchesFile: MatchesFile,
-  { correctionReason, listsNew, onProgress }: ImportOptions = {},
+  options: ImportOptions = {},
 ): Promise<ImportReport> {
-  const known = await KnownTeams.load(tx.db);
-  const teams = await importTeams(tx, teamsFile, known);
-  const days = soundRowsByDay(matchesFile, known, teams);
-  const { listed, completions } = await findRecorded(tx.db, days);
-  const alreadyThere = listed.size;
-  const likely = await findLikelyCorrections(tx.db, days, listed, known);
-  const corrections = await settleCorrections(tx, likely, {
-    log: matchesFile.log,
-    known,
-    reason: correctionReason,
-  });
-  refuseFaults([teamsFile.log.faults, matchesFile.log.faults]);
-  listRows(matchesFile, known, listsNew);
+  const { days, completions, corrections, report } = await planImport(tx, teamsFile, matchesFile, options);
+  await changeRecord(tx, changesOf([...completions, ...corrections], days, tx.now), options.onProgress);
 
-  const added = [...days.values()].flatMap((rows) => rows.filter((row) => !row.remark));
-  await changeRecord(tx, changesOf([...completions, ...corrections], added, tx.now), onProgress);
-
-  const report: ImportReport = {
-    teams: { added: teams.added, alreadyThere: teams.alreadyThere },
-    matches: {
-      added: added.length,
-      corrected: corrections.length,
-      alreadyThere,
-      firstDay: added[0]?.moment.day,
-      lastDay: added.at(-1)?.moment.day,
-    },
-  };
-  if (teams.added + added.length + corrections.length + completions.length > 0) {
+  if (report.teams.added + report.matches.added + corrections.length + completions.length > 0) {
     const correctedIds = corrections.map(({ matchId }) => matchId);
-    await audit(tx, OPERATOR, 'import', '', { ...report, correctedIds, reason: correctionReason });
+    await audit(tx, OPERATOR, 'import', '', { ...report, correctedIds, reason: options.correctionReason });
   }
   return report;
 }

@@ -3,8 +3,8 @@ import { hasPoints, isSameScore, scoreFromText } from '@/domain/matchScore';
 import { isSamePair, isSameResult, scoreSeenBy, teamIdsOfMatch, type StoredResult } from '@/domain/record';
 
 import type { KnownTeams } from './knownTeams';
-import { resultOf, type SheetMatch } from './matchesFile';
 import { matchesOfDay, type RecordedMatch } from './recordedMatches';
+import { resultOf, type MatchesByDay, type SheetMatch } from './sheetMatches';
 import type { Db } from '../db/schema';
 
 const MAX_DAYS_APART = 7;
@@ -72,7 +72,7 @@ function wasUnderNamesakes(row: SheetMatch, match: RecordedMatch, known: KnownTe
  */
 export async function findLikelyCorrections(
   db: Db,
-  days: ReadonlyMap<Day, SheetMatch[]>,
+  days: MatchesByDay,
   listed: Set<number>,
   known: KnownTeams,
 ): Promise<LikelyCorrection[]> {

@@ -1,6 +1,5 @@
 import { startOfDay, type Day } from '@/domain/koreaTime';
 import { scoreToText } from '@/domain/matchScore';
-import type { StoredResult } from '@/domain/record';
 
 import { dayOrderOf, readMoment, type Moment } from './dates';
 import { readLabel } from './divisionLabels';
@@ -9,20 +8,19 @@ import { findMatchColumns, openEndedSource, type MatchColumns } from './matchCol
 import { memoise } from './memoise';
 import { readResult } from './rowResult';
 import { asFooter, readSheet, SheetLog, type Layout } from './sheet';
-import { sheetName, type SheetName } from './sheetNames';
+import { MAX_MATCH_ROWS, SheetMatches } from './sheetMatches';
+import { sheetName } from './sheetNames';
 import type { TextFile } from './textFile';
 import { readTimeOfDay } from './timesOfDay';
 
 const MATCHES_LAYOUT: Layout<MatchColumns> = {
   findColumns: findMatchColumns,
   isOpenEnded: (columns) => openEndedSource(columns) !== undefined,
-  maxRows: 2_000_000,
+  maxRows: MAX_MATCH_ROWS,
 };
 
 /** Nothing, as under a merged cell, or a mark for "the same". */
 const SAME_AS_ABOVE = /^(|["〃″]|''|상동)$/;
-
-const NO_MOMENT: Moment = { day: '', time: 0 };
 
 const FILLED_DOWN: Wording = {
   en: 'The date is empty, so it was filled down from the row above.',
@@ -33,27 +31,8 @@ const TIME_IGNORED: Wording = {
   ko: '시각을 읽을 수 없어 그날의 첫 경기로 계산합니다.',
 };
 
-/** A row as far as it can be read without the database. It is kept small, as there may be two million. */
-export interface SheetMatch {
-  line: number;
-  /** Its day is empty where the row is at fault. */
-  moment: Moment;
-  host: SheetName;
-  guest: SheetName;
-  /** As `scoreToText` writes it. */
-  score: string;
-  /** What the report says of it. Null for a match that the record lacks. */
-  remark: Wording | null;
-}
-
-export const resultOf = ({ host, guest, score }: SheetMatch): StoredResult => ({
-  hostTeamId: host.teamId,
-  guestTeamId: guest.teamId,
-  sets: score,
-});
-
 export interface MatchesFile {
-  rows: SheetMatch[];
+  rows: SheetMatches;
   log: SheetLog;
 }
 
@@ -61,22 +40,22 @@ interface WrittenMoment {
   date: string;
   /** From a column of its own. */
   sinceMidnight: number | null;
-  rows: SheetMatch[];
+  /** Shared by its rows, and empty until it is settled. */
+  moment: Moment;
 }
 
 /** Dates wait for the whole file, since a later row can settle what 01/02/2025 means. */
-function settleMoments(written: WrittenMoment[], today: Day, log: SheetLog): void {
+function settleMoments(written: WrittenMoment[], today: Day, { rows, log }: MatchesFile): void {
   const order = dayOrderOf(new Set(written.map(({ date }) => date)));
   const momentOf = memoise((date) => readMoment(date, today, order));
-  for (const { date, sinceMidnight, rows } of written) {
-    let moment = momentOf(date);
-    if (sinceMidnight !== null && !(moment instanceof Fault))
-      moment = { day: moment.day, time: startOfDay(moment.day) + sinceMidnight };
-    for (const row of rows) {
-      if (moment instanceof Fault) log.faults.add(row.line, moment);
-      else if (row.score !== '') row.moment = moment;
-    }
+  const faults = new Map<Moment, Fault>();
+  for (const { date, sinceMidnight, moment } of written) {
+    const read = momentOf(date);
+    if (read instanceof Fault) faults.set(moment, read);
+    else
+      Object.assign(moment, read, sinceMidnight !== null && { time: startOfDay(read.day) + sinceMidnight });
   }
+  if (faults.size > 0) for (const row of rows) log.faults.add(row.line, faults.get(row.moment));
 }
 
 export function readMatchesFile(
@@ -85,7 +64,7 @@ export function readMatchesFile(
   onProgress?: (rowsRead: number) => void,
 ): MatchesFile {
   const log = new SheetLog(file?.name ?? '');
-  const rows: SheetMatch[] = [];
+  const rows = new SheetMatches();
   if (!file) return { rows, log };
 
   const namesUnder = memoise((label) => memoise((name) => sheetName(name, label)));
@@ -111,20 +90,13 @@ export function readMatchesFile(
 
     const nameOf = namesUnder(readLabel(columns.label, cell));
     const score = result instanceof Fault ? '' : scoreToText(result);
-    const row: SheetMatch = {
-      line,
-      moment: NO_MOMENT,
-      host: nameOf(host),
-      guest: nameOf(guest),
-      score,
-      remark: null,
-    };
-    rows.push(row);
-    onProgress?.(rows.length);
     const key = `${sinceMidnight} ${date}`;
-    if (!moments.get(key)?.rows.push(row)) moments.set(key, { date, sinceMidnight, rows: [row] });
+    const written = moments.get(key) ?? { date, sinceMidnight, moment: { day: '', time: 0 } };
+    moments.set(key, written);
+    rows.add({ line, moment: written.moment, host: nameOf(host), guest: nameOf(guest), score });
+    onProgress?.(rows.length);
   });
 
-  settleMoments([...moments.values()], today, log);
+  settleMoments([...moments.values()], today, { rows, log });
   return { rows, log };
 }

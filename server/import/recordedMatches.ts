@@ -3,7 +3,7 @@ import { scoreFromText, hasPoints } from '@/domain/matchScore';
 import { isSameResult, scoreSeenBy, type Sides, type StoredResult } from '@/domain/record';
 
 import type { Wording } from './faults';
-import { resultOf, type SheetMatch } from './matchesFile';
+import { resultOf, type MatchesByDay, type SheetMatch } from './sheetMatches';
 import type { Db, MatchRow } from '../db/schema';
 import type { Completion } from '../record/changes';
 
@@ -93,7 +93,7 @@ export interface Recorded {
 }
 
 /** Gives a remark to each row whose match the record already has. */
-export async function findRecorded(db: Db, days: ReadonlyMap<Day, SheetMatch[]>): Promise<Recorded> {
+export async function findRecorded(db: Db, days: MatchesByDay): Promise<Recorded> {
   const listed = new Set<number>();
   const completions: Completion[] = [];
 

@@ -4,7 +4,8 @@ import type { Day } from '@/domain/koreaTime';
 import { Fault, quote, Skip } from './faults';
 import { linkCommand, type KnownTeams } from './knownTeams';
 import type { ListedTeams } from './listedTeams';
-import type { MatchesFile, SheetMatch } from './matchesFile';
+import type { MatchesFile } from './matchesFile';
+import { byDay, type MatchesByDay } from './sheetMatches';
 import type { SheetName } from './sheetNames';
 
 const EMPTY = {
@@ -70,12 +71,12 @@ const twoDivisions = ({ name }: SheetName): Fault =>
     ko: `${quote(name)}: 이 파일에서 두 부문에 나옵니다. 팀 파일에 부문 열을 두고 부문마다 한 행씩 적으세요.`,
   });
 
-/** Gives each name its team. Returns the sound rows of each day in order of play, the earliest day first. */
+/** Gives each name its team. Returns the rows that are neither at fault nor skipped. */
 export function soundRowsByDay(
   { rows, log }: MatchesFile,
   known: KnownTeams,
   listed: ListedTeams,
-): Map<Day, SheetMatch[]> {
+): MatchesByDay {
   const finder = new TeamFinder(known, listed);
   const found = new Map<SheetName, string | Fault | null>();
   function teamOf(written: SheetName, side: keyof typeof EMPTY): string | Fault | null {
@@ -86,7 +87,7 @@ export function soundRowsByDay(
     return team;
   }
 
-  const days = new Map<Day, SheetMatch[]>();
+  const days = new Map<Day, number[]>();
   for (const row of rows) {
     const { line, moment } = row;
     const host = teamOf(row.host, 'host');
@@ -100,10 +101,9 @@ export function soundRowsByDay(
     }
     const guest = teamOf(row.guest, 'guest');
     log.faults.add(line, host, guest);
-    if (typeof host !== 'string' || typeof guest !== 'string' || moment.day === '') continue;
+    if (typeof host !== 'string' || typeof guest !== 'string' || !moment.day || !row.score) continue;
     if (host === guest) log.skip(line, ONE_TEAM);
-    else if (!days.get(moment.day)?.push(row)) days.set(moment.day, [row]);
+    else if (!days.get(moment.day)?.push(row.index)) days.set(moment.day, [row.index]);
   }
-  for (const day of days.values()) day.sort((a, b) => a.moment.time - b.moment.time);
-  return new Map([...days].sort(([a], [b]) => (a < b ? -1 : 1)));
+  return byDay(rows, days);
 }

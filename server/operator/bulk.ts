@@ -2,15 +2,10 @@ import { sql } from 'kysely';
 
 import type { Database } from '../db/database';
 
-const CACHE_KILOBYTES = 512 * 1024;
-
 /**
- * Readies a command's connection for one long write. The ledger is indexed by team, so each statement
- * touches pages all over it: with SQLite's small cache and its undo log on disk, every one of those is
- * read and written again and again. The memory is taken only as it is needed.
+ * Readies a command's connection for one long write. The ledger is indexed by team, so each statement touches
+ * pages all over it, and SQLite would copy every one of those to an undo log on disk.
  */
-export async function prepareForBulk({ engine, db }: Database): Promise<void> {
-  if (engine.name !== 'sqlite') return;
-  await sql.raw(`pragma cache_size = -${CACHE_KILOBYTES}`).execute(db);
-  await sql`pragma temp_store = memory`.execute(db);
+export async function prepareForBulk({ engine, writer }: Database): Promise<void> {
+  if (engine.name === 'sqlite') await sql`pragma temp_store = memory`.execute(writer);
 }

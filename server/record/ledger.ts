@@ -111,7 +111,8 @@ async function loadTeams(
       .where('id', 'in', ids)
       .execute();
     const lastTotals = new Map<string, Totals>(lastRows.map((row) => [row.teamId, totalsOf(row)]));
-    for (const { id, ...before } of stored) teams.set(id, { before, after: lastTotals.get(id) ?? NO_TOTALS });
+    for (const team of stored)
+      teams.set(team.id, { before: totalsOf(team), after: lastTotals.get(team.id) ?? NO_TOTALS });
   }
 }
 
