@@ -1,8 +1,8 @@
 import type Sqlite from 'better-sqlite3';
 import type { SqliteDatabase, SqliteStatement } from 'kysely';
 
-const MAX_STATEMENTS = 500;
-const MAX_KEPT_STATEMENT_LENGTH = 2500;
+/** In characters of SQL: room for every query of the server, and for a few inserts of 500 rows. */
+const MAX_KEPT_LENGTH = 300_000;
 /** After one of these, a kept `select *` may give other columns. */
 const CHANGES_SCHEMA = /^\s*(create|alter|drop)\b/i;
 
@@ -30,16 +30,21 @@ function withRowsBuiltHere(statement: Sqlite.Statement): SqliteStatement {
 /** Kysely prepares each query afresh, which costs more than running most of them. */
 export function reusingStatements(connection: Sqlite.Database): SqliteDatabase {
   const statements = new Map<string, SqliteStatement>();
+  let keptLength = 0;
   return {
     close: () => connection.close(),
     prepare(text) {
       const kept = statements.get(text);
       if (kept) return kept;
       const changesSchema = CHANGES_SCHEMA.test(text);
-      if (changesSchema || statements.size >= MAX_STATEMENTS) statements.clear();
+      keptLength += text.length;
+      if (changesSchema || keptLength > MAX_KEPT_LENGTH) {
+        statements.clear();
+        keptLength = text.length;
+      }
       const prepared = connection.prepare(text);
       const statement = prepared.reader ? withRowsBuiltHere(prepared) : prepared;
-      if (!changesSchema && text.length <= MAX_KEPT_STATEMENT_LENGTH) statements.set(text, statement);
+      if (!changesSchema) statements.set(text, statement);
       return statement;
     },
   };

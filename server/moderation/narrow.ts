@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import { isNarrow, MAX_OPPONENTS_OF_ISOLATED_TEAM } from '@/domain/narrow';
 import type { NarrowRecord } from '@/types/teams';
@@ -44,19 +44,19 @@ interface Listed {
   winsWhenClosed: number | null;
 }
 
-/** The narrow records that are listed, open or dismissed, among these teams and their opponents. */
-async function listedAround({ db }: Reader, teamIds: readonly string[]): Promise<Listed[]> {
-  const ids = sql.join(teamIds);
+/** The narrow records that are listed, open or dismissed, among these teams and their opponents; for many teams, all. */
+async function listedAround({ db }: Reader, teamIds: readonly string[]): Promise<Map<string, Listed>> {
+  const isAround = (ids: RawBuilder<unknown>): RawBuilder<unknown> => sql`"teamId" in (
+    select "opponentId" from ledger where "teamId" in (${ids})
+    union all select id from teams where id in (${ids}))`;
   const { rows } = await sql<Listed>`
     select id, "teamId", "winsWhenClosed" from "reviewItems"
-    where kind = 'narrow' and "teamId" in (
-      select "opponentId" from ledger where "teamId" in (${ids})
-      union all select id from teams where id in (${ids}))`.execute(db);
-  return rows;
+    where kind = 'narrow' and ${teamIds.length > STATEMENT_ROWS ? sql`true` : isAround(sql.join(teamIds))}
+  `.execute(db);
+  return new Map(rows.map((item) => [item.teamId, item]));
 }
 
 async function opponentsOf({ db }: Reader, teamIds: readonly string[]): Promise<string[]> {
-  if (teamIds.length === 0) return [];
   const rows = await db
     .selectFrom('ledger')
     .select('opponentId')
@@ -75,13 +75,12 @@ export async function relistNarrowRecords(
   tx: Tx,
   changed: readonly { id: string; opponentsMet: number }[],
 ): Promise<void> {
-  const affected = new Set(changed.map(({ id }) => id));
-  const listed = new Map<string, Listed>();
-  for (const batch of chunksOf(changed, STATEMENT_ROWS)) {
-    const isolated = batch.filter((team) => team.opponentsMet <= MAX_OPPONENTS_OF_ISOLATED_TEAM);
-    for (const id of await opponentsOf(tx, idsOf(isolated))) affected.add(id);
-    for (const item of await listedAround(tx, idsOf(batch))) listed.set(item.teamId, item);
-  }
+  if (changed.length === 0) return;
+  const affected = new Set(idsOf(changed));
+  const isolated = changed.filter((team) => team.opponentsMet <= MAX_OPPONENTS_OF_ISOLATED_TEAM);
+  for (const batch of chunksOf(isolated, STATEMENT_ROWS))
+    for (const id of await opponentsOf(tx, idsOf(batch))) affected.add(id);
+  const listed = await listedAround(tx, idsOf(changed));
   const narrow = await narrowRecords(tx, [...new Set([...affected, ...listed.keys()])]);
 
   const outdated = [...listed.values()].filter(({ teamId, winsWhenClosed }) => {
