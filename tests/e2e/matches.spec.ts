@@ -107,9 +107,10 @@ test('a dispute goes to a curator, who voids it', async ({ world, phone }) => {
   await expect(byId(page, 'scoreboard')).toContainText('Disputed');
 
   const curator = await phone(await world.curator(), { path: '/me' });
-  await button(curator, /Disputed results/).click();
-  await byId(curator, 'offer-row').click();
-  await expect(shown(curator, '2세트 점수가 다릅니다')).toBeVisible();
+  await button(curator, 'Review list').click();
+  await button(curator, /^에이팀 vs 비팀/).click();
+  for (const fact of ['Entered by에이팀', 'Disputed by비팀', '2세트 점수가 다릅니다'])
+    await expect(shown(curator, fact)).toBeVisible();
   await button(curator, 'Void the match').click();
   await byId(curator, 'go-ahead').click();
   await expect(byId(page, 'scoreboard')).toContainText('Void');

@@ -72,7 +72,7 @@ test('entry closes at Korean midnight on a device in Los Angeles', async ({ worl
   await page.goto(`/tournament/${id}`);
   await expect(shown(page, 'Entry open')).toBeVisible();
   await page.clock.setFixedTime(midnight);
-  await expect(shown(page, 'Closed')).toBeVisible();
+  await expect(shown(page, /^Closed$/)).toBeVisible();
 });
 
 test('markup in the rules, a note, an intro or a name stays text', async ({ world, phone }) => {
