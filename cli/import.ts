@@ -11,7 +11,6 @@ import { rehearse, type Mover, type Rehearsal } from '@/server/import/rehearsal'
 import type { SheetLog } from '@/server/import/sheet';
 import { readTeamsFile } from '@/server/import/teamsFile';
 import { readTextFile, type TextFile } from '@/server/import/textFile';
-import { prepareForBulk } from '@/server/operator/bulk';
 import { requireReason } from '@/server/record/repairs';
 import { readSettings } from '@/server/settings';
 
@@ -43,7 +42,7 @@ const open = (name?: string): TextFile | undefined => (name === undefined ? unde
 
 const runImport = (location: Location, work: Work<ImportReport>): Promise<ImportReport> =>
   withDatabase(location, async (database) => {
-    await prepareForBulk(database);
+    await database.prepareForBulk();
     return database.write(work, OPERATOR_LOCK_WAIT_MS);
   });
 
@@ -53,7 +52,7 @@ async function rehearseImport(
   work: Work<ImportReport>,
 ): Promise<Rehearsal<ImportReport>> {
   const rehearseOn = async (database: Database): Promise<Rehearsal<ImportReport>> => {
-    await prepareForBulk(database);
+    await database.prepareForBulk();
     return rehearse(database, work, OPERATOR_LOCK_WAIT_MS);
   };
   if (await hasDatabase(location)) return withCurrentDatabase(location, rehearseOn);

@@ -33,6 +33,7 @@ export type Work<T> = (tx: Tx) => Promise<T>;
 const LOCK_WAIT_MS = 3000;
 const MIGRATION_LOCK_WAIT_MS = 10 * MINUTE;
 const RETRY_PAUSE_MS = 10;
+const LONG_WRITE_MS = 100;
 
 const busy = (): Refusal =>
   new Refusal(
@@ -47,8 +48,7 @@ const busy = (): Refusal =>
 
 export class Database {
   readonly db: Db;
-  /** The connection that `write` uses, for its settings. */
-  readonly writer: Db;
+  private readonly writer: Db;
   private readonly inTurn = serial();
 
   private constructor(
@@ -96,6 +96,11 @@ export class Database {
     });
   }
 
+  /** For a command that is about to make one very long write. */
+  async prepareForBulk(): Promise<void> {
+    await this.engine.prepareForBulk?.(this.writer);
+  }
+
   close(): Promise<void> {
     return this.inTurn(async () => {
       for (const db of new Set([this.writer, this.db])) await db.destroy();
@@ -106,11 +111,12 @@ export class Database {
     return this.writer.connection().execute(async (db) => {
       try {
         await this.engine.beginWrite(db);
+        const startedAt = performance.now();
         const changes: Change[] = [];
         const now = this.clock();
         const result = await work({ db, now, announce: (change) => changes.push(change) });
         await appendChanges(db, changes, now);
-        await sql`commit`.execute(db);
+        await this.engine.commit(db, performance.now() - startedAt > LONG_WRITE_MS);
         return result;
       } catch (error) {
         // A full disk or a lost connection has already ended the transaction.

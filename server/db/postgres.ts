@@ -55,7 +55,11 @@ export function postgresEngine(url: string): Engine {
     name: 'postgres',
     dialect: new PostgresDialect({ pool: () => openPool(url) }),
     binaryType: 'bytea',
+    storedInKeyOrder: '',
+    beginRead: async (connection) =>
+      void (await sql`begin isolation level repeatable read read only`.execute(connection)),
     beginWrite: async (connection) => void (await sql.raw(BEGIN_WRITE).execute(connection)),
+    commit: async (connection) => void (await sql`commit`.execute(connection)),
     isLockTaken: (error) => errorCode(error) === LOCK_NOT_AVAILABLE,
     isOutage: (error) =>
       OUTAGE_CODE.test(errorCode(error)) || (error instanceof Error && OUTAGE_MESSAGE.test(error.message)),

@@ -5,13 +5,16 @@ import Sqlite from 'better-sqlite3';
 import { sql, SqliteDialect, type SqliteDatabase } from 'kysely';
 
 import { errorCode, type Engine } from './engine';
+import type { Db } from './schema';
 import { reusingStatements } from './sqliteStatements';
+import { yieldToRequests } from '../util/chunks';
 
 export const IN_MEMORY = ':memory:';
 
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'volleyrank.sqlite');
 
 const SWITCH_TIMEOUT_MS = 5000;
+const DEFAULT_CHECKPOINT_PAGES = 1000;
 
 const isLockTaken = (error: unknown): boolean => errorCode(error).startsWith('SQLITE_BUSY');
 
@@ -40,6 +43,21 @@ function connect(file: string): SqliteDatabase {
   return reusingStatements(connection);
 }
 
+/** Committing and copying the log into the database each hold the event loop, so requests are served between them. */
+async function commitInTwoSteps(db: Db): Promise<void> {
+  await yieldToRequests();
+  await sql`pragma wal_autocheckpoint = 0`.execute(db);
+  try {
+    await sql`commit`.execute(db);
+  } finally {
+    await sql.raw(`pragma wal_autocheckpoint = ${DEFAULT_CHECKPOINT_PAGES}`).execute(db);
+  }
+  await yieldToRequests();
+  // The write is safe by now. A copy that fails, as on a full disk, is made after a later one.
+  await sql`pragma wal_checkpoint`.execute(db).catch(() => undefined);
+  await yieldToRequests();
+}
+
 export function sqliteEngine(file: string): Engine {
   const isFile = file !== IN_MEMORY;
   // The folder holds contacts, so only its owner may look inside.
@@ -49,7 +67,12 @@ export function sqliteEngine(file: string): Engine {
     dialect: new SqliteDialect({ database: connect(file) }),
     writeDialect: isFile ? new SqliteDialect({ database: async () => connect(file) }) : undefined,
     binaryType: 'blob',
+    storedInKeyOrder: 'without rowid',
+    beginRead: async (db) => void (await sql`begin`.execute(db)),
+    // Each statement touches pages all over the ledger, and SQLite would copy every one to an undo log on disk.
+    prepareForBulk: async (db) => void (await sql`pragma temp_store = memory`.execute(db)),
     beginWrite: async (db) => void (await sql`begin immediate`.execute(db)),
+    commit: async (db, isLong) => void (await (isLong ? commitInTwoSteps(db) : sql`commit`.execute(db))),
     isLockTaken,
     isOutage: (error) => /^SQLITE_(FULL|IOERR|CANTOPEN|READONLY|BUSY)/.test(errorCode(error)),
   };

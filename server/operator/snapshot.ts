@@ -3,12 +3,10 @@ import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import type { Db } from '../db/schema';
 
-const BEGIN_READ = { sqlite: 'begin', postgres: 'begin isolation level repeatable read read only' };
-
 /** Reads the database as it stood at one moment, however long that takes, and holds up no writer. */
 export function readSnapshot<T>(database: Database, read: (db: Db) => Promise<T>): Promise<T> {
   return database.db.connection().execute(async (db) => {
-    await sql.raw(BEGIN_READ[database.engine.name]).execute(db);
+    await database.engine.beginRead(db);
     try {
       return await read(db);
     } finally {

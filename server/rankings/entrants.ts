@@ -19,10 +19,10 @@ async function selectEntrants(db: Db, snapshotDay: Day, selection: Selection): P
     .leftJoin('ledger as past', (join) =>
       join
         .onRef('past.teamId', '=', 'teams.id')
-        .on('past.matchesPlayed', '=', (eb) =>
+        .on('past.matchNumber', '=', (eb) =>
           eb
             .selectFrom('ledger')
-            .select('ledger.matchesPlayed')
+            .select('ledger.matchNumber')
             .whereRef('ledger.teamId', '=', 'teams.id')
             .where('ledger.day', '<=', snapshotDay)
             .orderBy('ledger.matchesPlayed', 'desc')

@@ -36,8 +36,8 @@ function causeWith(earlier: Cause | undefined, change: RecordChange): Cause | un
 
 interface Reworked {
   teams: Map<string, ReworkedTeam>;
-  /** Every team with a ledger row that changed, if only in its opponent's score. */
-  touchedIds: string[];
+  /** The other teams whose history shows a score of one of those. */
+  opponentIds: string[];
 }
 
 async function reworkLedger(
@@ -48,13 +48,13 @@ async function reworkLedger(
   const { db } = editor.tx;
   const edits = editor.edits && [...editor.edits.values()];
   const ripple = edits && (await planRipple(db, edits, MAX_RIPPLE_MATCHES));
-  if (!edits || !ripple?.isWhole) {
-    const teams = await replayLedger(db, from, onProgress);
-    return { teams, touchedIds: [...teams.keys()] };
-  }
+  if (!edits || !ripple?.isWhole) return { teams: await replayLedger(db, from, onProgress), opponentIds: [] };
   await writeRipple(db, edits, ripple);
-  const rewrittenIds = ripple.rewrites.flatMap(({ rows }) => rows.map((row) => row.teamId));
-  return { teams: ripple.teams, touchedIds: [...ripple.teams.keys(), ...rewrittenIds] };
+  const { teams, rows } = ripple;
+  return {
+    teams,
+    opponentIds: [...new Set(rows.map((row) => row.opponentId))].filter((id) => !teams.has(id)),
+  };
 }
 
 /**
@@ -78,7 +78,7 @@ export async function changeRecord(
   await editor.flush();
   if (editor.earliest === null) return [];
 
-  const { teams, touchedIds } = await reworkLedger(editor, editor.earliest, onProgress);
+  const { teams, opponentIds } = await reworkLedger(editor, editor.earliest, onProgress);
   const moves = scoreMoves(teams);
   await saveTeams(editor, teams);
 
@@ -93,7 +93,9 @@ export async function changeRecord(
   if (cause) await saveAdjustments(tx, cause, adjusted);
 
   await noteMatches(tx, [...new Set([...editor.playedAt.keys(), ...editor.repairedTeamIds])]);
-  const teamIds = [...new Set([...touchedIds, ...editor.repairedTeamIds])];
+  const teamIds = [...new Set([...teams.keys(), ...editor.repairedTeamIds])];
   if (teamIds.length > 0) tx.announce({ kind: 'teams', teamIds });
+  if (opponentIds.length > 0)
+    tx.announce({ kind: 'stale', topics: opponentIds.map((id) => `team:${id}` as const) });
   return moves;
 }

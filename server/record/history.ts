@@ -26,6 +26,11 @@ export async function ledgerEntries(
   let query = db
     .selectFrom('ledger')
     .innerJoin('matches', 'matches.number', 'ledger.matchNumber')
+    .innerJoin('ledger as theirs', (join) =>
+      join
+        .onRef('theirs.teamId', '=', 'ledger.opponentId')
+        .onRef('theirs.matchNumber', '=', 'ledger.matchNumber'),
+    )
     .innerJoin('teams as opponent', 'opponent.id', 'ledger.opponentId')
     .select(['matches.id as matchId', 'setPoints', 'decidingSetPoints'])
     .select([
@@ -35,9 +40,10 @@ export async function ledgerEntries(
       'ledger.sets',
       'ledger.matchesPlayed',
     ])
-    .select(['scoreBefore', 'opponentScoreBefore', 'k', 'change', 'ledger.score'])
-    .select(['opponentId', 'opponent.name as opponentName', 'opponent.deletedAt'])
-    .where('teamId', '=', teamId)
+    .select(['ledger.scoreBefore', 'ledger.k', 'ledger.change', 'ledger.score'])
+    .select(['ledger.opponentId', 'theirs.scoreBefore as opponentScoreBefore'])
+    .select(['opponent.name as opponentName', 'opponent.deletedAt'])
+    .where('ledger.teamId', '=', teamId)
     .orderBy('ledger.matchesPlayed', 'desc');
   if (selection.before) query = query.where('ledger.matchesPlayed', '<', selection.before);
   if (selection.playedSince) query = query.where('ledger.playedAt', '>=', selection.playedSince);

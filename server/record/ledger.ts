@@ -3,43 +3,28 @@ import { sql } from 'kysely';
 import { NO_TOTALS, type Totals } from '@/domain/elo';
 import { koreaDay, startOfDay, toIso } from '@/domain/koreaTime';
 import { teamIdsOfMatch } from '@/domain/record';
+import { compareCodePoints } from '@/domain/text';
 
 import { ledgerRows, TOTALS, totalsOf, type LedgerPair, type ReworkedTeam } from './ledgerRows';
 import { countedMatches } from './matches';
 import { pacer } from './pace';
-import type { Edit, Rewrite, Ripple } from './ripple';
+import type { Edit, Ripple } from './ripple';
 import type { Db, LedgerRow } from '../db/schema';
 import { chunksOf, STATEMENT_ROWS } from '../util/chunks';
 
-/** The columns that can differ in a row that keeps its match and its place in its team's order. */
-const FIGURES = [
-  'scoreBefore',
-  'opponentScoreBefore',
-  'k',
-  'change',
-  ...TOTALS.filter((column) => column !== 'matchesPlayed'),
-] as const;
+/** The columns that can differ in a row whose match is as it was. */
+const FIGURES = ['scoreBefore', 'k', 'change', ...TOTALS] as const;
 
-async function insertRows(db: Db, rows: readonly LedgerRow[]): Promise<void> {
+/** Adds rows, or gives those that are there their new figures. */
+async function saveRows(db: Db, rows: readonly LedgerRow[]): Promise<void> {
+  const newFigures = Object.fromEntries(FIGURES.map((column) => [column, sql.ref(`excluded.${column}`)]));
   const pace = pacer();
   for (const batch of chunksOf(rows, STATEMENT_ROWS)) {
-    await db.insertInto('ledger').values(batch).execute();
-    await pace();
-  }
-}
-
-const OVERWRITE_COLUMNS = ['matchNumber', 'isHost', ...FIGURES] as const;
-
-/** Changes many rows in one statement. Every value is an integer, and goes in as text, which spares both databases the parameters. */
-async function overwriteRows(db: Db, rows: readonly LedgerRow[]): Promise<void> {
-  const names = sql.join(OVERWRITE_COLUMNS.map((column) => sql.id(column)));
-  const assignments = sql.join(FIGURES.map((column) => sql`${sql.id(column)} = ${sql.id('fresh', column)}`));
-  const pace = pacer();
-  for (const batch of chunksOf(rows, STATEMENT_ROWS)) {
-    const values = batch.map((row) => `(${OVERWRITE_COLUMNS.map((column) => Number(row[column])).join()})`);
-    await sql`with fresh (${names}) as (values ${sql.raw(values.join())})
-      update ledger set ${assignments} from fresh
-      where ledger."matchNumber" = fresh."matchNumber" and ledger."isHost" = fresh."isHost"`.execute(db);
+    await db
+      .insertInto('ledger')
+      .values(batch)
+      .onConflict((conflict) => conflict.columns(['teamId', 'matchNumber']).doUpdateSet(newFigures))
+      .execute();
     await pace();
   }
 }
@@ -53,33 +38,19 @@ async function saveDeltas(db: Db, [host, guest]: LedgerPair): Promise<void> {
     .execute();
 }
 
-const keeps = ({ rows, stored }: Rewrite, column: keyof LedgerRow): boolean =>
-  stored !== null && rows[0][column] === stored[0][column] && rows[1][column] === stored[1][column];
-
 /** Writes what `planRipple` worked out. */
-export async function writeRipple(db: Db, edits: readonly Edit[], { rewrites }: Ripple): Promise<void> {
-  const inPlace = rewrites.filter((rewrite) => keeps(rewrite, 'matchesPlayed'));
-  const displaced = rewrites.filter((rewrite) => !keeps(rewrite, 'matchesPlayed'));
-  const outdated = [
-    ...edits.flatMap(({ before }) => before?.number ?? []),
-    ...displaced.flatMap(({ stored }) => stored?.[0].matchNumber ?? []),
-  ];
-  const pace = pacer();
-  for (const numbers of chunksOf(outdated, STATEMENT_ROWS)) {
+export async function writeRipple(db: Db, edits: readonly Edit[], { rows, results }: Ripple): Promise<void> {
+  const outdated = edits.flatMap(({ before }) => before?.number ?? []);
+  for (const numbers of chunksOf(outdated, STATEMENT_ROWS))
     await db.deleteFrom('ledger').where('matchNumber', 'in', numbers).execute();
-    await pace();
-  }
-  await insertRows(
+  // Team by team, as they are stored, so that no page is visited twice.
+  await saveRows(
     db,
-    displaced.flatMap(({ rows }) => rows),
+    rows.sort((a, b) => compareCodePoints(a.teamId, b.teamId)),
   );
-  await overwriteRows(
-    db,
-    inPlace.flatMap(({ rows }) => rows),
-  );
-  for (const rewrite of rewrites) {
-    if (!rewrite.rows[0].offerId || keeps(rewrite, 'change')) continue;
-    await saveDeltas(db, rewrite.rows);
+  const pace = pacer();
+  for (const pair of results) {
+    await saveDeltas(db, pair);
     await pace();
   }
 }
@@ -100,12 +71,16 @@ async function loadTeams(
     const lastRows = await db
       .selectFrom('teams')
       .innerJoin('ledger', (join) =>
-        join.onRef('ledger.teamId', '=', 'teams.id').on('ledger.matchesPlayed', '=', (eb) =>
-          eb
-            .selectFrom('ledger as own')
-            .select((own) => own.fn.max('own.matchesPlayed').as('count'))
-            .whereRef('own.teamId', '=', 'teams.id'),
-        ),
+        join
+          .onRef('ledger.teamId', '=', 'teams.id')
+          .on('ledger.matchNumber', '=', (eb) =>
+            eb
+              .selectFrom('ledger as own')
+              .select('own.matchNumber')
+              .whereRef('own.teamId', '=', 'teams.id')
+              .orderBy('own.matchesPlayed', 'desc')
+              .limit(1),
+          ),
       )
       .selectAll('ledger')
       .where('id', 'in', ids)
@@ -150,7 +125,7 @@ export async function replayLedger(
       guest.after = totalsOf(pair[1]);
       return pair;
     });
-    await insertRows(db, pairs.flat());
+    await saveRows(db, pairs.flat());
     for (const pair of pairs) if (pair[0].offerId) await saveDeltas(db, pair);
     onProgress?.((done += matches.length));
   }

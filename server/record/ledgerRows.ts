@@ -40,7 +40,6 @@ export function ledgerRows(match: CountedMatch, host: Totals, guest: Totals): Le
     day,
     sets: isHost ? match.sets : scoreToText(swapScore(score)),
     scoreBefore: (isHost ? host : guest).score,
-    opponentScoreBefore: (isHost ? guest : host).score,
     k,
     change,
     ...after,

@@ -21,15 +21,12 @@ export interface Edit {
   after: MatchRow;
 }
 
-/** A match whose ledger rows must be written. `stored` is null for an edited match. */
-export interface Rewrite {
-  rows: LedgerPair;
-  stored: LedgerPair | null;
-}
-
 export interface Ripple {
   teams: Map<string, ReworkedTeam>;
-  rewrites: Rewrite[];
+  /** The ledger rows that are new, or differ from what is stored. */
+  rows: LedgerRow[];
+  /** The matches from the app whose changes of score are new or differ. */
+  results: LedgerPair[];
   /** False if it spread too far to be followed to its end. */
   isWhole: boolean;
 }
@@ -70,7 +67,11 @@ async function loadHeads(db: Db, teamIds: readonly string[]): Promise<Map<string
 async function storedMatches(db: Db, teamId: string, from: Place, firstCount = 1): Promise<LedgerPair[]> {
   const rows = await db
     .selectFrom('ledger as own')
-    .innerJoin('ledger', 'ledger.matchNumber', 'own.matchNumber')
+    .innerJoin('ledger', (join) =>
+      join
+        .on((eb) => eb('ledger.teamId', 'in', [eb.ref('own.teamId'), eb.ref('own.opponentId')]))
+        .onRef('ledger.matchNumber', '=', 'own.matchNumber'),
+    )
     .selectAll('ledger')
     .where('own.teamId', '=', teamId)
     .where('own.matchesPlayed', '>=', firstCount)
@@ -97,14 +98,13 @@ const sideOf = (teamId: string, [host, guest]: LedgerPair): LedgerRow =>
   host.teamId === teamId ? host : guest;
 
 const isUnchanged = (row: LedgerRow, stored: LedgerRow): boolean =>
-  isSameTotals(row, stored) &&
-  row.scoreBefore === stored.scoreBefore &&
-  row.opponentScoreBefore === stored.opponentScoreBefore;
+  isSameTotals(row, stored) && row.scoreBefore === stored.scoreBefore;
 
 /** Plays matches again in order, taking in a team's later matches only once its totals differ from the ledger's. */
 class Rework {
   readonly teams = new Map<string, ReworkedTeam>();
-  readonly rewrites: Rewrite[] = [];
+  readonly rows: LedgerRow[] = [];
+  readonly results: LedgerPair[] = [];
   /** The matches that are waiting or done. */
   readonly seen = new Set<number>();
   /** The latest first, so that the next one is popped. */
@@ -133,11 +133,12 @@ class Rework {
     const totalsOf = (teamId: string): Totals =>
       this.teams.get(teamId)?.after ?? totalsBefore(sideOf(teamId, stored as LedgerPair));
     const rows = ledgerRows(match, totalsOf(match.hostTeamId), totalsOf(match.guestTeamId));
-    if (!stored || !isUnchanged(rows[0], stored[0]) || !isUnchanged(rows[1], stored[1]))
-      this.rewrites.push({ rows, stored });
+    if (match.offerId && rows.some((row, side) => row.change !== stored?.[side]?.change))
+      this.results.push(rows);
 
     for (const row of rows) {
       const was = stored && sideOf(row.teamId, stored);
+      if (!was || !isUnchanged(row, was)) this.rows.push(row);
       if (was && !isSameTotals(row, was)) await this.follow(row.teamId, match, was.matchesPlayed);
       const team = this.teams.get(row.teamId);
       if (team) team.after = row;
@@ -179,5 +180,10 @@ export async function planRipple(db: Db, edits: readonly Edit[], maxMatches = In
     await rework.take(rework.waiting.pop() as Step);
     await pace();
   }
-  return { teams: rework.teams, rewrites: rework.rewrites, isWhole: rework.waiting.length === 0 };
+  return {
+    teams: rework.teams,
+    rows: rework.rows,
+    results: rework.results,
+    isWhole: rework.waiting.length === 0,
+  };
 }

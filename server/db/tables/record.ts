@@ -40,7 +40,10 @@ export interface RepairRow extends MatchFigures {
   repairedAt: Time;
 }
 
-/** One team's side of a match that counts, with its totals afterwards. Derived from the record. */
+/**
+ * One team's side of a match that counts, with its totals afterwards. Derived from the record. The opponent's
+ * score is in the opponent's row alone, so a repair writes to no team that it leaves as it was.
+ */
 export interface LedgerRow extends Totals {
   matchNumber: number;
   teamId: string;
@@ -54,7 +57,6 @@ export interface LedgerRow extends Totals {
   /** This team's figures first. */
   sets: string;
   scoreBefore: number;
-  opponentScoreBefore: number;
   k: number;
   change: number;
 }
