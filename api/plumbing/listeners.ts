@@ -58,7 +58,7 @@ export class Listeners {
   }
 
   setInterest(listener: Listener, interest: Interest): void {
-    this.dropInterest(listener);
+    this.dropInterest(listener, interest.topics);
     listener.interest = interest;
     for (const topic of interest.topics) addTo(this.byTopic, topic, listener);
   }
@@ -88,8 +88,9 @@ export class Listeners {
     return audience;
   }
 
-  private dropInterest(listener: Listener): void {
+  /** Most topics outlast a watch, and taking one out of a large set and putting it back is slow. */
+  private dropInterest(listener: Listener, kept?: ReadonlySet<Topic>): void {
     this.hearingEverything.delete(listener);
-    for (const topic of listener.interest?.topics ?? []) this.mute(listener, topic);
+    for (const topic of listener.interest?.topics ?? []) if (!kept?.has(topic)) this.mute(listener, topic);
   }
 }

@@ -52,10 +52,12 @@ export function concerns({ userIds, offer, hasLeft }: News, { userId, board }: I
 }
 
 export function staleTopics(news: News, interest: Interest): Topic[] {
+  if (!concerns(news, interest)) return [];
   const [fewer, more] =
     news.topics.size < interest.topics.size ? [news.topics, interest.topics] : [interest.topics, news.topics];
-  const topics = [...fewer].filter((topic) => more.has(topic));
-  return topics.length > 0 && concerns(news, interest) ? topics : [];
+  const topics: Topic[] = [];
+  for (const topic of fewer) if (more.has(topic)) topics.push(topic);
+  return topics;
 }
 
 /** Read from the log, so that a phone can pick up where it left off on a server that has just started. */

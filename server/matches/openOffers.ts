@@ -1,5 +1,4 @@
 import type { Reach } from '@/domain/boardReach';
-import { compareCodePoints } from '@/domain/text';
 import type { Offer } from '@/types/matches';
 
 export interface Listed {
@@ -10,7 +9,7 @@ export interface Listed {
 }
 
 const byStart = ({ offer: a }: Listed, { offer: b }: Listed): number =>
-  compareCodePoints(a.startAt, b.startAt) || compareCodePoints(a.id, b.id);
+  (a.startAt === b.startAt ? a.id < b.id : a.startAt < b.startAt) ? -1 : 1;
 
 export const scoresAround = (score: number, gap: number): Reach =>
   gap === Infinity ? {} : { minScore: score - gap, maxScore: score + gap };
