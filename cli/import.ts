@@ -41,20 +41,15 @@ const NO_FILES = {
 const open = (name?: string): TextFile | undefined => (name === undefined ? undefined : readTextFile(name));
 
 const runImport = (location: Location, work: Work<ImportReport>): Promise<ImportReport> =>
-  withDatabase(location, async (database) => {
-    await database.prepareForBulk();
-    return database.write(work, OPERATOR_LOCK_WAIT_MS);
-  });
+  withDatabase(location, (database) => database.write(work, OPERATOR_LOCK_WAIT_MS));
 
 /** A dry run neither makes nor migrates a database. Where there is none, it tries the files on a scratch one. */
 async function rehearseImport(
   location: Location,
   work: Work<ImportReport>,
 ): Promise<Rehearsal<ImportReport>> {
-  const rehearseOn = async (database: Database): Promise<Rehearsal<ImportReport>> => {
-    await database.prepareForBulk();
-    return rehearse(database, work, OPERATOR_LOCK_WAIT_MS);
-  };
+  const rehearseOn = (database: Database): Promise<Rehearsal<ImportReport>> =>
+    rehearse(database, work, OPERATOR_LOCK_WAIT_MS);
   if (await hasDatabase(location)) return withCurrentDatabase(location, rehearseOn);
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'volleyrank-'));
   return withDatabase({ DATA_DIR }, rehearseOn).finally(() => rmSync(DATA_DIR, { recursive: true }));

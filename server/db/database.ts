@@ -96,11 +96,6 @@ export class Database {
     });
   }
 
-  /** For a command that is about to make one very long write. */
-  async prepareForBulk(): Promise<void> {
-    await this.engine.prepareForBulk?.(this.writer);
-  }
-
   close(): Promise<void> {
     return this.inTurn(async () => {
       for (const db of new Set([this.writer, this.db])) await db.destroy();

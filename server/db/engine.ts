@@ -13,8 +13,6 @@ export interface Engine {
   storedInKeyOrder: string;
   /** Begins a transaction that sees one moment throughout, and holds up no writer. */
   beginRead(connection: Db): Promise<void>;
-  /** Readies a command's connection for one very long write. */
-  prepareForBulk?(connection: Db): Promise<void>;
   /** Begins a transaction that holds the database's one write lock. */
   beginWrite(connection: Db): Promise<void>;
   /** `isLong` says that the transaction may have changed much. */

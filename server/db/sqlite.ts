@@ -38,6 +38,8 @@ function connect(file: string): SqliteDatabase {
   connection.pragma('foreign_keys = ON');
   // Overwrites deleted rows, so a deleted account's contact does not linger in the file.
   connection.pragma('secure_delete = ON');
+  // Otherwise each `in (…)` and each sort is made ready to spill to disk, which triples the cost of a small query.
+  connection.pragma('temp_store = MEMORY');
   // Waiting here would block the event loop. `Database.write` retries instead.
   connection.pragma('busy_timeout = 5');
   return reusingStatements(connection);
@@ -69,8 +71,6 @@ export function sqliteEngine(file: string): Engine {
     binaryType: 'blob',
     storedInKeyOrder: 'without rowid',
     beginRead: async (db) => void (await sql`begin`.execute(db)),
-    // Each statement touches pages all over the ledger, and SQLite would copy every one to an undo log on disk.
-    prepareForBulk: async (db) => void (await sql`pragma temp_store = memory`.execute(db)),
     beginWrite: async (db) => void (await sql`begin immediate`.execute(db)),
     commit: async (db, isLong) => void (await (isLong ? commitInTwoSteps(db) : sql`commit`.execute(db))),
     isLockTaken,
