@@ -10,7 +10,7 @@ import type { Database, Work } from './db/database';
 import { loadRecentNews, newsOf, type News } from './live/news';
 import type { Trail } from './live/trail';
 import type { Log } from './log';
-import { LiveTable } from './rankings/liveTable';
+import { LiveTable, type TableNews } from './rankings/liveTable';
 import { isDayToLog, loggedDay, logNewDay } from './rankings/newDay';
 
 /** How soon this process hears of another's writes, and of midnight. */
@@ -21,7 +21,7 @@ const NEW_DAY_LOCK_WAIT_MS = 100;
 
 interface CoreEvents {
   /** The table has a new version. */
-  table: [];
+  table: [news: TableNews];
   sessions: [userId: string];
   /** Some reads are out of date. */
   stale: [news: News];
@@ -134,9 +134,9 @@ export class Core extends EventEmitter<CoreEvents> {
       return true;
     }
 
-    const hasMoved = await memory.table.advance(this.database.db, changes);
+    const tableNews = await memory.table.advance(this.database.db, changes);
     memory.seq += changes.length;
-    if (hasMoved) this.emit('table');
+    if (tableNews) this.emit('table', tableNews);
     for (const change of changes) {
       const news = newsOf(change);
       memory.recent.add(news);

@@ -53,7 +53,7 @@ export const Watch = z.object({
       reach: BoardReach.max(MAX_WATCHED_REACHES),
     })
     .optional(),
-  /** The ranking list is on screen, so every change to it is wanted at once. */
+  /** The ranking list is on screen, so every change of score is wanted at once. */
   showsRankings: z.boolean().optional(),
 });
 export type Watch = z.infer<typeof Watch>;

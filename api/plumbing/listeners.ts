@@ -19,7 +19,7 @@ export interface Listener {
   readonly readsLines: boolean;
   /** Undefined for a program that has sent no watch, and hears of everything. */
   interest: Interest | undefined;
-  wantsTableAtOnce: boolean;
+  wantsScoresAtOnce: boolean;
   /** The version of the table that it was last told of. */
   version: number;
   untold: Untold | undefined;

@@ -34,9 +34,10 @@ export class SocketHub {
   private tableMessagesAt = { version: 0, position: 0 };
 
   constructor(private readonly core: Core) {
-    core.on('table', () => {
+    core.on('table', (news) => {
       for (const listener of this.listeners.all) {
-        if (listener.wantsTableAtOnce) this.turns.atOnce(listener);
+        // One account can rename a team many times a second, but a result takes two.
+        if (news === 'scores' && listener.wantsScoresAtOnce) this.turns.atOnce(listener);
         else this.turns.inTime(listener);
       }
     });
@@ -59,7 +60,7 @@ export class SocketHub {
       session,
       readsLines: hello.tableFormat === TABLE_FORMAT,
       interest: undefined,
-      wantsTableAtOnce: true,
+      wantsScoresAtOnce: true,
       version: hello.version ?? this.core.table.stamp.version,
       untold: undefined,
     };
@@ -98,7 +99,7 @@ export class SocketHub {
       board: board && { ...board, offerIds: new Set(board.offerIds) },
     };
     this.listeners.setInterest(listener, interest);
-    listener.wantsTableAtOnce = showsRankings;
+    listener.wantsScoresAtOnce = showsRankings;
 
     const unheard = recent.after(since ?? recent.end);
     // A recent position that the log never had means a restore, which every phone meets together.

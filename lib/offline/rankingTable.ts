@@ -57,7 +57,7 @@ export class RankingTable {
     return this.table.get()?.stamp.version || undefined;
   }
 
-  /** Asks for each change at once, until the returned function is called. Otherwise a busy server gathers them. */
+  /** Asks for each result at once, until the returned function is called. Otherwise a busy server gathers them. */
   watch(): () => void {
     this.watchers.set(this.watchers.get() + 1);
     return () => this.watchers.set(this.watchers.get() - 1);

@@ -156,9 +156,10 @@ export class Reads {
       if (topics.some((topic) => topic !== 'board')) this.fetchIn(entry, Math.random() * spreadMs);
       else this.fetchForBoard(entry, (0.5 + Math.random() / 2) * Math.min(spreadMs, MAX_BOARD_SPREAD_MS));
     }
-    // Having told of the board, the server says no more of it until the next watch.
+    // Having told of the board unasked, the server says no more of it until the next watch.
     if (
       message.changedAt.board &&
+      !message.answer &&
       !this.watchedEntries().some((entry) => entry.resource.onBoard && isBehind(entry))
     )
       this.watchAgain();

@@ -1,7 +1,8 @@
+import { STARTING_SCORE } from '@/domain/elo';
 import { HOUR, koreaDay, toIso, type Day } from '@/domain/koreaTime';
 import { League, type TeamChanges } from '@/domain/league';
 import { NATIONWIDE } from '@/domain/regions';
-import { trendDay } from '@/domain/standings';
+import { compareMerit, trendDay, type Merit } from '@/domain/standings';
 import type { TableStamp } from '@/types/rankings';
 
 import { loadAllEntrants, loadTeamChanges } from './entrants';
@@ -23,6 +24,11 @@ const TEAMS_PER_STEP = 2000;
 /** How far back "changes since my version" reaches. A phone that is further behind gets the whole table. */
 const MAX_PAST_VERSIONS = 10_000;
 const MAX_PAST_TEAM_IDS = 100_000;
+
+const UNPLAYED: Merit = { score: STARTING_SCORE, setDifference: 0, matchesPlayed: 0 };
+
+/** `details` is all but a result or a repair: a name, a logo, a home, a new team or a new day. */
+export type TableNews = 'scores' | 'details';
 
 type TableChange = LoggedChange<(typeof TABLE_KINDS)[number]>;
 type Version = Pick<TableChange, 'position' | 'teamIds'>;
@@ -79,23 +85,26 @@ export class LiveTable {
     return new LiveTable(league, today, stampOf(changes.at(-1) ?? LOG_START), past);
   }
 
-  /** Reloads the teams that these changes name, and says whether the table has a new version. */
-  async advance(db: Db, logged: readonly LoggedChange[]): Promise<boolean> {
+  /** Reloads the teams that these changes name, and says what is new in the table, if anything. */
+  async advance(db: Db, logged: readonly LoggedChange[]): Promise<TableNews | undefined> {
     const changes = logged.filter(isTableChange);
     const last = changes.at(-1);
-    if (!last) return false;
+    if (!last) return undefined;
 
     const today = changes.findLast((change) => change.kind === 'day')?.day ?? this.today;
     const teamIds = new Set(changes.flatMap((change) => change.teamIds));
     const teamChanges = await loadTeamChanges(db, trendDay(today), [...teamIds]);
 
+    const hasScores = teamChanges.changed.some(
+      (team) => compareMerit(team, this.league.team(team.id) ?? UNPLAYED) !== 0,
+    );
     if (teamChanges.changed.length > TEAMS_PER_STEP)
       this.league = await changedInSteps(this.league, teamChanges);
     else this.league.apply(teamChanges);
     this.today = today;
     this.stamp = stampOf(last);
     for (const change of changes) this.past.add({ position: change.position, teamIds: change.teamIds });
-    return true;
+    return hasScores ? 'scores' : 'details';
   }
 
   /** Undefined if the version is too old or was never this database's, or if over `maxTeams` have changed. */

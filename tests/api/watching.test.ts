@@ -98,6 +98,17 @@ it('says so when a position is too old, or was never its own', async () => {
   expect(await answerTo(since)).toBe('missed');
 });
 
+it('hurries a result to the phones on Rankings, and not a rename or a new team', async () => {
+  const { world, host, guest } = await twoTeams();
+  const news = [];
+  world.server.core.on('table', (kind) => news.push(kind));
+  await host.manager.patch(`/teams/${host.id}`, { name: '새이름' });
+  await world.team('새팀');
+  await world.record([host, guest]);
+  await (await world.curator()).post('/matches/m1/void', { reason: '기록 오류' });
+  expect(news).toEqual(['details', 'details', 'scores', 'scores']);
+});
+
 it('asks a crowd to spread its fetches, and not one person among it', async () => {
   const { world, reader } = await fourTeams();
   const sockets = [await watching(reader, { topics: ['tournaments', 'me'] })];

@@ -242,3 +242,12 @@ describe('the watch', () => {
     expect(JSON.stringify(watch()).length).toBeLessThan(7000);
   });
 });
+
+it('watches again after old news of the board, unless that news answered a watch', async () => {
+  await watching(BOARD, boardOf(), 10);
+  const before = reads.watchCount.get();
+  await tell({ board: 9 }, { answer: 'complete' });
+  expect(reads.watchCount.get()).toBe(before);
+  await tell({ board: 9 });
+  expect(reads.watchCount.get()).toBe(before + 1);
+});
