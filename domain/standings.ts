@@ -45,7 +45,7 @@ export type TieBreak = 'setDifference' | 'matches';
 /** Clubs play weekly, so a one-day arrow would be flat six days in seven. */
 export const TREND_DAYS = 7;
 
-/** Past this many arrivals and departures, sorting a list again is quicker than moving each team. */
+/** Past this many arrivals and departures, building a list again is quicker than moving each team. */
 export const MAX_MOVES = 200;
 
 /** The day whose closing snapshot today's trends compare with. */
@@ -78,13 +78,25 @@ function countBefore<T>(sorted: readonly T[], target: T, compare: (a: T, b: T) =
 
 /** Drops one equal item for each that leaves. Not by identity: tied merits stand in for each other. */
 function withoutEach<T>(sorted: readonly T[], leaving: readonly T[], compare: (a: T, b: T) => number): T[] {
-  const due = leaving.slice().sort(compare);
-  let dropped = 0;
-  return sorted.filter((item) => {
-    const isDue = dropped < due.length && compare(item, due[dropped] as T) === 0;
-    if (isDue) dropped += 1;
-    return !isDue;
-  });
+  const dropped = new Uint8Array(sorted.length);
+  let index = -1;
+  for (const item of leaving.slice().sort(compare)) {
+    index = Math.max(index + 1, countBefore(sorted, item, compare));
+    dropped[index] = 1;
+  }
+  return sorted.filter((_, place) => !dropped[place]);
+}
+
+/** Finds each place by halving, so that most of a long list is copied without being compared. */
+function withEach<T>(sorted: readonly T[], joining: readonly T[], compare: (a: T, b: T) => number): T[] {
+  const next: T[] = [];
+  let copied = 0;
+  for (const item of joining.slice().sort(compare)) {
+    for (const place = countBefore(sorted, item, compare); copied < place; copied += 1)
+      next.push(sorted[copied] as T);
+    next.push(item);
+  }
+  return next.concat(sorted.slice(copied));
 }
 
 function replaceSorted<T>(
@@ -94,7 +106,7 @@ function replaceSorted<T>(
   compare: (a: T, b: T) => number,
 ): readonly T[] {
   if (leaving.length + joining.length > MAX_MOVES) {
-    return withoutEach(sorted, leaving, compare).concat(joining).sort(compare);
+    return withEach(withoutEach(sorted, leaving, compare), joining, compare);
   }
   const next = sorted.slice();
   for (const item of leaving) next.splice(countBefore(next, item, compare), 1);
