@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { BoardOffer } from '@/domain/boardReach';
 import { DAY, toIso, type Day } from '@/domain/koreaTime';
 import type { Topic } from '@/types/live';
@@ -61,8 +63,10 @@ export async function latestChanges<Kind extends Change['kind']>(
   return (await query.execute()).reverse().map((row) => fromRow(row) as LoggedChange<Kind>);
 }
 
+const LAST_CHANGE = sql<Schema['changes']>`select * from changes order by seq desc limit 1`;
+
 export const lastChange = async (db: Db): Promise<ChangeMark> =>
-  (await latestChanges(db, { limit: 1 }))[0] ?? LOG_START;
+  (await LAST_CHANGE.execute(db)).rows.map(fromRow)[0] ?? LOG_START;
 
 /** Runs under the write lock, so the numbers have no gaps and commit in order. */
 export async function appendChanges(db: Db, changes: readonly Change[], now: number): Promise<void> {

@@ -12,7 +12,7 @@ import { inboxOf } from '../alerts/inbox';
 import type { Reader, Tx } from '../db/database';
 import type { OfferRow, ResultRow } from '../db/schema';
 import { found, refuseIf } from '../refusal';
-import { memberIds } from '../teams/roster';
+import { activeMembers } from '../teams/roster';
 
 export const MATCH = { en: 'match', ko: '경기' };
 
@@ -87,8 +87,8 @@ export function announceToReaders(tx: Tx, offer: Omit<Offer, 'result'>, hasLeft 
 
 /** The same, and the lists of both teams' members. */
 export async function announceOffer(tx: Tx, offer: Omit<Offer, 'result'>, hasLeft = false): Promise<void> {
-  const members = await Promise.all(sidesOf(offer).map((teamId) => memberIds(tx, teamId)));
-  tx.announce({ kind: 'stale', topics: ['offers'], userIds: members.flat() });
+  const members = await activeMembers(tx, sidesOf(offer));
+  tx.announce({ kind: 'stale', topics: ['offers'], userIds: members.map(({ userId }) => userId) });
   announceToReaders(tx, offer, hasLeft);
 }
 
@@ -122,13 +122,16 @@ export async function alertSides(
   if (!opponent) return;
   const day = koreaDay(Date.parse(startAt));
   const told = new Set([except]);
+  const members = await activeMembers(tx, [host.id, opponent.id]);
   for (const [side, other] of [
     [host, opponent],
     [opponent, host],
   ] as const) {
     if (managersOf && !managersOf.includes(side.id)) continue;
-    const members = await memberIds(tx, side.id, managersOf && 'manager');
-    const userIds = members.filter((userId) => !told.has(userId));
+    const userIds = members
+      .filter(({ teamId, role }) => teamId === side.id && (!managersOf || role === 'manager'))
+      .map(({ userId }) => userId)
+      .filter((userId) => !told.has(userId));
     await inboxOf(tx, userIds).notify({ kind, subject: other.name, targetId: id, day });
     for (const userId of userIds) told.add(userId);
   }

@@ -119,7 +119,7 @@ export async function enterResult(
 async function settle(tx: Tx, offer: Offer, userId?: string): Promise<void> {
   const { id, hostTeamId, guestTeamId, setPoints, decidingSetPoints, result } = offer;
   if (!guestTeamId || !result) throw new Error('Only a match with a result can be settled');
-  await changeRecord(tx, [
+  const moves = await changeRecord(tx, [
     {
       kind: 'confirm',
       offerId: id,
@@ -129,14 +129,10 @@ async function settle(tx: Tx, offer: Offer, userId?: string): Promise<void> {
       playedAt: Date.parse(offer.startAt),
     },
   ]);
-  // The record sets the status. It is void if the same match has been counted already.
-  const { status } = await tx.db
-    .selectFrom('offers')
-    .select('status')
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
+  // A result moves no score only if the record has its match already, and it is then kept as void or as that match.
+  const isVoid = moves.length === 0 && (await loadOffer(tx, id)).status === 'void';
   await announceOffer(tx, offer);
-  await (status === 'void'
+  await (isVoid
     ? alertSides(tx, offer, 'matchVoided')
     : alertSides(tx, offer, 'resultConfirmed', { except: userId }));
 }

@@ -1,12 +1,18 @@
+import { sql } from 'kysely';
+
 import { dayNumber } from '@/domain/dormancy';
 import type { Day } from '@/domain/koreaTime';
 import type { TeamChanges } from '@/domain/league';
 import type { Entrant } from '@/domain/standings';
 
-import type { Db } from '../db/schema';
+import type { Db, TeamRow } from '../db/schema';
 import { chunksOf, STATEMENT_ROWS, yieldToRequests } from '../util/chunks';
 
 type Selection = { ids: string[] } | { afterId: string };
+
+type StoredEntrant = Omit<Entrant, 'lastPlayedDay' | 'earlier'> &
+  Pick<TeamRow, 'lastPlayedAt'> &
+  Record<'pastScore' | 'pastMatches' | 'pastSetDifference', number | null>;
 
 /**
  * Living teams as they are now, each with its figures at the end of `snapshotDay`. Every ledger row
@@ -14,44 +20,20 @@ type Selection = { ids: string[] } | { afterId: string };
  * after any downtime or import, with nothing to rebuild.
  */
 async function selectEntrants(db: Db, snapshotDay: Day, selection: Selection): Promise<Entrant[]> {
-  const query = db
-    .selectFrom('teams')
-    .leftJoin('ledger as past', (join) =>
-      join
-        .onRef('past.teamId', '=', 'teams.id')
-        .on('past.matchNumber', '=', (eb) =>
-          eb
-            .selectFrom('ledger')
-            .select('ledger.matchNumber')
-            .whereRef('ledger.teamId', '=', 'teams.id')
-            .where('ledger.day', '<=', snapshotDay)
-            .orderBy('ledger.matchesPlayed', 'desc')
-            .limit(1),
-        ),
-    )
-    .select([
-      'teams.id',
-      'name',
-      'logoId',
-      'districtCode',
-      'division',
-      'lastPlayedAt',
-      'teams.score',
-      'teams.wins',
-      'teams.matchesPlayed',
-    ])
-    .select(['past.score as pastScore', 'past.matchesPlayed as pastMatches'])
-    .select((eb) => [
-      eb('teams.setsWon', '-', eb.ref('teams.setsLost')).as('setDifference'),
-      eb('past.setsWon', '-', eb.ref('past.setsLost')).as('pastSetDifference'),
-    ])
-    .where('deletedAt', 'is', null);
-
-  const rows = await (
+  const chosen =
     'ids' in selection
-      ? query.where('teams.id', 'in', selection.ids)
-      : query.where('teams.id', '>', selection.afterId).orderBy('teams.id').limit(STATEMENT_ROWS)
-  ).execute();
+      ? sql`id in (${sql.join(selection.ids)})`
+      : sql`id > ${selection.afterId} order by id limit ${STATEMENT_ROWS}`;
+  const { rows } = await sql<StoredEntrant>`
+    select id, name, "logoId", "districtCode", division, "lastPlayedAt", teams.wins,
+      teams.score, teams."matchesPlayed", teams."setsWon" - teams."setsLost" as "setDifference",
+      past.score as "pastScore", past."matchesPlayed" as "pastMatches",
+      past."setsWon" - past."setsLost" as "pastSetDifference"
+    from teams
+    left join ledger past on past."teamId" = teams.id and past."matchNumber" = (
+      select "matchNumber" from ledger
+      where "teamId" = teams.id and day <= ${snapshotDay} order by "matchesPlayed" desc limit 1)
+    where "deletedAt" is null and ${chosen}`.execute(db);
 
   return rows.map((row) => ({
     id: row.id,

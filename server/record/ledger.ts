@@ -14,17 +14,15 @@ import { chunksOf, STATEMENT_ROWS } from '../util/chunks';
 
 /** The columns that can differ in a row whose match is as it was. */
 const FIGURES = ['scoreBefore', 'k', 'change', ...TOTALS] as const;
+const OR_UPDATE_FIGURES = sql.raw(
+  `on conflict ("teamId", "matchNumber") do update set ${FIGURES.map((name) => `"${name}" = excluded."${name}"`).join()}`,
+);
 
 /** Adds rows, or gives those that are there their new figures. */
 async function saveRows(db: Db, rows: readonly LedgerRow[]): Promise<void> {
-  const newFigures = Object.fromEntries(FIGURES.map((column) => [column, sql.ref(`excluded.${column}`)]));
   const pace = pacer();
   for (const batch of chunksOf(rows, STATEMENT_ROWS)) {
-    await db
-      .insertInto('ledger')
-      .values(batch)
-      .onConflict((conflict) => conflict.columns(['teamId', 'matchNumber']).doUpdateSet(newFigures))
-      .execute();
+    await db.insertInto('ledger').values(batch).modifyEnd(OR_UPDATE_FIGURES).execute();
     await pace();
   }
 }

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import { toIso } from '@/domain/koreaTime';
 
 import type { ScoreMove } from './changes';
@@ -27,20 +29,15 @@ export async function saveTeams(
     const isRepaired = editor.repairedTeamIds.has(id);
     if (!playedAt && !isRepaired && isSameTotals(before, after)) continue;
 
-    let update = db.updateTable('teams').set(totalsOf(after)).where('id', '=', id);
-    if (isRepaired) {
-      update = update.set('lastPlayedAt', (eb) =>
-        eb
-          .selectFrom('ledger')
-          .select((rows) => rows.fn.max('playedAt').as('last'))
-          .where('teamId', '=', id),
-      );
-    } else if (playedAt) {
-      update = update.set('lastPlayedAt', (eb) =>
-        eb.case().when('lastPlayedAt', '>', playedAt).then(eb.ref('lastPlayedAt')).else(playedAt).end(),
-      );
-    }
-    await update.execute();
+    const lastPlayedAt = isRepaired
+      ? sql<string>`(select max("playedAt") from ledger where "teamId" = ${id})`
+      : playedAt &&
+        sql<string>`case when "lastPlayedAt" > ${playedAt} then "lastPlayedAt" else ${playedAt} end`;
+    await db
+      .updateTable('teams')
+      .set({ ...totalsOf(after), lastPlayedAt })
+      .where('id', '=', id)
+      .execute();
     await pace();
   }
 }

@@ -35,14 +35,20 @@ export const teamIdsOf = async (reader: Reader, userId: string): Promise<string[
 export const managedTeamIds = async (reader: Reader, userId: string): Promise<string[]> =>
   (await membershipsOf(reader, userId)).filter(({ role }) => role === 'manager').map(({ teamId }) => teamId);
 
-/** The user ids of a team's active members, or of its managers alone. */
-export async function memberIds({ db }: Reader, teamId: string, role?: 'manager'): Promise<string[]> {
-  const members = await db
+export const activeMembers = (
+  { db }: Reader,
+  teamIds: readonly string[],
+): Promise<Pick<MembershipRow, 'teamId' | 'userId' | 'role'>[]> =>
+  db
     .selectFrom('memberships')
-    .select(['userId', 'role'])
-    .where('teamId', '=', teamId)
+    .select(['teamId', 'userId', 'role'])
+    .where('teamId', 'in', teamIds)
     .where('status', '=', 'active')
     .execute();
+
+/** The user ids of a team's active members, or of its managers alone. */
+export async function memberIds(reader: Reader, teamId: string, role?: 'manager'): Promise<string[]> {
+  const members = await activeMembers(reader, [teamId]);
   return members.filter((member) => !role || member.role === role).map((member) => member.userId);
 }
 
