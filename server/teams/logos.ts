@@ -1,3 +1,5 @@
+import type Sharp from 'sharp';
+
 import { serial } from '@/domain/serial';
 import { logoPath } from '@/domain/team';
 import type { LogoRemoval } from '@/types/teams';
@@ -29,12 +31,20 @@ const unreadable = (): never => {
   });
 };
 
-/** An upload made upright, square and small. sharp writes no metadata unless asked to. */
-export async function prepareLogo(upload: Buffer): Promise<Buffer> {
+/** The formats are chosen for the whole process, so choosing them again would fail an image that is being read. */
+let sharpLoaded: Promise<typeof Sharp> | undefined;
+
+async function loadSharp(): Promise<typeof Sharp> {
   const { default: sharp } = await import('sharp');
   sharp.cache(false);
   sharp.block({ operation: ['VipsForeignLoad'] });
   sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer'] });
+  return sharp;
+}
+
+/** An upload made upright, square and small. sharp writes no metadata unless asked to. */
+export async function prepareLogo(upload: Buffer): Promise<Buffer> {
+  const sharp = await (sharpLoaded ??= loadSharp());
   if (upload.length === 0) unreadable();
 
   const image = sharp(upload, { autoOrient: true, failOn: 'error', limitInputPixels: false });
