@@ -17,8 +17,6 @@ Settings are environment variables, which docs/operating.md explains:
   CODES_PER_DAY     sign-in codes a day for the whole server (2000)
   OPERATOR_NAME, OPERATOR_CONTACT
                     who the privacy page names
-  REVIEW_CONTACT, REVIEW_CODE
-                    a fixed sign-in for an app store's review
   RATE_LIMIT        requests a minute for one account (600)
   TRUST_PROXY       on, or the number of proxies in front (off)`;
 

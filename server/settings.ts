@@ -21,11 +21,6 @@ const Variables = z
     SMS_WEBHOOK_BODY: BodyTemplate.prefault('{"to": "{{to}}", "text": "{{text}}"}'),
     SMS_WEBHOOK_SUCCESS: GoodReply.optional(),
     CODES_PER_DAY: z.coerce.number().int().min(1).default(2000),
-    REVIEW_CONTACT: z.string().optional(),
-    REVIEW_CODE: z
-      .string()
-      .regex(/^\d{6}$/, 'expected six digits')
-      .optional(),
     OPERATOR_NAME: z.string().trim().max(200).optional(),
     OPERATOR_CONTACT: z.string().trim().max(254).optional(),
     RATE_LIMIT: z.coerce.number().int().min(1).default(600),
@@ -39,10 +34,6 @@ const Variables = z
   .refine((settings) => !settings.SMTP_URL || settings.MAIL_FROM, {
     path: ['MAIL_FROM'],
     error: 'is needed with SMTP_URL',
-  })
-  .refine((settings) => !settings.REVIEW_CONTACT === !settings.REVIEW_CODE, {
-    path: ['REVIEW_CODE'],
-    error: 'and REVIEW_CONTACT are needed together',
   });
 
 export type Settings = z.infer<typeof Variables>;

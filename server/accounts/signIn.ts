@@ -6,14 +6,14 @@ import type { CodeAnswer, CodeSent } from '@/types/accounts';
 
 import type { Core } from '../core';
 import { CodeCaps } from './codeCaps';
-import { parseContact, plainText, type Contact } from './contact';
-import { CodeDelayed, senderFor, type SendCode } from './senders';
+import { parseContact, plainText } from './contact';
+import { CodeDelayed, senderFor } from './senders';
 import { startSession } from './sessions';
 import { ensureUser } from './users';
 import { countWrongTry, requireUnlocked, resetWrongTries } from './wrongTries';
 import type { Tx } from '../db/database';
 import { refuseBlocked } from '../moderation/heldContacts';
-import { Refusal, SetupError } from '../refusal';
+import { Refusal } from '../refusal';
 import type { Settings } from '../settings';
 import { digest, newId } from '../util/ids';
 
@@ -28,14 +28,6 @@ const expired = (): Refusal =>
     ko: '만료된 인증번호입니다. 다시 요청하세요.',
   });
 
-function reviewContactOf({ REVIEW_CONTACT }: Settings): string | undefined {
-  try {
-    return REVIEW_CONTACT && parseContact(REVIEW_CONTACT).address;
-  } catch {
-    throw new SetupError('REVIEW_CONTACT: expected an e-mail address or a Korean mobile number');
-  }
-}
-
 /** For an account's deletion. Its requests stay, nameless, or deleting it would lift the daily caps. */
 export async function forgetSignIns(tx: Tx, contact: string): Promise<void> {
   await resetWrongTries(tx, contact);
@@ -49,21 +41,20 @@ export async function forgetSignIns(tx: Tx, contact: string): Promise<void> {
 /** Messages arrive late and out of order, so each code works for its 10 minutes, until one of them is used. */
 export class SignIn {
   private readonly caps: CodeCaps;
-  private readonly reviewContact: string | undefined;
 
   constructor(
     private readonly core: Core,
-    private readonly settings: Settings,
+    settings: Settings,
   ) {
     this.caps = new CodeCaps(settings, core.log);
-    this.reviewContact = reviewContactOf(settings);
   }
 
   /** Stores the code first and sends it outside any write. One that the sender refuses uses up no request. */
   async requestCode(typedContact: string, network: string, language: Language): Promise<CodeSent> {
     const { database } = this.core;
     const contact = parseContact(typedContact);
-    const { code, send } = this.newCodeFor(contact);
+    const send = senderFor(this.core.senders, contact);
+    const code = String(randomInt(1_000_000)).padStart(6, '0');
     const request = {
       id: newId(),
       contact: contact.address,
@@ -123,16 +114,5 @@ export class SignIn {
     });
     if (outcome instanceof Refusal) throw outcome;
     return outcome;
-  }
-
-  /** A store's reviewer cannot receive a code, so theirs is fixed and is not sent. */
-  private newCodeFor(contact: Contact): { code: string; send: SendCode } {
-    const { REVIEW_CODE } = this.settings;
-    if (REVIEW_CODE && contact.address === this.reviewContact)
-      return { code: REVIEW_CODE, send: async () => undefined };
-    return {
-      code: String(randomInt(1_000_000)).padStart(6, '0'),
-      send: senderFor(this.core.senders, contact),
-    };
   }
 }
