@@ -27,8 +27,8 @@ function subscriberOf(ip: string): string {
 export function authRoutes(api: Api, core: Core, settings: Settings): void {
   const signIn = new SignIn(core, settings);
 
-  function perAddress(most: number): (request: FastifyRequest) => Promise<void> {
-    const limit = new RateLimit(most, CODE_WINDOW);
+  function perAddress(max: number): (request: FastifyRequest) => Promise<void> {
+    const limit = new RateLimit(max, CODE_WINDOW);
     return async ({ ip }) => {
       const wait = limit.take(subscriberOf(ip), core.database.clock());
       if (wait > 0) throw tooManyRequests(wait);

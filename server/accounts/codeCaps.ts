@@ -19,7 +19,7 @@ type Asker = Pick<CodeRequestRow, 'contact' | 'networkHash' | 'kind'>;
 
 interface Cap {
   per: keyof Asker;
-  most: number;
+  max: number;
   within: number;
   problem: Problem;
 }
@@ -28,7 +28,7 @@ interface Cap {
 const CAPS: readonly Cap[] = [
   {
     per: 'contact',
-    most: 15,
+    max: 15,
     within: DAY,
     problem: {
       code: 'too_many_codes',
@@ -38,7 +38,7 @@ const CAPS: readonly Cap[] = [
   },
   {
     per: 'networkHash',
-    most: 300,
+    max: 300,
     within: DAY,
     problem: {
       code: 'rate_limited',
@@ -48,7 +48,7 @@ const CAPS: readonly Cap[] = [
   },
   {
     per: 'contact',
-    most: 5,
+    max: 5,
     within: CODE_WINDOW,
     problem: {
       code: 'too_many_codes',
@@ -64,8 +64,8 @@ const SENDER_SPENT: Problem = {
   ko: '오늘 보낼 수 있는 인증번호가 모두 발송되었습니다. 나중에 다시 시도하세요.',
 };
 
-/** The milliseconds until the asker has made fewer than `most` requests within the window; 0 if it already has. */
-async function waitFor({ db, now }: Reader, asker: Asker, { per, most, within }: Cap): Promise<number> {
+/** The milliseconds until the asker has made fewer than `max` requests within the window; 0 if it already has. */
+async function waitFor({ db, now }: Reader, asker: Asker, { per, max, within }: Cap): Promise<number> {
   const row = await db
     .selectFrom('codeRequests')
     .select('requestedAt')
@@ -73,7 +73,7 @@ async function waitFor({ db, now }: Reader, asker: Asker, { per, most, within }:
     .where('requestedAt', '>', toIso(now - within))
     .orderBy('requestedAt', 'desc')
     .limit(1)
-    .offset(most - 1)
+    .offset(max - 1)
     .executeTakeFirst();
   return row ? Date.parse(row.requestedAt) + within - now : 0;
 }
@@ -93,17 +93,17 @@ export class CodeCaps {
       if (retryAfterMs > 0) throw new Refusal(429, cap.problem, { retryAfterMs });
     }
 
-    const most = this.settings.CODES_PER_DAY;
-    const overall: Cap = { per: 'kind', most, within: DAY, problem: SENDER_SPENT };
-    const nearly = Math.ceil(most * WARN_AT_SHARE);
-    if ((await waitFor(reader, asker, { ...overall, most: nearly })) === 0) return;
+    const max = this.settings.CODES_PER_DAY;
+    const overall: Cap = { per: 'kind', max, within: DAY, problem: SENDER_SPENT };
+    const nearly = Math.ceil(max * WARN_AT_SHARE);
+    if ((await waitFor(reader, asker, { ...overall, max: nearly })) === 0) return;
 
     const sender = asker.kind === 'phone' ? 'text' : 'e-mail';
     const retryAfterMs = await waitFor(reader, asker, overall);
     this.tellOperator(
       retryAfterMs > 0
-        ? `CODES_PER_DAY is reached: ${most} codes went by ${sender} in 24 hours, and more are being refused.`
-        : `CODES_PER_DAY is near: at least ${nearly} of ${most} codes went by ${sender} in 24 hours.`,
+        ? `CODES_PER_DAY is reached: ${max} codes went by ${sender} in 24 hours, and more are being refused.`
+        : `CODES_PER_DAY is near: at least ${nearly} of ${max} codes went by ${sender} in 24 hours.`,
       reader.now,
     );
     if (retryAfterMs > 0) throw new Refusal(429, overall.problem, { retryAfterMs });

@@ -92,12 +92,12 @@ export async function viewHistory(
 }
 
 /** Evenly spaced items, the first and the last among them. */
-const thinned = <Item>(items: Item[], most: number): Item[] =>
-  items.length <= most
+const thinned = <Item>(items: Item[], max: number): Item[] =>
+  items.length <= max
     ? items
     : Array.from(
-        { length: most },
-        (_, index) => items[Math.round((index * (items.length - 1)) / (most - 1))] as Item,
+        { length: max },
+        (_, index) => items[Math.round((index * (items.length - 1)) / (max - 1))] as Item,
       );
 
 export async function teamInsights(reader: Reader, teamId: string, period: Period): Promise<Insights> {
