@@ -44,7 +44,7 @@ export const privacyWords = defineWords(
         title: 'Deleting your account',
         lines: [
           'My Page → Delete account erases your contact and profile at once. Past matches stay, without your nickname.',
-          'A hash of your contact stays while an account is blocked, or for 90 days if a team that you managed was reported, flagged or removed.',
+          'A hash of your contact stays while an account is blocked, or for 90 days if a report of yours is open, or a team that you managed was reported, flagged or removed.',
           'The operator’s backups hold a copy until they are replaced.',
         ],
       },
@@ -74,7 +74,7 @@ export const privacyWords = defineWords(
         title: '공개 범위와 처리 위탁',
         lines: [
           '닉네임, 포지션, VBTI, 소속 팀, 출전 경기는 로그인한 이용자에게 공개됩니다.',
-          '팀 연락 링크는 그 팀의 매니저와 경기가 잡힌 상대 팀에게만, 이의 제기와 신고는 협회 담당자에게 보입니다.',
+          '팀 연락 링크는 그 팀의 운영진과 경기가 잡힌 상대 팀에게만, 이의 제기와 신고는 협회 담당자에게 보입니다.',
           '데이터베이스는 운영자가 관리하며, 휴대폰 번호나 이메일은 인증번호를 보낼 때만 문자·메일 발송 업체에 전달합니다.',
         ],
       },
@@ -92,7 +92,7 @@ export const privacyWords = defineWords(
         title: '계정 삭제와 파기',
         lines: [
           '마이페이지 → 계정 삭제를 누르면 연락처와 프로필을 즉시 지웁니다. 지난 경기는 닉네임 없이 남습니다.',
-          '연락처의 해시값은 이용이 제한된 동안 남고, 관리하던 팀이 신고·검토 대상이거나 삭제 조치된 경우에는 90일 동안 남습니다.',
+          '연락처의 해시값은 이용이 제한된 동안 남고, 처리 중인 본인의 신고가 있거나 관리하던 팀이 신고·검토 대상이거나 삭제 조치된 경우에는 90일 동안 남습니다.',
           '운영자의 백업에는 그 백업이 교체될 때까지 사본이 남습니다.',
         ],
       },
