@@ -5,9 +5,10 @@ import type { Offer, OfferDetail } from '@/types/matches';
 import { isCurator, requireCurator } from '../accounts/users';
 import type { Reader } from '../db/database';
 import { isNeutral } from '../moderation/neutral';
+import { MATCH } from '../record/matches';
 import { found } from '../refusal';
 import { loadClashes } from './clashes';
-import { completeOffers, loadOffer, MATCH } from './offerRecords';
+import { completeOffers, loadOffer } from './offerRecords';
 import { teamIdsOf } from '../teams/roster';
 import { toPage } from '../util/paging';
 

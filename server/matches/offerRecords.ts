@@ -11,10 +11,9 @@ import type { MatchResult, Offer } from '@/types/matches';
 import { inboxOf } from '../alerts/inbox';
 import type { Reader, Tx } from '../db/database';
 import type { OfferRow, ResultRow } from '../db/schema';
+import { MATCH } from '../record/matches';
 import { found, refuseIf } from '../refusal';
 import { activeMembers } from '../teams/roster';
-
-export const MATCH = { en: 'match', ko: '경기' };
 
 const NOT_YOURS: readonly Problem[] = [
   OFFER_PROBLEMS.ownOffer,

@@ -1,6 +1,7 @@
 import type { Reader } from '../db/database';
 import type { TeamRow } from '../db/schema';
-import { chosenMembership, membershipsOf } from '../teams/roster';
+import { Refusal } from '../refusal';
+import { membershipsOf } from '../teams/roster';
 import { loadTeam } from '../teams/teams';
 
 /** The team that a list of offers is drawn up for, and every team that its reader manages. */
@@ -16,9 +17,14 @@ export async function loadViewer(
   teamId?: string,
 ): Promise<Viewer | undefined> {
   const memberships = await membershipsOf(reader, userId);
-  const chosen =
-    memberships.find((membership) => membership.teamId === (teamId ?? membership.teamId)) ??
-    (await chosenMembership(reader, userId, teamId));
+  const chosen = memberships.find((membership) => teamId === undefined || membership.teamId === teamId);
+  if (!chosen && teamId !== undefined) {
+    throw new Refusal(403, {
+      code: 'members_only',
+      en: "Only this team's members can see this.",
+      ko: '이 팀의 팀원만 볼 수 있습니다.',
+    });
+  }
   if (!chosen) return undefined;
   return {
     team: await loadTeam(reader, chosen.teamId),

@@ -63,22 +63,6 @@ export async function requireManager(reader: Reader, userId: string, teamId: str
   });
 }
 
-/** The caller's membership of the named team, or of their first when none is named. */
-export async function chosenMembership(
-  reader: Reader,
-  userId: string,
-  teamId?: string,
-): Promise<MembershipRow | undefined> {
-  const memberships = await membershipsOf(reader, userId);
-  const chosen = memberships.find((membership) => teamId === undefined || membership.teamId === teamId);
-  if (chosen || teamId === undefined) return chosen;
-  throw new Refusal(403, {
-    code: 'members_only',
-    en: "Only this team's members can see this.",
-    ko: '이 팀의 팀원만 볼 수 있습니다.',
-  });
-}
-
 /** Tells open Team Pages to refresh, and these people that their own teams have changed. */
 export function announceTeam(tx: Tx, teamId: string, userIds: string[] = []): void {
   tx.announce({ kind: 'stale', topics: [`team:${teamId}`] });
