@@ -95,6 +95,12 @@ describe.skipIf(!POSTGRES_URL)('copy-to-postgres', () => {
       ...{ entryStart: day, entryEnd: day, eventStart: day, eventEnd: day },
     });
     await host.manager.put(`/tournaments/${cup.id}/follow`);
+    await world.anonymous.call('POST', '/auth/verify', { contact: 'new@example.com', code: 'wrong' });
+    await host.manager.patch(`/teams/${host.id}`, { name: '남산배구' });
+    const reason = '기록 오류';
+    await curator.post('/matches/m1/void', { reason });
+    await curator.post('/reports', { teamId: guest.id, reason });
+    await curator.put(`/users/${guest.manager.id}/block`, { reason });
     const ranking = await host.manager.get('/rankings');
     await world.stop();
 
