@@ -4,7 +4,6 @@ import type { Db } from './schema';
 
 /** All that differs between SQLite and PostgreSQL. Every other query is written once. */
 export interface Engine {
-  name: 'sqlite' | 'postgres';
   dialect: Dialect;
   /** A connection for writes alone, where `dialect` has only one, so that reads go on during a long write. */
   writeDialect?: Dialect;

@@ -52,7 +52,6 @@ async function openPool(url: string): Promise<PostgresPool> {
 
 export function postgresEngine(url: string): Engine {
   return {
-    name: 'postgres',
     dialect: new PostgresDialect({ pool: () => openPool(url) }),
     binaryType: 'bytea',
     storedInKeyOrder: '',

@@ -65,7 +65,6 @@ export function sqliteEngine(file: string): Engine {
   // The folder holds contacts, so only its owner may look inside.
   if (isFile) mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
   return {
-    name: 'sqlite',
     dialect: new SqliteDialect({ database: connect(file) }),
     writeDialect: isFile ? new SqliteDialect({ database: async () => connect(file) }) : undefined,
     binaryType: 'blob',
