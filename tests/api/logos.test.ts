@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { formWith, redImage } from '../support/images';
 import { openWorld, refused } from '../support/openWorld';
@@ -17,7 +17,9 @@ async function teamWithUploads() {
   async function served(bytes) {
     const reply = await download((await upload(bytes)).body.logoUrl);
     // The server, in this same process, has switched off every decoder that it does not need.
-    sharp.unblock({ operation: ['VipsForeignLoadWebpBuffer'] });
+    const webp = { operation: ['VipsForeignLoadWebpBuffer'] };
+    sharp.unblock(webp);
+    onTestFinished(() => sharp.block(webp));
     return sharp(Buffer.from(await reply.arrayBuffer()));
   }
   return { team, upload, download, served };
