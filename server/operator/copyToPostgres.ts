@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import { copyTable, countRows, tablesInOrder } from './copyTables';
 import { readSnapshot } from './snapshot';
 import { lastChange } from '../db/changes';
@@ -28,6 +30,9 @@ export function copyToPostgres(
       }
       return lastChange(db);
     });
+
+    // Until it has statistics, PostgreSQL overrates some small queries and spends 80 ms compiling each.
+    await sql`analyze`.execute(copy);
 
     const [difference] = (await verifyLedger(copy)).differences;
     if (difference) throw new SetupError(`The ledger does not verify, so nothing was copied. ${difference}`);

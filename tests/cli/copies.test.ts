@@ -1,6 +1,7 @@
 import { copyFileSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 
 import { withDatabase } from '@/cli/database';
@@ -117,6 +118,15 @@ describe.skipIf(!POSTGRES_URL)('copy-to-postgres', () => {
     expect(await host.manager.get('/rankings')).toEqual(ranking);
     await world.stop();
     expect(await source.run('copy-to-postgres', target.env.DATABASE_URL)).toEqual(failsWith('not empty'));
+  });
+
+  test('the planner knows the new tables from the first request', async () => {
+    const { source, target } = await sourceAndTarget();
+    await source.run('copy-to-postgres', target.env.DATABASE_URL);
+    const { rows } = await withDatabase(target.env, ({ db }) =>
+      sql`select distinct tablename from pg_stats`.execute(db),
+    );
+    expect(rows.map((row) => row.tablename)).toEqual(expect.arrayContaining(['ledger', 'matches', 'teams']));
   });
 
   test('a league that does not verify is not copied', async () => {
