@@ -15,6 +15,8 @@ export const sqliteFile = (dataDir: string): string => join(dataDir, 'volleyrank
 
 const SWITCH_TIMEOUT_MS = 5000;
 const DEFAULT_CHECKPOINT_PAGES = 1000;
+/** Copying more than this would hold up requests. Copying less takes no longer than starting a thread. */
+const MAX_INLINE_CHECKPOINT_PAGES = 1000;
 
 const isLockTaken = (error: unknown): boolean => errorCode(error).startsWith('SQLITE_BUSY');
 
@@ -45,8 +47,16 @@ function connect(file: string): SqliteDatabase {
   return reusingStatements(connection);
 }
 
+async function checkpoint(db: Db, file: string): Promise<void> {
+  const { rows } = await sql<{ log: number; checkpointed: number }>`pragma wal_checkpoint(noop)`.execute(db);
+  if (rows.some(({ log, checkpointed }) => log - checkpointed > MAX_INLINE_CHECKPOINT_PAGES)) {
+    const { checkpointOnThread } = await import('./checkpointThread');
+    await checkpointOnThread(file);
+  } else await sql`pragma wal_checkpoint`.execute(db);
+}
+
 /** Committing and copying the log into the database each hold the event loop, so requests are served between them. */
-async function commitInTwoSteps(db: Db): Promise<void> {
+async function commitInTwoSteps(db: Db, file: string): Promise<void> {
   await yieldToRequests();
   await sql`pragma wal_autocheckpoint = 0`.execute(db);
   try {
@@ -56,7 +66,7 @@ async function commitInTwoSteps(db: Db): Promise<void> {
   }
   await yieldToRequests();
   // The write is safe by now. A copy that fails, as on a full disk, is made after a later one.
-  await sql`pragma wal_checkpoint`.execute(db).catch(() => undefined);
+  await checkpoint(db, file).catch(() => undefined);
   await yieldToRequests();
 }
 
@@ -71,7 +81,8 @@ export function sqliteEngine(file: string): Engine {
     storedInKeyOrder: 'without rowid',
     beginRead: async (db) => void (await sql`begin`.execute(db)),
     beginWrite: async (db) => void (await sql`begin immediate`.execute(db)),
-    commit: async (db, isLong) => void (await (isLong ? commitInTwoSteps(db) : sql`commit`.execute(db))),
+    commit: async (db, isLong) =>
+      void (await (isLong ? commitInTwoSteps(db, file) : sql`commit`.execute(db))),
     isLockTaken,
     isOutage: (error) => /^SQLITE_(FULL|IOERR|CANTOPEN|READONLY|BUSY)/.test(errorCode(error)),
   };

@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
@@ -5,7 +6,9 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { CLOSE } from '@/domain/liveProtocol';
 import { lastChange } from '@/server/db/changes';
 import { engineFor, Database } from '@/server/db/database';
+import { sqliteFile } from '@/server/db/sqlite';
 import { SetupError } from '@/server/refusal';
+import { storeLogo } from '@/server/teams/logos';
 import { insertTeams } from '@/server/teams/teams';
 
 import { openWorld, refused } from '../support/openWorld';
@@ -53,6 +56,22 @@ describe('a write', () => {
     await longWrite;
     await manager.patch(`/teams/${id}`, { name: '다온' });
     expect(await names(manager)).toEqual(['나래', '다온']);
+  });
+
+  it("is copied from SQLite's log into its file by another thread, when it is long and large", async () => {
+    const world = await openWorld({ postgres: false });
+    const { id } = await world.team('가람');
+    const image = Buffer.alloc(8 * 1024 * 1024, 1);
+    const onThread = vi.fn();
+    process.once('worker', onThread);
+
+    await world.write(async (tx) => {
+      await storeLogo(tx, id, image);
+      await sleep(150);
+    });
+
+    expect(onThread).toHaveBeenCalled();
+    expect(statSync(sqliteFile(world.env.DATA_DIR)).size).toBeGreaterThan(image.length);
   });
 
   it('leaves neither rows nor changes behind when it fails', async () => {
