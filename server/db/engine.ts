@@ -2,7 +2,7 @@ import type { Dialect } from 'kysely';
 
 import type { Db } from './schema';
 
-/** All that differs between SQLite and PostgreSQL. Every other query is written once. */
+/** What differs between SQLite and PostgreSQL for a running server. Its queries are written once. */
 export interface Engine {
   dialect: Dialect;
   /** A connection for writes alone, where `dialect` has only one, so that reads go on during a long write. */
