@@ -2,7 +2,7 @@ import type { Dialect } from 'kysely';
 
 import type { Db } from './schema';
 
-/** What differs between SQLite and PostgreSQL for a running server. Its queries are written once. */
+/** What differs between SQLite and PostgreSQL for a running server. All its other queries are written once. */
 export interface Engine {
   dialect: Dialect;
   /** A connection for writes alone, where `dialect` has only one, so that reads go on during a long write. */

@@ -50,12 +50,13 @@ function connect(file: string): SqliteDatabase {
 async function checkpoint(db: Db, file: string): Promise<void> {
   const { rows } = await sql<{ log: number; checkpointed: number }>`pragma wal_checkpoint(noop)`.execute(db);
   if (rows.some(({ log, checkpointed }) => log - checkpointed > MAX_INLINE_CHECKPOINT_PAGES)) {
+    // Loaded here because it uses `import.meta`, and the browser tests load this file as CommonJS.
     const { checkpointOnThread } = await import('./checkpointThread');
     await checkpointOnThread(file);
   } else await sql`pragma wal_checkpoint`.execute(db);
 }
 
-/** Committing and copying the log into the database each hold the event loop, so requests are served between them. */
+/** Committing and copying the log into the database can each hold the event loop, so requests are served between them. */
 async function commitInTwoSteps(db: Db, file: string): Promise<void> {
   await yieldToRequests();
   await sql`pragma wal_autocheckpoint = 0`.execute(db);
