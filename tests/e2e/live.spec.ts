@@ -54,7 +54,8 @@ test('when the last team rises during a scroll, the list holds still and each te
   phone,
 }) => {
   const teams = await longLeague(world, 80);
-  const page = await phone(await world.person(), { path: '/rankings' });
+  const reader = await world.person();
+  const page = await phone(reader, { path: '/rankings' });
   await rowOf(page, teams[0].name).waitFor();
   await scrollList(page, 68 * 20);
   const watched = rowOf(page, teams[23].name);
@@ -66,19 +67,18 @@ test('when the last team rises during a scroll, the list holds still and each te
   await expect(watched).toHaveAccessibleName(/^Rank 2,/);
   expect((await watched.boundingBox()).y).toBe(before.y);
 
-  const seen = new Set();
-  for (let row = 0; row < 80; row += 8) {
-    await scrollList(page, 68 * row);
+  const { rows } = await reader.get('/rankings');
+  const expected = rows.map(({ rank, name }) => `Rank ${rank}, ${name}`);
+  expect(expected).toHaveLength(80);
+  for (let first = 0; first < 80; first += 8) {
+    await scrollList(page, 68 * first);
+    const inView = expected.slice(first, first + 8);
     await expect
-      .poll(() =>
-        listed(page).then((drawn) => drawn.filter((line) => !seen.has(line)).length > 0 || seen.size === 80),
-      )
-      .toBe(true);
+      .poll(async () => (await listed(page)).filter((line) => inView.includes(line)))
+      .toEqual(inView);
     const drawn = await listed(page);
     expect(new Set(drawn).size).toBe(drawn.length);
-    for (const line of drawn) seen.add(line);
   }
-  expect([...seen].map((line) => line.split(', ')[1]).sort()).toEqual(teams.map((team) => team.name));
 });
 
 test("a phone that misses socket messages ends with the server's table", async ({ world, phone }) => {
