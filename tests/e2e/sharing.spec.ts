@@ -68,13 +68,15 @@ test('a team is shared with its ranks and the link to its page', async ({ world,
   const page = await phone(mine.manager, { path: '/rankings', locale: 'ko-KR', prepare: withShareSheet });
   await rowOf(page, '강남어머니').click();
   await button(page, '이 팀 공유').click();
-  expect(await offeredLines(page)).toEqual([
-    [
-      '🏐 강남어머니 · 서울 강남구',
-      expect.stringMatching(/^983점 · 0승 1패 \(\d+월 \d+일\)$/),
-      '여자부: 전국 2위 · 서울 1위 · 강남구 1위',
-      '전체 팀 중 전국 3위',
-      `${world.url()}/team/${mothers.id}`,
-    ],
-  ]);
+  await expect
+    .poll(() => offeredLines(page))
+    .toEqual([
+      [
+        '🏐 강남어머니 · 서울 강남구',
+        expect.stringMatching(/^983점 · 0승 1패 \(\d+월 \d+일\)$/),
+        '여자부: 전국 2위 · 서울 1위 · 강남구 1위',
+        '전체 팀 중 전국 3위',
+        `${world.url()}/team/${mothers.id}`,
+      ],
+    ]);
 });

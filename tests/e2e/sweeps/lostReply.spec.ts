@@ -1,4 +1,4 @@
-import { answers, doneBy, doWrite, expectEnd, expectKept, openWrite } from './steps';
+import { answers, doneBy, doWrite, expectEnd, expectKept, openWrite, stopNews } from './steps';
 import { WRITES } from './writes';
 import { byId, shown } from '../support/actions';
 import { expect, test } from '../support/fixtures';
@@ -8,7 +8,8 @@ for (const [name, setScene] of WRITES) {
     const scene = await setScene(world);
     const { page, link } = await openWrite(phone, scene);
     // Nothing else tells the screen that the write worked, so the person has every reason to try again.
-    Object.assign(link, { losesReplies: true, isDeaf: true, failsReads: true });
+    await stopNews(link);
+    link.losesReplies = true;
     await doWrite(page, scene);
     await answers(link, 1);
 

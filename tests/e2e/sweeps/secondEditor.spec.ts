@@ -1,4 +1,4 @@
-import { answers, doneBy, doWrite, expectKept, openWrite } from './steps';
+import { answers, doneBy, doWrite, expectKept, openWrite, stopNews } from './steps';
 import { WRITES } from './writes';
 import { expect, test } from '../support/fixtures';
 
@@ -7,7 +7,7 @@ for (const [name, setScene] of WRITES) {
     const scene = await setScene(world);
     expect(scene.rival ?? scene.beside, 'Every write says what someone else can do meanwhile').toBeDefined();
     const { page, link } = await openWrite(phone, scene);
-    Object.assign(link, { isDeaf: true, failsReads: true });
+    await stopNews(link);
     const checkBoth = await (scene.rival ?? scene.beside)();
     await doWrite(page, scene);
     await answers(link, 1);

@@ -2,6 +2,8 @@ import { expect } from '@playwright/test';
 
 import { byId } from '../support/actions';
 
+const BUSY = { status: 503, json: { code: 'storage_unavailable', message: 'Busy.' } };
+
 const isWrite = (request) => request.method() !== 'GET' && /\/api\/(?!auth\/)/.test(request.url());
 
 /** How many writes the server has done for the app. The scenes' own calls carry no key. */
@@ -10,14 +12,18 @@ export const doneBy = async (world) =>
 
 /** Opens a write's screen and fills it in. `link` records the app's writes, and can spoil its connection. */
 export async function openWrite(phone, scene) {
-  const link = { writes: [], losesReplies: false, isDeaf: false, failsReads: false };
+  const link = { writes: [], reads: [], losesReplies: false, hearsNothing: false };
+
+  function relayRead(route) {
+    if (link.hearsNothing) return route.fulfill(BUSY);
+    // A read is dropped when its page goes.
+    const read = route.fetch().then((response) => route.fulfill({ response }));
+    link.reads.push(read.catch(() => undefined));
+  }
 
   async function relay(route) {
     const request = route.request();
-    if (!isWrite(request)) {
-      const busy = { status: 503, json: { code: 'storage_unavailable', message: 'Busy.' } };
-      return link.failsReads ? route.fulfill(busy) : route.fallback();
-    }
+    if (!isWrite(request)) return relayRead(route);
     const write = { key: request.headers()['idempotency-key'], status: undefined };
     link.writes.push(write);
     // A browser does not show a chosen file to the test, so an upload is made again from its bytes.
@@ -31,8 +37,8 @@ export async function openWrite(phone, scene) {
     await page.route('**/api/**', relay);
     await page.routeWebSocket(/live/, (socket) => {
       const server = socket.connectToServer();
-      server.onMessage((message) => link.isDeaf || socket.send(message));
-      server.onClose((code) => link.isDeaf || socket.close({ code }));
+      server.onMessage((message) => link.hearsNothing || socket.send(message));
+      server.onClose((code) => link.hearsNothing || socket.close({ code }));
     });
     if (scene.upload) page.on('filechooser', (chooser) => chooser.setFiles(scene.upload));
   }
@@ -41,6 +47,12 @@ export async function openWrite(phone, scene) {
   await scene.fill?.(page);
   await expect(scene.tap(page)).toBeEnabled();
   return { page, link };
+}
+
+/** From here on the screen learns of no change: not from the socket, a new read or one that was under way. */
+export async function stopNews(link) {
+  link.hearsNothing = true;
+  await Promise.all(link.reads);
 }
 
 function formFor(request, { buffer }) {
