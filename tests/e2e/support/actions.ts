@@ -69,26 +69,21 @@ export async function goOnline(page) {
 
 /** Taps twice on one spot, 220 ms apart, whatever is there by the second time. */
 export async function doubleTap(target) {
-  await target.click({ trial: true });
-  const { x, y, width, height } = await target.boundingBox();
+  await target.waitFor();
   const page = target.page();
   // The second tap is timed inside the page, so that a busy machine cannot turn it into a deliberate one.
-  await page.evaluate(
-    ([left, top]) => {
-      window.secondTap = new Promise((resolve) => {
-        const tap = () => {
-          const element = document.elementFromPoint(left, top);
-          const at = { bubbles: true, cancelable: true, clientX: left, clientY: top };
-          for (const type of ['mousedown', 'mouseup', 'click'])
-            element.dispatchEvent(new MouseEvent(type, at));
-          resolve();
-        };
-        window.addEventListener('click', () => setTimeout(tap, 220), { once: true, capture: true });
-      });
-    },
-    [x + width / 2, y + height / 2],
-  );
-  await page.mouse.click(x + width / 2, y + height / 2);
+  await page.evaluate(() => {
+    window.secondTap = new Promise((resolve) => {
+      const tap = ({ clientX, clientY }) => {
+        const element = document.elementFromPoint(clientX, clientY);
+        const at = { bubbles: true, cancelable: true, clientX, clientY };
+        for (const type of ['mousedown', 'mouseup', 'click']) element.dispatchEvent(new MouseEvent(type, at));
+        resolve();
+      };
+      window.addEventListener('click', (first) => setTimeout(tap, 220, first), { once: true, capture: true });
+    });
+  });
+  await target.click();
   await page.evaluate(() => window.secondTap);
 }
 

@@ -46,6 +46,8 @@ export async function openWrite(phone, scene) {
   const page = await phone(scene.person, { path: scene.path, prepare, serviceWorkers: 'block' });
   await scene.fill?.(page);
   await expect(scene.tap(page)).toBeEnabled();
+  // A roster that is still loading would move the button.
+  await Promise.all(link.reads);
   return { page, link };
 }
 
