@@ -46,11 +46,11 @@ async function loadMemory(database: Database): Promise<Memory> {
  */
 export class Core extends EventEmitter<CoreEvents> {
   readonly sessions: SessionCache;
+  isStopped = false;
   private readonly inTurn = serial();
   private timer: NodeJS.Timeout | undefined;
   private checkedDay: Day | undefined;
   private isFailing = false;
-  private isStopped = false;
 
   private constructor(
     readonly database: Database,

@@ -52,7 +52,8 @@ export const errorHandler =
     if (error.statusCode === 413) return send(new Refusal(413, TOO_LARGE));
     if (error.statusCode && error.statusCode < 500) return send(malformed(error.message, error.statusCode));
 
-    core.log.error(`${request.method} ${request.routeOptions.url}`, error);
+    // A request that outlasts a stop has lost its client, and finds the database closed.
+    if (!core.isStopped) core.log.error(`${request.method} ${request.routeOptions.url}`, error);
     return send(
       core.database.engine.isOutage(error)
         ? new Refusal(503, UNAVAILABLE, { retryAfterMs: 5000 })

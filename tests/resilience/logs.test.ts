@@ -1,5 +1,8 @@
+import { get } from 'node:http';
+import { setImmediate } from 'node:timers/promises';
+
 import { sql } from 'kysely';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { EMAIL, openSenders, PHONE } from '../support/senders';
 import { FROM_SOURCE, spawnServer } from './support/serverProcess';
@@ -38,4 +41,26 @@ it('writes no token, code or contact to its output once a sender is set, even wh
   for (const secret of [...tokens, ...senders.codes, EMAIL, PHONE, '1023456789']) {
     expect(server.output).not.toContain(secret);
   }
+});
+
+it('logs no fault for a request that its client gave up, and that outlasts a stop', async () => {
+  const world = await openWorld();
+  const { token } = await world.person();
+  const { sessions } = world.server.core;
+  const session = await sessions.find(token);
+  let admit;
+  vi.spyOn(sessions, 'find').mockReturnValue(new Promise((resolve) => (admit = () => resolve(session))));
+  const read = vi.spyOn(world.server.core.database, 'reader');
+
+  const request = get(`${world.url()}/api/me`, { headers: { authorization: `Bearer ${token}` } });
+  request.on('error', () => undefined);
+  await expect.poll(() => sessions.find).toHaveBeenCalled();
+  request.destroy();
+  await world.stop();
+  read.mockClear();
+  admit();
+  await setImmediate();
+
+  expect(read).toHaveBeenCalled();
+  expect(world.logs).toEqual([]);
 });
