@@ -1,5 +1,5 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { AppShell } from '@/components/shell/AppShell';
 import { FormPage } from '@/components/shell/FormBody';
@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { commonWords } from '@/lib/i18n/common';
 import { useWords } from '@/lib/i18n/words';
-import { currentAccount } from '@/lib/session';
+import { currentAccount, startApp } from '@/lib/session';
 import { useFontsSettled } from '@/lib/theme/fonts';
 import { useSignal } from '@/store/signal';
 
@@ -28,5 +28,8 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
 export default function RootLayout(): ReactNode {
   const account = useSignal(currentAccount);
   const areFontsSettled = useFontsSettled();
+  useEffect(() => {
+    if (currentAccount.get() === undefined) void startApp();
+  }, []);
   return <AppShell>{account !== undefined && areFontsSettled && <Routes account={account} />}</AppShell>;
 }

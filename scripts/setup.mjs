@@ -10,7 +10,7 @@ const SERVER_SOURCES = [...SHARED_SOURCES, 'api', 'cli', 'server', 'scripts/buil
 const WEB_SOURCES = [
   ...SHARED_SOURCES,
   ...['app', 'components', 'lib', 'store', 'public', 'scripts/buildWeb.ts', 'scripts/webFonts.ts'],
-  ...['index.ts', 'app.config.ts', 'plugins', 'babel.config.js', 'metro.config.js'],
+  ...['app.config.ts', 'plugins', 'babel.config.js', 'metro.config.js'],
 ];
 
 /** @type {(path: string) => string[]} */

@@ -6,7 +6,7 @@ import { getMockContext } from 'expo-router/testing-library';
 
 import { call } from '@/lib/api/client';
 import { deviceStorage } from '@/lib/offline/storage';
-import { currentAccount, startApp } from '@/lib/session';
+import { currentAccount } from '@/lib/session';
 
 const { sessions } = JSON.parse(process.env.STAND_IN);
 
@@ -30,7 +30,6 @@ export async function openApp(name, initialUrl = '/', language = 'en') {
   if (name) await deviceStorage.write('session', sessions[name]);
   await deviceStorage.write('language', language);
   currentAccount.set(undefined);
-  void startApp();
   // Not `renderRouter`, which fakes the clock that the server's replies need.
   render(<ExpoRoot context={getMockContext('./app')} location={initialUrl} />);
 }
