@@ -143,6 +143,8 @@ test('when a hung link returns, the list catches up as the offline strip clears'
     page.routeWebSocket(/live/, (socket) => (isHung ? socket.close() : socket.connectToServer()));
   const page = await phone(mine.manager, { path: '/rankings', prepare });
   await expect(rowOf(page, '강남배구')).toContainText('980');
+  // A late reply to one of the start's reads would clear the strip.
+  await page.waitForLoadState('networkidle');
 
   // The first call fails, which raises the strip. The next is never answered.
   let calls = 0;
