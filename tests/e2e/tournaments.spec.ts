@@ -56,7 +56,9 @@ test('acceptance check 8: a follower is alerted three days before entry closes',
   await world.pass(DAY);
   await expect(byId(page, 'toast')).toContainText('Entry for 가을 배구 축제 closes on');
   await page.goto('/');
+  const marked = page.waitForResponse('**/api/notifications/read');
   await button(page, 'Alerts, 1 unread').click();
+  await marked;
   await button(page, /Entry for 가을 배구 축제/).click();
   await expect(button(page, 'Unfollow')).toBeVisible();
   await page.goto('/');
