@@ -70,6 +70,7 @@ test('when the last team rises during a scroll, the list holds still and each te
   const { rows } = await reader.get('/rankings');
   const expected = rows.map(({ rank, name }) => `Rank ${rank}, ${name}`);
   expect(expected).toHaveLength(80);
+  const seen = new Set();
   for (let first = 0; first < 80; first += 8) {
     await scrollList(page, 68 * first);
     const inView = expected.slice(first, first + 8);
@@ -78,7 +79,9 @@ test('when the last team rises during a scroll, the list holds still and each te
       .toEqual(inView);
     const drawn = await listed(page);
     expect(new Set(drawn).size).toBe(drawn.length);
+    for (const line of drawn) seen.add(line);
   }
+  expect([...seen].map((line) => line.split(', ')[1]).sort()).toEqual(teams.map((team) => team.name));
 });
 
 test("a phone that misses socket messages ends with the server's table", async ({ world, phone }) => {
